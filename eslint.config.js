@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import jest from 'eslint-plugin-jest';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.js'];
+const size = (max) => ['error', { max, skipBlankLines: true, skipComments: true }];
+const readonly = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+const banImports = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', '**/.cache/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'max-lines': size(400),
+      'max-lines-per-function': size(80),
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['*.js', '{backend,bench,e2e,scripts}/**/*.js', '**/tests/**/*.js', 'frontend/*.config.js', 'frontend/plugins/*.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{bench,e2e}/**/*.js', '**/*.web.js'], languageOptions: { globals: globals.browser } },
+
+  // Core runs on every platform, so it gets no globals and no Node modules, and its imports run one way.
+  { files: ['core/{sync,roster}/**/*.js'], rules: banImports('node:*', 'react*') },
+  { files: ['core/session/**/*.js'], rules: banImports('node:*', 'react*', '**/sync/*') },
+  { files: ['core/rules/**/*.js'], rules: banImports('node:*', 'react*', '**/sync/*', '**/session/*') },
+
+  {
+    files: ['frontend/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      // What both Hermes and a browser have. Browser-only globals belong in `.web.js` files.
+      globals: readonly(
+        ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'requestAnimationFrame'],
+        ...['fetch', 'AbortController', 'WebSocket', 'URL', 'process', 'require', '__DEV__'],
+      ),
+    },
+    rules: {
+      ...reactHooks.configs.recommended.rules,
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+    },
+  },
+  { files: ['frontend/src/**/*.js'], rules: banImports('node:*') },
+
+  { files: ['frontend/tests/**/*.js', ...TESTS], languageOptions: { globals: globals.jest } },
+  {
+    files: TESTS,
+    plugins: { jest },
+    rules: {
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', '**.expect', 'fc.assert'] }],
+      'jest/no-disabled-tests': 'error',
+      'jest/no-focused-tests': 'error',
+      'max-lines-per-function': 'off',
+    },
+  },
+];
