@@ -1,0 +1,16 @@
+/** Every stated limit of the product. Past one comes a quick refusal. */
+export const LIMITS = Object.freeze({
+  pools: 7,
+  courts: 14,
+  players: 500,
+  results: 10_000,
+  undecidedResults: 1000,
+  connectedTablets: 64,
+  knownTablets: 1000,
+  score: 999,
+  nameLength: 60,
+  classListBytes: 1_000_000,
+  saveFileBytes: 10_000_000,
+  guestFrameBytes: 16_000,
+  hostFrameBytes: 10_000_000,
+});

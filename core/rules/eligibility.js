@@ -1,0 +1,31 @@
+// Who may play whom. Each check returns a refusal code, or null.
+
+/** Matches that a player may still start (challenges, in Challenger format); null when there is no cap. */
+export function matchesLeft(player, { format, matchCap }) {
+  if (matchCap === null) return null;
+  return Math.max(0, matchCap - (format === 'challenger' ? player.challengesUsed : player.matchesPlayed));
+}
+
+/** Side A is the challenger, and a challenged player needs no challenges of their own. */
+export function capRefusal(player, side, options) {
+  if (matchesLeft(player, options) !== 0) return null;
+  if (options.format === 'normal') return 'playerCapped';
+  return side === 'A' ? 'noChallengesLeft' : null;
+}
+
+export const busyRefusal = (player) => (player.currentCourtId ? 'playerBusy' : null);
+
+export function pairRefusal(a, b) {
+  if (!a || !b || a.removed || b.removed) return 'playerGone';
+  if (a === b) return 'samePlayer';
+  return a.poolId === b.poolId ? null : 'differentPools';
+}
+
+export function contractRefusal({ bonusA, bonusB, contractA, contractB }, { mode, winningScore }) {
+  const choices = [bonusA, bonusB, contractA, contractB];
+  if (mode !== 'bonusRace') return choices.every((choice) => choice === null) ? null : 'invalid';
+  if (choices.includes(null)) return 'contractMissing';
+  return Math.max(contractA, contractB) > winningScore ? 'contractTooHigh' : null;
+}
+
+export const drawRefusal = ({ scoreA, scoreB }) => (scoreA === scoreB ? 'draw' : null);

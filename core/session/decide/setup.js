@@ -1,0 +1,68 @@
+import { LIMITS } from '../../limits.js';
+import { FIXED_OPTIONS } from '../../rules/options.js';
+import { planRefusal } from '../courtPlan.js';
+import { activePlayers, playerOf, rankings, rosterEntry } from '../state.js';
+import { ALREADY_DONE, unlessRefused } from './verdicts.js';
+
+const distinct = (values) => new Set(values).size === values.length;
+
+export function settingsChanged({ session }, payload) {
+  const changes = Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
+  const next = { ...session, ...changes };
+  if (session.status !== 'setup' && FIXED_OPTIONS.some((name) => next[name] !== session[name])) {
+    return { refusal: 'fixedWhileLive' };
+  }
+  const capMissing = next.format === 'challenger' && next.matchCap === null;
+  return unlessRefused(capMissing ? 'capNeeded' : null, 'settingsChanged', changes);
+}
+
+/** Everything that a session lacks before it can start, as refusal codes. */
+export const missingForStart = (state) => [
+  ...(rankings(state).some(({ players }) => players.length >= 2) ? [] : ['needsPlayers']),
+  ...(state.plan.length > 0 ? [] : ['needsCourt']),
+];
+
+const NEXT_STATUSES = { setup: ['live'], live: ['paused', 'closed'], paused: ['live', 'closed'], closed: ['live'] };
+
+export function statusChanged(state, payload) {
+  const { status } = state.session;
+  if (status === payload.status) return ALREADY_DONE;
+  if (!NEXT_STATUSES[status].includes(payload.status)) return { refusal: 'invalid' };
+  return unlessRefused(status === 'setup' ? missingForStart(state)[0] : null, 'statusChanged', payload);
+}
+
+function poolsRefusal(pools) {
+  if (pools.length > LIMITS.pools) return 'tooManyPools';
+  if (!distinct(pools.map((pool) => pool.id))) return 'invalid';
+  return distinct(['general', ...pools.map((pool) => pool.name.toLowerCase())]) ? null : 'poolNameTaken';
+}
+
+function playersRefusal(state, players, hasPool) {
+  if (!distinct(players.map((player) => player.id))) return 'invalid';
+  let headcount = activePlayers(state).length;
+  for (const player of players) {
+    const before = playerOf(state, player.id);
+    if (before?.removed || (!before && player.removed)) return 'playerGone';
+    if (before?.currentCourtId) return 'playerBusy';
+    if (!player.removed && !hasPool(player)) return 'poolGone';
+    headcount += (before ? 0 : 1) - (player.removed ? 1 : 0);
+  }
+  return headcount > Math.max(LIMITS.players, activePlayers(state).length) ? 'tooManyPlayers' : null;
+}
+
+/** `players` are added or replaced. `pools`, if given, is the whole list; a dropped pool's players go to General. */
+export function rosterChanged(state, { pools = state.pools, players: named }, { at }) {
+  const hasPool = ({ poolId }) => poolId === null || pools.some((pool) => pool.id === poolId);
+  const displaced = activePlayers(state).filter((one) => !hasPool(one) && !named.some(({ id }) => id === one.id));
+  const players = [...named, ...displaced.map((player) => ({ ...rosterEntry(player), poolId: null }))];
+  const refusal = poolsRefusal(pools) ?? playersRefusal(state, players, hasPool);
+  return unlessRefused(refusal, 'rosterChanged', { pools, players, at });
+}
+
+export function courtsChanged(state, payload) {
+  const kept = (court) => payload.courts.some((next) => Object.keys(next).every((key) => next[key] === court[key]));
+  const disturbsMatch = state.courts.some((court) => court.occupiedByMatchId && !kept(court));
+  return unlessRefused(disturbsMatch ? 'courtBusy' : planRefusal(payload.courts), 'courtsChanged', payload);
+}
+
+export const deviceChanged = (_state, payload) => unlessRefused(null, 'deviceChanged', payload);

@@ -1,0 +1,59 @@
+import { createLadder } from '../rules/ladder.js';
+import { nameOrderKey } from '../rules/names.js';
+import { pointsChange } from '../rules/points.js';
+
+const STARTING_POINTS = 1000;
+
+/** A player as they join the ladder. */
+export const newcomer = (player) => ({
+  ...player,
+  nameKey: nameOrderKey(player),
+  points: STARTING_POINTS,
+  matchesPlayed: 0,
+  challengesUsed: 0,
+  rank: null,
+  currentCourtId: null,
+});
+
+function changeRoster(ladder, player) {
+  const row = ladder.get(player.id);
+  if (row) ladder.change(row, { ...player, nameKey: nameOrderKey(player) });
+  else ladder.add(newcomer(player));
+}
+
+function credit(ladder, row, delta, { challengerId }) {
+  const challenged = challengerId !== null && challengerId !== row.id;
+  ladder.change(row, {
+    points: row.points + delta,
+    matchesPlayed: row.matchesPlayed + (challenged ? 0 : 1),
+    challengesUsed: row.challengesUsed + (challengerId === row.id ? 1 : 0),
+  });
+}
+
+function count(ladder, result, session) {
+  const a = ladder.get(result.playerAId);
+  const b = ladder.get(result.playerBId);
+  const deltas = pointsChange(result, ladder.rankOf(a), ladder.rankOf(b), session);
+  credit(ladder, a, deltas.deltaA, result);
+  credit(ladder, b, deltas.deltaB, result);
+  return deltas;
+}
+
+const NO_CHANGE = { deltaA: 0, deltaB: 0 };
+
+/**
+ * The one fold behind all standings: plays `entries` (results and roster changes, in time order) on from `players`.
+ * Returns the ranked players, and the entries with each result's points change filled in.
+ */
+export function replay(players, entries, session) {
+  const ladder = createLadder(players);
+  const history = entries.map((entry) => {
+    if (entry.player) {
+      changeRoster(ladder, entry.player);
+      return entry;
+    }
+    const { deltaA, deltaB } = entry.status === 'submitted' ? count(ladder, entry, session) : NO_CHANGE;
+    return entry.deltaA === deltaA && entry.deltaB === deltaB ? entry : { ...entry, deltaA, deltaB };
+  });
+  return { players: ladder.ranked(), history };
+}
