@@ -22,7 +22,13 @@ export default [
     },
   },
   {
-    files: ['*.js', '{backend,bench,e2e,scripts}/**/*.js', '**/tests/**/*.js', 'frontend/*.config.js', 'frontend/plugins/*.js'],
+    files: [
+      '*.js',
+      '{backend,bench,e2e,scripts}/**/*.js',
+      '**/tests/**/*.js',
+      'frontend/*.config.js',
+      'frontend/plugins/*.js',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['{bench,e2e}/**/*.js', '**/*.web.js'], languageOptions: { globals: globals.browser } },
