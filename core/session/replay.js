@@ -6,7 +6,11 @@ const STARTING_POINTS = 1000;
 
 /** A player as they join the ladder. */
 export const newcomer = (player) => ({
-  ...player,
+  id: player.id,
+  lastName: player.lastName,
+  firstName: player.firstName,
+  poolId: player.poolId,
+  removed: player.removed,
   nameKey: nameOrderKey(player),
   points: STARTING_POINTS,
   matchesPlayed: 0,

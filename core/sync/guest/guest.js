@@ -40,9 +40,19 @@ export function createGuest({ key, sessionId, code, record, slot, env }) {
   function computeView() {
     const { shown, confirmed, stranded } = replica;
     const { away, notice } = contact;
-    const own = { role: 'guest', deviceId, storageFailing: autosave.isFailing(), stranded, notice };
-    const queued = { pending: queue.entries().length, queuedResults: queue.entries().filter(carriesResult).length };
-    return { ...own, ...queued, state: shown, confirmed, connection: contact.status(), away };
+    return {
+      role: 'guest',
+      deviceId,
+      state: shown,
+      confirmed,
+      connection: contact.status(),
+      storageFailing: autosave.isFailing(),
+      pending: queue.entries().length,
+      queuedResults: queue.entries().filter(carriesResult).length,
+      away,
+      stranded,
+      notice,
+    };
   }
 
   function flush(now = clock.now()) {

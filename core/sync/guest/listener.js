@@ -46,12 +46,9 @@ export function createListener({ replica, contact, deviceId, clock, changed }) {
     const event = message.type === 'tap' ? expandTap(held, message) : message;
     const next = message.revision === held.revision + 1 ? applied(held, event) : null;
     if (!next) return contact.askForSnapshot();
-    replica.confirmed = next;
-    const own = event.by === deviceId;
-    if (own) queue.settle(event.seq);
-    replica.rebase();
+    replica.confirm(next, event);
     // Other courts' taps are not worth a write: the next snapshot brings them back.
-    changed({ save: own || event.type !== 'scoreChanged' });
+    changed({ save: event.by === deviceId || event.type !== 'scoreChanged' });
   }
 
   function verdict({ seq, revision, reason }) {

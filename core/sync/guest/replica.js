@@ -13,11 +13,17 @@ import { createQueue, endsMatch, matchIdOf } from './queue.js';
 export function createReplica({ record, deviceId, clock }) {
   const queue = createQueue(record.extra, clock);
   const { stranded, offset, pass, seal } = record.extra;
-  const replica = { queue, confirmed: record.state, shown: null, stranded, offset, pass, seal };
+  const replica = { queue, confirmed: record.state, shown: null, anyRefused: false, stranded, offset, pass, seal };
 
   const judge = (state, command, at) =>
     decide(state, command, { actor: deviceId, at: Math.max(0, at + replica.offset) });
   const isMine = (matchId) => liveMatchOf(replica.shown, matchId)?.deviceId === deviceId;
+
+  function wasHandedIn(matchId) {
+    const { history, refused } = replica.shown;
+    const isIt = (result) => result.id === matchId && result.deviceId === deviceId;
+    return history.some(isIt) || refused.some(({ result }) => isIt(result));
+  }
 
   function overlay(reasons) {
     let state = replica.confirmed;
@@ -34,7 +40,8 @@ export function createReplica({ record, deviceId, clock }) {
   function rebase(reasons = new Map()) {
     const before = replica.shown?.live.filter((match) => match.deviceId === deviceId) ?? [];
     replica.shown = overlay(reasons);
-    const lost = before.filter(({ id }) => !isMine(id));
+    replica.anyRefused = reasons.size > 0;
+    const lost = before.filter(({ id }) => !isMine(id) && !wasHandedIn(id));
     if (lost.length === 0 && replica.stranded.length === 0) return;
     const reasonFor = ({ id }) => reasons.get(id) ?? (liveMatchOf(replica.shown, id) ? 'notYourMatch' : 'matchEnded');
     const still = replica.stranded.filter(({ match }) => !isMine(match.id));
@@ -65,6 +72,16 @@ export function createReplica({ record, deviceId, clock }) {
       if (endsMatch(command) ? queued || !verdict.refusal : queued && command.type === 'matchStarted')
         forget(matchIdOf(command));
       return { ...verdict, queued };
+    },
+
+    /** Takes the host's next event, and the state that it gives. A long queue is laid over again only when it must be. */
+    confirm(state, event) {
+      const own = event.by === deviceId;
+      const wasOnShow = own && queue.settle(event.seq);
+      replica.confirmed = state;
+      if (queue.entries().length === 0) rebase();
+      else if (event.type === 'scoreChanged' && !own) replica.shown = applyEvent(replica.shown, event);
+      else if (!wasOnShow || replica.anyRefused) rebase();
     },
 
     /** Takes a snapshot, first queueing any result that the host has lost, for the teacher to count. */

@@ -40,6 +40,9 @@ export function createDesk({ key, ledger, door, clock, post, onChange, onSuperse
     else tell(visitor, ROUTE.one, 'turnedAway', { reason: standing });
   }
 
+  /** Answers a tablet afresh after the teacher has let it in, turned it away or removed it. */
+  const reconsider = (deviceId) => door.visitorsOf(deviceId).forEach(answer);
+
   function onSync(visitor, { epoch, seal, pass }) {
     if (epoch > ledger.state.epoch && seal === sealFor(key, epoch)) return onSuperseded(epoch);
     visitor.pass = pass;
@@ -61,9 +64,13 @@ export function createDesk({ key, ledger, door, clock, post, onChange, onSuperse
 
   return {
     commit,
-    register,
-    /** Answers a tablet afresh after the teacher has let it in, turned it away or removed it. */
-    reconsider: (deviceId) => door.visitorsOf(deviceId).forEach(answer),
+    reconsider,
+    answerRequest(deviceId, letIn) {
+      if (!door.waiting().includes(deviceId)) return;
+      if (letIn) register(deviceId);
+      else door.decline(deviceId);
+      reconsider(deviceId);
+    },
 
     /** Handles a guest's frame, and says whether it may have changed who is there. */
     receive(link, frame) {

@@ -10,7 +10,7 @@ export function createHost({ key, record, slot, env }) {
   let replaced = false;
   const { getView, subscribe, publish } = createObservable(computeView);
   const ledger = createLedger({ record, slot, clock: env.clock, onChange: publish });
-  const { seen, uplink, desk, door, greet, lookAround } = createSharing({
+  const { seen, uplink, desk, greet, lookAround, answerRequest } = createSharing({
     key,
     ledger,
     env,
@@ -28,8 +28,18 @@ export function createHost({ key, record, slot, env }) {
   function computeView() {
     const { state, code, autosave } = ledger;
     const { online, waiting, away } = seen;
-    const own = { role: 'host', deviceId: TEACHER, code, storageFailing: autosave.isFailing() };
-    return { ...own, state, connection: connection(), online, waiting, away };
+    const storageFailing = autosave.isFailing();
+    return {
+      role: 'host',
+      deviceId: TEACHER,
+      state,
+      connection: connection(),
+      storageFailing,
+      code,
+      online,
+      waiting,
+      away,
+    };
   }
 
   function stop() {
@@ -56,7 +66,7 @@ export function createHost({ key, record, slot, env }) {
   }
 
   return {
-    ...{ getView, subscribe, act, stop, yieldToTwin },
+    ...{ getView, subscribe, act, stop, yieldToTwin, answerRequest },
     now: ledger.now,
     randomBytes: env.randomBytes,
     saved: ledger.autosave.settled,
@@ -73,14 +83,6 @@ export function createHost({ key, record, slot, env }) {
     setCode(code) {
       ledger.change({ code });
       greet();
-    },
-    /** Lets in, or turns away, a tablet that is waiting for approval. */
-    answerRequest(deviceId, letIn) {
-      if (!seen.waiting.includes(deviceId)) return;
-      if (letIn) desk.register(deviceId);
-      else door.decline(deviceId);
-      desk.reconsider(deviceId);
-      lookAround();
     },
     /** Makes a superseded copy the newest again. Guests then offer it the results that it lacks. */
     reclaim: () => ledger.startEpoch(epochAfter([ledger.state.epoch, ledger.supersededBy ?? 0], env.clock)),

@@ -70,5 +70,11 @@ export function createSharing({ key, ledger, env, onChange, onReplaced }) {
   const uplink = createUplink({ env, autosave: ledger.autosave, handlers });
   const desk = createDesk({ key, ledger, door, clock, post: uplink.post, onChange, onSuperseded });
 
-  return { seen, uplink, desk, door, greet, lookAround };
+  /** Lets in, or turns away, a tablet that is waiting for approval. */
+  function answerRequest(deviceId, letIn) {
+    desk.answerRequest(deviceId, letIn);
+    lookAround();
+  }
+
+  return { seen, uplink, desk, greet, lookAround, answerRequest };
 }

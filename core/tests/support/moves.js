@@ -1,0 +1,41 @@
+// What pupils do, in the words of the scenarios: `play(tablet, 'E>B')` is E beating B.
+import { activePlayers, countedResults, liveMatchOf, undecidedResults } from '../../session/state.js';
+import { startMatch, submitMatch } from '../../sync/tablet.js';
+
+const stateOf = ({ tablet }) => tablet.getView().state;
+
+export const tryToStart = ({ tablet }, [playerAId, , playerBId], court = 1) =>
+  startMatch(tablet, { courtId: `court-${court}`, playerAId, playerBId });
+
+export function start(device, pair, court) {
+  const { matchId, refusal } = tryToStart(device, pair, court);
+  if (refusal) throw new Error(`${pair} did not start: ${refusal}`);
+  return matchId;
+}
+
+export const score = ({ tablet }, matchId, scoreA, scoreB) => tablet.act('scoreChanged', { matchId, scoreA, scoreB });
+
+export function finish(device, matchId, scoreA = 21, scoreB = 10) {
+  score(device, matchId, scoreA, scoreB);
+  return submitMatch(device.tablet, liveMatchOf(stateOf(device), matchId));
+}
+
+export function play(device, pair, court, ...scores) {
+  const matchId = start(device, pair, court);
+  finish(device, matchId, ...scores);
+  return matchId;
+}
+
+const line = (match) => `${match.playerAId} ${match.scoreA}-${match.scoreB} ${match.playerBId}`;
+
+/** The points of everybody who is no longer on 1000. */
+export const points = (device) =>
+  Object.fromEntries(activePlayers(stateOf(device)).flatMap((p) => (p.points === 1000 ? [] : [[p.id, p.points]])));
+export const results = (device) => countedResults(stateOf(device)).map(line);
+export const listed = (device) =>
+  undecidedResults(stateOf(device)).map(({ result, reason }) => `${line(result)}: ${reason}`);
+export const board = (device) => stateOf(device).live.map((match) => `${match.courtId}: ${line(match)}`);
+
+/** Counts or dismisses the first refused result that awaits the teacher. */
+export const decideListed = (teacher, counted) =>
+  teacher.tablet.act('refusalDecided', { ticket: undecidedResults(stateOf(teacher))[0].result.ticket, counted });
