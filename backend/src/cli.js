@@ -1,0 +1,50 @@
+#!/usr/bin/env node
+// The `classroom-scorer` command. The build bundles it into dist/, beside the web app that it serves.
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { InputError } from '@scorer/core/inputError';
+import { originOf } from '@scorer/core/sync/origins';
+import { SETTINGS, readSettings } from './config/settings.js';
+import { startServer } from './server.js';
+import { tabletOrigins } from './services/network.service.js';
+
+const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
+const { version } = JSON.parse(readFileSync(beside('../package.json'), 'utf8'));
+
+const HELP = `Usage: classroom-scorer [--help] [--version]
+
+Serves the Classroom Scorer app and relays its live scores. Ctrl+C stops it.
+Sessions are saved on the tablets, so stopping loses nothing.
+
+Environment variables:
+${Object.entries(SETTINGS)
+  .map(([name, [fallback, , meaning]]) => `  ${name.padEnd(24)}${meaning}${fallback && ` (default ${fallback})`}`)
+  .join('\n')}`;
+
+function printAddresses({ host }, port) {
+  const origins = tabletOrigins(host, port);
+  const here = originOf(['0.0.0.0', '::'].includes(host) ? 'localhost' : host, port);
+  console.log(`Classroom Scorer is running.\n  On this machine:  ${here}`);
+  for (const origin of origins) console.log(`  On the tablets:   ${origin}`);
+  if (origins.length === 0)
+    console.log('  Tablets cannot reach it: HOST is loopback, or this machine is on no network.');
+}
+
+async function main([argument]) {
+  if (argument === '--help' || argument === '-h') return console.log(HELP);
+  if (argument === '--version') return console.log(version);
+  if (argument) throw new InputError(`Unknown argument "${argument}".\n\n${HELP}`);
+  const settings = readSettings(process.env);
+  const { port, stop } = await startServer(settings, { webRoot: beside('web') });
+  let stopping = null;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  printAddresses(settings, port);
+}
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  if (!(error instanceof InputError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,18 @@
+import helmet from 'helmet';
+
+/** Tablets reach the hub over plain HTTP on the local network, so nothing here may demand HTTPS. */
+export const securityHeaders = ({ sentryDsn }) =>
+  helmet({
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // Older Safari does not count a WebSocket to the page's own host as 'self'.
+        connectSrc: ["'self'", 'ws:', 'wss:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+      },
+    },
+  });
