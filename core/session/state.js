@@ -57,6 +57,7 @@ function perList(compute) {
 
 const indexById = perList((list) => new Map(list.map((item) => [item.id, item])));
 const present = perList((players) => players.filter((player) => !player.removed));
+const alphabetical = perList((players) => [...players].sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1)));
 const counted = perList((history) => history.filter((entry) => entry.status === 'submitted'));
 const undecided = perList((refused) => refused.filter((entry) => !entry.decided));
 
@@ -70,6 +71,7 @@ export const refusedOf = (state, ticket) => state.refused.find((entry) => entry.
 
 /** Players who have not been removed, in ranking order. */
 export const activePlayers = (state) => present(state.players);
+export const playersByName = (state) => alphabetical(activePlayers(state));
 /** The results that count, oldest first. */
 export const countedResults = (state) => counted(state.history);
 /** Refused results that the teacher has neither counted nor dismissed. */

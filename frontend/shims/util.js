@@ -1,0 +1,1 @@
+export const inherits = (child, parent) => Object.setPrototypeOf(child.prototype, parent.prototype);

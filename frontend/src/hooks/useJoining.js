@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { goToSession } from '../navigation/moves';
+import { joinByCode } from '../stores/join.actions';
+
+const RETRY_MS = 1500;
+
+/** Looks a code up and goes to its session, trying again while the hub cannot be reached. `first` may be null. */
+export function useJoining(first) {
+  const [request, setRequest] = useState(first);
+  const [outcome, setOutcome] = useState({});
+
+  useEffect(() => {
+    let wanted = request !== null;
+    let retry = null;
+    async function lookUp() {
+      const { place, error } = await joinByCode(request.origin, request.code);
+      if (!wanted) return;
+      if (place) return goToSession(place);
+      setOutcome({ request, error });
+      if (error.code === 'unreachable') retry = setTimeout(lookUp, RETRY_MS);
+    }
+    if (wanted) lookUp();
+    return () => {
+      wanted = false;
+      clearTimeout(retry);
+    };
+  }, [request]);
+
+  const error = outcome.request === request ? outcome.error : null;
+  return { join: setRequest, error, busy: request !== null && !error };
+}

@@ -1,0 +1,18 @@
+import { guestKeyFor, newKey } from '@scorer/core/ids';
+import { env } from './environment';
+import { secrets } from './secrets';
+
+const TABLET_KEY = 'key.tablet';
+const nameOf = (sessionId) => `key.${sessionId}`;
+
+export const sessionKeys = {
+  get: (sessionId) => secrets.get(nameOf(sessionId)),
+  set: (sessionId, key) => secrets.set(nameOf(sessionId), key),
+  remove: (sessionId) => secrets.remove(nameOf(sessionId)),
+};
+
+/** The key with which this tablet joins a session. */
+export async function guestKey(sessionId) {
+  if (!(await secrets.get(TABLET_KEY))) await secrets.set(TABLET_KEY, newKey(env.randomBytes));
+  return guestKeyFor(await secrets.get(TABLET_KEY), sessionId);
+}

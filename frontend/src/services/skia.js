@@ -1,0 +1,2 @@
+/** The app's Skia drawings. */
+export const loadDrawings = async () => require('../components/setup/hallDrawings');

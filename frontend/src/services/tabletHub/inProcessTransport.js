@@ -1,0 +1,29 @@
+/** The host's SyncTransport to a relay in the same app. Nothing is delivered during the call that sends it. */
+export function createInProcessTransport(relay) {
+  const later = (callback) => void Promise.resolve().then(callback);
+  let listener = null;
+  let current = null;
+
+  return {
+    onEvent: (callback) => (listener = callback),
+    connect() {
+      const emit = (event) => later(() => current === link && listener(event));
+      const socket = {
+        send: (frame) => emit({ type: 'frame', frame }),
+        close: () => emit({ type: 'closed' }),
+        backlog: () => 0,
+      };
+      const link = relay.accept(socket, { role: 'host', address: '127.0.0.1' });
+      current = link;
+      emit({ type: 'open' });
+    },
+    send(frame) {
+      const link = current;
+      later(() => link.receive(frame));
+    },
+    close() {
+      if (current) later(current.end);
+      current = null;
+    },
+  };
+}

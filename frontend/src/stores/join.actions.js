@@ -1,0 +1,28 @@
+import { CODE_PATTERN, normalizeCode } from '@scorer/core/ids';
+import { checked, id } from '@scorer/core/session/schemas';
+import { findSession } from '../services/hubApi';
+import { saveName } from '../services/savedSessions';
+import { memoryLoaded, setRoute } from './memory.store';
+import { runningAt, whileStopped } from './running';
+
+const NOT_FOUND = { code: 'notFound', message: 'Session not found' };
+
+/** Notes how to reach a session, and returns its place. Without a code, the teacher is asked to let this tablet in. */
+export async function prepareToJoin({ origin, id: sessionId }, code) {
+  const place = { role: 'guest', sessionId };
+  await memoryLoaded;
+  setRoute(saveName(place), { origin, code });
+  // A guest that was never admitted starts afresh, to present the code. One that was keeps running, on the new hub.
+  if (runningAt(place)?.tablet.getView().state) runningAt(place).link.reroute();
+  else await whileStopped(place, () => {});
+  return place;
+}
+
+/** Resolves to `{place}` or `{error: {code, message}}`. */
+export async function joinByCode(origin, typed) {
+  const code = normalizeCode(typed);
+  if (!CODE_PATTERN.test(code)) return { error: NOT_FOUND };
+  const answer = await findSession(origin, code);
+  if (answer.error || !checked(id, answer.id)) return { error: answer.error ?? NOT_FOUND };
+  return { place: await prepareToJoin({ origin, id: answer.id }, code) };
+}

@@ -1,0 +1,47 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { storage } from '../services/storage';
+
+const TRAILS_KEPT = 20;
+
+// None of this is a result, so a failure to save it needs no banner of its own.
+const forgiving = {
+  getItem: storage.get,
+  setItem: (name, value) => storage.set(name, value).catch(() => {}),
+  removeItem: storage.remove,
+};
+
+let markLoaded;
+/** Resolves once the store has been read from storage, or could not be. */
+export const memoryLoaded = new Promise((resolve) => (markLoaded = resolve));
+
+const persisted = (name, initial, onLoaded) =>
+  create(
+    persist(() => initial, {
+      name,
+      version: 1,
+      storage: createJSONStorage(() => forgiving),
+      onRehydrateStorage: () => onLoaded,
+    }),
+  );
+
+/**
+ * Small things that the app remembers.
+ *   routes  for each saved session, `{origin, code}`: its hub, and the code that a guest typed
+ *   screen  where a native app was, since it has no address bar to keep that
+ */
+export const useMemory = persisted('memory', { routes: {}, screen: null }, () => markLoaded());
+
+/** For each recent match, who won each point in turn, as a string of 'A' and 'B'. Undo reads it. */
+export const useTrails = persisted('trails', { trails: {} });
+
+export const routeOf = (name) => useMemory.getState().routes[name];
+
+export const setRoute = (name, route) => useMemory.setState(({ routes }) => ({ routes: { ...routes, [name]: route } }));
+
+export const trailOf = (matchId) => useTrails.getState().trails[matchId] ?? '';
+
+export function setTrail(matchId, trail) {
+  const others = Object.entries(useTrails.getState().trails).filter(([id]) => id !== matchId);
+  useTrails.setState({ trails: Object.fromEntries([...others.slice(1 - TRAILS_KEPT), [matchId, trail]]) });
+}

@@ -1,0 +1,44 @@
+import { tidyText } from '@scorer/core/rules/names';
+import { OPTION_RANGES } from '@scorer/core/rules/options';
+import { create } from 'zustand';
+import { readNumber } from '../text/numbers';
+import { act, currentState } from './session.store';
+
+const FIRST_CHALLENGER_CAP = 5;
+
+/** What is typed in the Options tab, by option. It may not be valid, or not applied yet. */
+export const useOptionDrafts = create(() => ({}));
+
+export const clearDrafts = () => useOptionDrafts.setState({}, true);
+
+/** `{value}` or `{error}` for what was typed in one field. */
+export function readDraft(name, text, { format }) {
+  if (name === 'name') return tidyText(text) ? { value: tidyText(text) } : { error: 'Enter a name' };
+  if (name === 'matchCap' && format === 'normal' && text.trim() === '') return { value: null };
+  return readNumber(text, OPTION_RANGES[name]);
+}
+
+const readDrafts = () =>
+  Object.entries(useOptionDrafts.getState()).map(([name, text]) => [
+    name,
+    readDraft(name, text, currentState().session),
+  ]);
+
+export const draftsAreValid = () => readDrafts().every(([, { error }]) => !error);
+
+export const applyDrafts = () =>
+  act('settingsChanged', Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])));
+
+/** Before the start, a valid value applies as it is typed. After it, half-typed values would reach live matches. */
+export function typeOption(name, text) {
+  const { session } = currentState();
+  const { value, error } = readDraft(name, text, session);
+  useOptionDrafts.setState({ [name]: text });
+  if (session.status === 'setup' && !error) act('settingsChanged', { [name]: value });
+}
+
+export function chooseFormat(format) {
+  const matchCap = currentState().session.matchCap ?? (format === 'challenger' ? FIRST_CHALLENGER_CAP : null);
+  useOptionDrafts.setState({ matchCap: String(matchCap ?? '') });
+  act('settingsChanged', { format, matchCap });
+}

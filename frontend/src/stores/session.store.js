@@ -1,0 +1,57 @@
+import { REFUSALS } from '@scorer/core/session/refusals';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { hideNames } from '../services/crashScrubbing';
+import { saveName } from '../services/savedSessions';
+import { STORAGE_FAILED, attempt } from './attempt';
+import { run } from './running';
+
+/** The session on screen. `view` is its tablet's (see core/sync/tablet.js), the offline queue's state included. */
+export const useSessionStore = create(() => ({ name: null, session: null, view: null, problem: null }));
+
+let unsubscribe = null;
+
+export async function showSession(place) {
+  const name = saveName(place);
+  unsubscribe?.();
+  useSessionStore.setState({ name, session: null, view: null, problem: null });
+  const { value: session, problem } = await attempt(() => run(place), STORAGE_FAILED);
+  if (useSessionStore.getState().name !== name) return;
+  if (problem) return useSessionStore.setState({ problem });
+
+  function mirror() {
+    const view = session.tablet.getView();
+    if (view.state && view.state.players !== useSessionStore.getState().view?.state?.players)
+      hideNames(view.state.players);
+    useSessionStore.setState({ session, view });
+  }
+  unsubscribe?.();
+  unsubscribe = session.tablet.subscribe(mirror);
+  mirror();
+}
+
+/** Part of the view. A component redraws only when that part changes, compared one level deep. */
+export const useView = (select) => useSessionStore(useShallow((store) => select(store.view)));
+
+export const useSessionPart = (select) => useView((view) => select(view.state));
+
+/**
+ * The whole state, for a component that shows no live score. It does not redraw on a tap, so the scores in
+ * `state.live` may be behind.
+ */
+export function useStateBetweenTaps() {
+  useSessionPart((state) => [state.players]);
+  return currentState();
+}
+
+export const useIsTeacher = () => useView((view) => view.role === 'host');
+
+export const currentSession = () => useSessionStore.getState().session;
+export const currentTablet = () => currentSession().tablet;
+export const currentState = () => currentTablet().getView().state;
+
+/** The text for a refusal code, or null for none. */
+export const explain = (refusal) => (refusal ? REFUSALS[refusal] : null);
+
+/** Tries a command. Returns the reason if it is refused, and otherwise null. */
+export const act = (type, payload) => explain(currentTablet().act(type, payload));

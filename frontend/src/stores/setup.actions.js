@@ -1,0 +1,68 @@
+import { importPayload } from '@scorer/core/roster/classList';
+import { createNamer } from '@scorer/core/roster/uniqueNames';
+import { nextCourt, snapped } from '@scorer/core/session/courtPlan';
+import { activePlayers, playerOf, rosterEntry } from '@scorer/core/session/state';
+import { uuid } from '../services/environment';
+import { pickFile } from '../services/files';
+import { attempt } from './attempt';
+import { act, currentState, explain } from './session.store';
+
+// Each change returns the reason if it is refused, and otherwise null.
+
+export const loadClassListReader = () => import('../services/classListReader');
+
+/** Reads a class list that the user picks. The value is its table, or null if they cancel. */
+export const chooseClassList = () =>
+  attempt(async () => {
+    const file = await pickFile();
+    return file && (await loadClassListReader()).readClassList(file);
+  }, 'The file could not be read.');
+
+export const importClassList = (preview) => act('rosterChanged', importPayload(preview, currentState().pools, uuid));
+
+export const changePlayer = (id, fields) =>
+  act('rosterChanged', { players: [{ ...rosterEntry(playerOf(currentState(), id)), ...fields }] });
+
+/** Adds a player, or replaces the one with that id. A name that is taken gets a number. */
+export function savePlayer({ id = uuid(), ...fields }) {
+  const unique = createNamer(activePlayers(currentState()).filter((other) => other.id !== id));
+  return act('rosterChanged', { players: [unique({ id, ...fields, removed: false })] });
+}
+
+const setPools = (pools) => act('rosterChanged', { pools, players: [] });
+
+export function addPool() {
+  const { pools } = currentState();
+  const name = [...'ABCDEFGH'].find((letter) => !pools.some((pool) => pool.name.toUpperCase() === letter));
+  return setPools([...pools, { id: uuid(), name }]);
+}
+
+export const renamePool = (id, name) =>
+  setPools(currentState().pools.map((pool) => (pool.id === id ? { id, name } : pool)));
+export const removePool = (id) => setPools(currentState().pools.filter((pool) => pool.id !== id));
+
+export const removeCourt = (id) =>
+  act('courtsChanged', { courts: currentState().plan.filter((court) => court.id !== id) });
+
+export function addCourt() {
+  const { plan } = currentState();
+  const court = nextCourt(uuid(), plan);
+  return court ? act('courtsChanged', { courts: [...plan, court] }) : explain('courtsOverlap');
+}
+
+/** Moves or turns a court. It lands on the nearest free cell. */
+export function placeCourt(id, fields) {
+  const { plan } = currentState();
+  const placed = snapped({ ...plan.find((court) => court.id === id), ...fields }, plan);
+  return placed
+    ? act('courtsChanged', { courts: plan.map((court) => (court.id === id ? placed : court)) })
+    : explain('courtsOverlap');
+}
+
+/** If another court has that number, the two swap, so numbers stay unique. */
+export function renumberCourt(id, number) {
+  const { plan } = currentState();
+  const old = plan.find((court) => court.id === id).number;
+  const numberOf = (court) => (court.id === id ? number : court.number === number ? old : court.number);
+  return act('courtsChanged', { courts: plan.map((court) => ({ ...court, number: numberOf(court) })) });
+}

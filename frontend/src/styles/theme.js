@@ -1,0 +1,41 @@
+import { createContext, useContext, useMemo } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { PALETTES } from './tokens';
+
+const ThemeContext = createContext(null);
+
+/** The only place where the window's width turns into sizes: `phone`, `wide` (two columns) and `scaled`. */
+export function ThemeProvider({ scheme, children }) {
+  const systemScheme = useColorScheme();
+  const { width, height } = useWindowDimensions();
+  const dark = (scheme ?? systemScheme) === 'dark';
+  const phone = Math.min(width, height) < 600;
+  const wide = width >= 900 && height >= 600;
+  const scale = phone ? 0.94 : width >= 1300 ? 1.1 : 1;
+  const theme = useMemo(() => {
+    const scaled = (size) => Math.round(size * scale);
+    return { dark, phone, wide, scaled, gap: scaled(12), colors: PALETTES[dark ? 'dark' : 'light'] };
+  }, [dark, phone, wide, scale]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** Turns `theme => styles` into a hook. The styles are built once for each theme. */
+export function themedStyles(describe) {
+  const sheets = new WeakMap();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
+  };
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: 0.75 },
+  disabled: { opacity: 0.45 },
+});
