@@ -1,0 +1,76 @@
+import { countedResults } from '@scorer/core/session/state';
+import { useDialog } from '../../hooks/useDialog';
+import { TO_HOME } from '../../navigation/moves';
+import { useIsTeacher, useSessionPart, useView } from '../../stores/session.store';
+import { useTheme } from '../../styles/theme';
+import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
+import { InviteDialog } from '../teacher/InviteDialog';
+import { Header, StatTile } from '../ui/Header';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Stack';
+
+function statusPill({ role, connection, state }) {
+  const { status } = state.session;
+  if (status !== 'live') return { label: STATUS_TEXT[status], tone: 'warning' };
+  if (connection === 'live') return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
+  return { label: role === 'host' ? 'Not sharing' : 'Not live', tone: 'warning' };
+}
+
+function TeacherTiles({ navigation }) {
+  const { phone } = useTheme();
+  const [dialog, open] = useDialog();
+  const { code, online, known } = useView((view) => ({
+    code: view.code,
+    online: view.online.length,
+    known: view.state.devices.filter(({ removed }) => !removed).length,
+  }));
+  return (
+    <>
+      <StatTile
+        label={phone ? 'Code · QR' : 'Code · tap for QR'}
+        value={code}
+        valueID="session-code"
+        spaced
+        onPress={() => open(InviteDialog)}
+      />
+      <StatTile
+        label="Tablets"
+        value={`${online} of ${known}`}
+        color={online < known ? 'caution' : 'onNavy'}
+        onPress={() => navigation.navigate('Tablets')}
+      />
+      {dialog}
+    </>
+  );
+}
+
+export function BoardHeader({ navigation }) {
+  const { phone } = useTheme();
+  const teacher = useIsTeacher();
+  const session = useSessionPart((state) => state.session);
+  const results = useSessionPart((state) => countedResults(state).length);
+  const ownName = useView(({ state, deviceId }) => state.devices.find(({ id }) => id === deviceId)?.name);
+  const pills = (
+    <>
+      <Pill {...useView(statusPill)} />
+      <Pill label={MODE_TEXT[session.mode].label} />
+      <Pill label={formatLabel(session)} />
+      <Pill label={`To ${session.winningScore}`} />
+    </>
+  );
+  return (
+    <Header
+      label={teacher ? 'Live Board' : `Live Board · ${ownName}`}
+      title={session.name}
+      pills={pills}
+      back={TO_HOME}
+    >
+      {(teacher || !phone) && (
+        <Row gap={0.7} wrap style={{ flexGrow: 1, flexShrink: 1 }}>
+          {teacher && <TeacherTiles navigation={navigation} />}
+          <StatTile label="Results" value={results} color="good" />
+        </Row>
+      )}
+    </Header>
+  );
+}

@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useDialog } from '../../hooks/useDialog';
+import { useSize } from '../../hooks/useSize';
+import { useSessionPart } from '../../stores/session.store';
+import { layout } from '../../styles/theme';
+import { CourtControlDialog } from '../teacher/CourtControlDialog';
+import { Card } from '../ui/Card';
+import { CourtTile } from './CourtTile';
+import { layOutPlan } from './planLayout';
+
+/** The courts where the teacher put them. With `fill`, the plan fits the card; otherwise the card fits the plan. */
+export function CourtPlanCard({ navigation, fill }) {
+  const plan = useSessionPart((state) => state.plan);
+  const playing = useSessionPart((state) => state.live.length);
+  const [size, onLayout] = useSize();
+  const [dialog, open] = useDialog();
+
+  const onPress = useCallback(
+    ({ courtId, matchId, mine }) => {
+      if (!matchId) navigation.navigate('NewMatch', { courtId });
+      else if (mine) navigation.navigate('Scoring', { matchId });
+      else open(CourtControlDialog, { matchId, navigation });
+    },
+    [navigation, open],
+  );
+
+  const { tiles, height } = size ? layOutPlan(plan, fill ? size : { width: size.width }) : { tiles: [], height: 120 };
+  return (
+    <Card title="Courts" aside={`${playing} playing · ${plan.length - playing} free`} style={fill && layout.fill}>
+      <View testID="hall" onLayout={onLayout} style={fill ? layout.fill : { height }}>
+        {tiles.map(({ court, box }) => (
+          <View key={court.id} style={[{ position: 'absolute' }, box]}>
+            <CourtTile
+              courtId={court.id}
+              number={court.number}
+              width={box.width}
+              height={box.height}
+              onPress={onPress}
+            />
+          </View>
+        ))}
+      </View>
+      {dialog}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { REFUSALS } from '@scorer/core/session/refusals';
+import { undecidedResults } from '@scorer/core/session/state';
+import { useStateBetweenTaps, useView } from '../../stores/session.store';
+import { plural } from '../../text/format';
+import { matchLine } from '../../text/labels';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+/** This tablet's matches that were rolled back, and its results that wait for the teacher. */
+export function GuestAlerts({ navigation }) {
+  const state = useStateBetweenTaps();
+  const { deviceId, stranded } = useView((view) => ({ deviceId: view.deviceId, stranded: view.stranded }));
+  const waiting = undecidedResults(state).filter(({ result }) => result.deviceId === deviceId);
+  const [rolledBack, latest] = [stranded.at(-1), waiting.at(-1)];
+  return (
+    <>
+      {rolledBack && (
+        <Banner
+          tone="warning"
+          title={REFUSALS[rolledBack.reason]}
+          detail={`${matchLine(state, rolledBack.match)} is kept on this tablet.`}
+        >
+          <Button label="Open" onPress={() => navigation.navigate('Scoring', { matchId: rolledBack.match.id })} />
+        </Banner>
+      )}
+      {latest && (
+        <Banner
+          title={`${plural(waiting.length, 'result')} for the teacher to check`}
+          detail={`${matchLine(state, latest.result, latest.strangers)}: ${REFUSALS[latest.reason]}`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { goToSession } from '../../navigation/moves';
+import { deleteSession, renameSession } from '../../stores/library.store';
+import { day, dotted, plural } from '../../text/format';
+import { STATUS_TEXT } from '../../text/labels';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { ListCard } from '../ui/ListCard';
+import { NameDialog } from '../ui/NameDialog';
+
+const TONES = { setup: 'info', live: 'success', paused: 'warning', closed: 'info' };
+
+export function SessionRow({ entry, open }) {
+  const { place, problem, status, queued, name = 'Unreadable session' } = entry;
+  const own = place.role === 'host';
+  const question = {
+    title: `Delete ${name}?`,
+    message: own
+      ? 'Its players and results are erased from this tablet. This cannot be undone.'
+      : 'This tablet forgets the session. The teacher’s keeps all of it.',
+    confirm: { label: 'Delete session', kind: 'danger', run: () => deleteSession(place) },
+  };
+  const counts = queued
+    ? [`${plural(queued, 'result')} still to send`]
+    : [plural(entry.players, 'player'), plural(entry.results, 'result')];
+  const detail = problem ?? dotted(own ? STATUS_TEXT[status] : 'Joined', ...counts, day(entry.createdAt));
+  return (
+    <ListCard
+      testID="session-row"
+      title={name}
+      detail={detail}
+      icon={problem ? 'warning' : own ? null : 'tablet'}
+      tone={problem ? 'danger' : queued ? 'warning' : TONES[status]}
+      onPress={problem ? undefined : () => goToSession(place)}
+    >
+      {own && !problem && (
+        <Button
+          kind="plain"
+          iconOnly
+          icon="edit"
+          label={`Rename ${name}`}
+          onPress={() =>
+            open(NameDialog, { title: 'Rename the session', name, onSave: (text) => renameSession(place, text) })
+          }
+        />
+      )}
+      {!queued && (
+        <Button kind="plain" iconOnly icon="remove" label={`Delete ${name}`} onPress={() => open(Dialog, question)} />
+      )}
+    </ListCard>
+  );
+}

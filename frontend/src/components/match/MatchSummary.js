@@ -1,0 +1,89 @@
+import { contractRefusal } from '@scorer/core/rules/eligibility';
+import { fullName } from '@scorer/core/rules/names';
+import { useState } from 'react';
+import { beginMatch } from '../../stores/match.actions';
+import { explain } from '../../stores/session.store';
+import { dotted, signed } from '../../text/format';
+import { readNumber } from '../../text/numbers';
+import { Problem } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { Segments } from '../ui/Segments';
+import { Row } from '../ui/Stack';
+import { Type } from '../ui/Type';
+import { challengesNote } from './choices';
+
+const BONUS_OPTIONS = [
+  { value: 'offensive', label: 'Offensive' },
+  { value: 'defensive', label: 'Defensive' },
+];
+
+function BonusForm({ player, session: { bonusValue, winningScore }, bet, error, onChange }) {
+  const stakes = bet.bonus === 'offensive' ? [2 * bonusValue, -bonusValue] : [bonusValue, 0];
+  return (
+    <>
+      <Segments
+        label={`Bonus for ${fullName(player)}`}
+        options={BONUS_OPTIONS}
+        value={bet.bonus}
+        onChange={(bonus) => onChange({ ...bet, bonus })}
+      />
+      <Field
+        label={`Contract, from 1 to ${winningScore}`}
+        aria-label={`Contract for ${fullName(player)}`}
+        hint={`Reach this score for ${signed(stakes[0])}. Miss it for ${stakes[1] ? signed(stakes[1]) : 'nothing'}.`}
+        error={error}
+        inputMode="numeric"
+        value={bet.text}
+        onChangeText={(text) => onChange({ ...bet, text })}
+      />
+    </>
+  );
+}
+
+/** The last step of New Match: both players, their bonuses if the mode has them, and Start match. */
+export function MatchSummary({ session, courtId, players, onStarted }) {
+  const [bets, setBets] = useState(players.map(() => ({ bonus: 'defensive', text: '' })));
+  const [tried, setTried] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const racing = session.mode === 'bonusRace';
+  const contracts = bets.map(({ text }) => readNumber(text, { min: 1, max: session.winningScore }));
+
+  function start() {
+    const [contractA = null, contractB = null] = contracts.map(({ value }) => value);
+    const bonuses = racing && { bonusA: bets[0].bonus, bonusB: bets[1].bonus, contractA, contractB };
+    const refusal = racing && contractRefusal(bonuses, session);
+    const outcome = refusal
+      ? { problem: explain(refusal) }
+      : beginMatch({ courtId, playerAId: players[0].id, playerBId: players[1].id, ...bonuses });
+    setTried(true);
+    setProblem(outcome.problem);
+    if (!outcome.problem) onStarted(outcome.matchId);
+  }
+
+  return (
+    <>
+      <Row wrap align="stretch">
+        {players.map((player, side) => (
+          <Card key={player.id} title={fullName(player)} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
+            <Type color="muted">
+              {dotted(`Rank ${player.rank}`, `${player.points} points`, side === 0 && challengesNote(player, session))}
+            </Type>
+            {racing && (
+              <BonusForm
+                player={player}
+                session={session}
+                bet={bets[side]}
+                error={(tried || bets[side].text !== '') && contracts[side].error}
+                onChange={(bet) => setBets(bets.map((old, index) => (index === side ? bet : old)))}
+              />
+            )}
+          </Card>
+        ))}
+      </Row>
+      <Problem message={problem} />
+      <Button kind="primary" large label="Start match" onPress={start} />
+    </>
+  );
+}

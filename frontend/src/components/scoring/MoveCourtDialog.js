@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useStateBetweenTaps } from '../../stores/session.store';
+import { courtChoices } from '../match/choices';
+import { Problem } from '../ui/Banner';
+import { ChoiceGrid } from '../ui/ChoiceGrid';
+import { Dialog } from '../ui/Dialog';
+
+/** `onChoose(courtId)` may return the reason why not. */
+export function MoveCourtDialog({ onChoose, onClose }) {
+  const free = courtChoices(useStateBetweenTaps()).filter(({ disabled }) => !disabled);
+  const [problem, setProblem] = useState(null);
+  function choose(courtId) {
+    const refusal = onChoose(courtId);
+    if (refusal) setProblem(refusal);
+    else onClose();
+  }
+  return (
+    <Dialog
+      title="Move to a free court"
+      message={free.length === 0 && 'Every court is in use. One appears here as soon as it is free.'}
+      onClose={onClose}
+    >
+      <ChoiceGrid inDialog choices={free} onChoose={choose} />
+      <Problem message={problem} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,54 @@
+import { fullName } from '@scorer/core/rules/names';
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+import { useSize } from '../../hooks/useSize';
+import { scorePoint } from '../../stores/match.actions';
+import { layout, themedStyles } from '../../styles/theme';
+import { Type } from '../ui/Type';
+
+const useStyles = themedStyles(({ colors, phone, scaled }) => ({
+  zone: {
+    flex: 1,
+    minWidth: 0,
+    padding: 8,
+    borderRadius: 24,
+    overflow: 'hidden',
+    userSelect: 'none',
+    touchAction: 'manipulation',
+  },
+  A: { backgroundColor: colors.sideA },
+  B: { backgroundColor: colors.sideB },
+  name: { maxWidth: '100%', fontSize: scaled(phone ? 24 : 38), lineHeight: scaled(phone ? 30 : 46) },
+}));
+
+/** One player's half of the Scoring screen. All of it is the button. */
+export const ScoreZone = memo(function ScoreZone({ matchId, side, player, score, note, locked }) {
+  const styles = useStyles();
+  const [size, onLayout] = useSize();
+  const digits = Math.max(2, String(score).length);
+  const fontSize = size
+    ? Math.round(Math.max(40, Math.min((size.width * 1.15) / digits, (size.height - 110) * 0.62)))
+    : 80;
+  return (
+    <Pressable
+      testID={`score-${side.toLowerCase()}`}
+      role="button"
+      aria-label={`${fullName(player)}, ${score}. Add a point`}
+      disabled={locked}
+      onLayout={onLayout}
+      onPress={() => scorePoint(matchId, side)}
+      style={({ pressed }) => [styles.zone, layout.centred, styles[side], pressed && layout.pressed]}
+    >
+      <Type variant="figure" color="onSolid" numberOfLines={1} style={styles.name}>
+        {fullName(player)}
+      </Type>
+      <Type color="onSolid" centre numberOfLines={2}>
+        {note}
+      </Type>
+      <Type variant="figure" color="onSolid" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+        {score}
+      </Type>
+      <Type color="onSolid">{locked ? 'Scoring has stopped' : 'Tap to add a point'}</Type>
+    </Pressable>
+  );
+});

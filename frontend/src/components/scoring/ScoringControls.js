@@ -1,0 +1,44 @@
+import { useDialog } from '../../hooks/useDialog';
+import { undoPoint } from '../../stores/match.actions';
+import { useTrails } from '../../stores/memory.store';
+import { act, currentTablet } from '../../stores/session.store';
+import { useTheme } from '../../styles/theme';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Stack';
+import { MoveCourtDialog } from './MoveCourtDialog';
+
+/** A `stranded` match is no longer on the host: moving it starts it again at its score, and abandoning forgets it. */
+export function ScoringControls({ match, stranded, onBoard, onEnd }) {
+  const { phone } = useTheme();
+  const [dialog, open] = useDialog();
+  const matchId = match.id;
+  const canUndo = useTrails(({ trails }) => Boolean(trails[matchId])) && !stranded;
+
+  const abandon = {
+    title: 'Abandon this match?',
+    message: 'Its score is discarded, and nobody wins or loses points.',
+    closeLabel: 'Keep playing',
+    confirm: {
+      label: 'Abandon match',
+      kind: 'danger',
+      run: () => (stranded ? currentTablet().discard(matchId) : act('matchAbandoned', { matchId })),
+    },
+  };
+  const move = (courtId) =>
+    stranded ? act('matchStarted', { match: { ...match, courtId } }) : act('matchMoved', { matchId, courtId });
+  return (
+    <Row wrap justify="space-between">
+      <Row align="stretch" style={phone && { flexGrow: 1 }}>
+        <Button grow large={!phone} kind="danger" label="Abandon" onPress={() => open(Dialog, abandon)} />
+        <Button grow label="Move court" onPress={() => open(MoveCourtDialog, { onChoose: move })} />
+        <Button grow label="Board" onPress={onBoard} />
+      </Row>
+      <Row style={{ flexGrow: 1, flexBasis: 260, maxWidth: 520 }}>
+        <Button grow large label="Undo" disabled={!canUndo} onPress={() => undoPoint(matchId)} />
+        <Button grow large kind="primary" label="End match" onPress={onEnd} />
+      </Row>
+      {dialog}
+    </Row>
+  );
+}

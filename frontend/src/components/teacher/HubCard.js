@@ -1,0 +1,61 @@
+import { parseOrigin } from '@scorer/core/sync/origins';
+import { useState } from 'react';
+import { useDialog } from '../../hooks/useDialog';
+import { HOME_HUB } from '../../services/platform';
+import { useMemory } from '../../stores/memory.store';
+import { currentSession } from '../../stores/session.store';
+import { shareThrough } from '../../stores/teacher.actions';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Dialog } from '../ui/Dialog';
+import { Field } from '../ui/Field';
+import { Type } from '../ui/Type';
+
+function ServerDialog({ onClose }) {
+  const [text, setText] = useState('');
+  const run = () =>
+    parseOrigin(text) ? void shareThrough(parseOrigin(text)) : 'Enter an address such as 192.168.1.20:3000';
+  return (
+    <Dialog
+      title="Use a server"
+      message="Tablets with the app follow by themselves, or scan the QR code again."
+      confirm={{ label: 'Use this server', run }}
+      onClose={onClose}
+    >
+      {(submit) => (
+        <Field
+          label="Server address"
+          inputMode="url"
+          autoCapitalize="none"
+          autoFocus
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const BACK_QUESTION = {
+  title: 'Share from this tablet?',
+  message: 'Browsers cannot follow. They keep any queued results until you use the server again.',
+  confirm: { label: 'Share from here', run: () => void shareThrough(null) },
+};
+
+/** In the native app, chooses between the hub inside this tablet and a server. A browser has no such choice. */
+export function HubCard() {
+  const server = useMemory(({ routes }) => routes[currentSession().name]?.origin);
+  const [dialog, open] = useDialog();
+  if (HOME_HUB) return null;
+  return (
+    <Card title={server ? 'Sharing through a server' : 'Sharing from this tablet'}>
+      <Type color="muted">
+        {server ?? 'No laptop is needed. Tablets that use a browser instead of the app need a server.'}
+      </Type>
+      <Button label={server ? 'Use another server' : 'Use a server'} onPress={() => open(ServerDialog)} />
+      {server && <Button label="Share from this tablet" onPress={() => open(Dialog, BACK_QUESTION)} />}
+      {dialog}
+    </Card>
+  );
+}

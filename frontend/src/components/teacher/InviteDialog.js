@@ -1,0 +1,67 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useLoaded } from '../../hooks/useLoaded';
+import { appLink, browserLink } from '../../navigation/links';
+import { serverFor } from '../../services/hostConnection';
+import { routeOf } from '../../stores/memory.store';
+import { currentSession, useView } from '../../stores/session.store';
+import { Banner } from '../ui/Banner';
+import { Dialog } from '../ui/Dialog';
+import { Segments } from '../ui/Segments';
+import { Type } from '../ui/Type';
+
+const OPENERS = [
+  { value: 'browser', label: 'In a browser' },
+  { value: 'app', label: 'In the app' },
+];
+const NO_ADDRESS = {
+  server: 'The server is off, is on no network, or listens on this machine only (HOST is loopback).',
+  tablet: 'Join the Wi-Fi. If this tablet is the hotspot, guests type the router address from their Wi-Fi settings.',
+};
+
+const plain = (origin) => origin.replace('http://', '');
+
+export function InviteDialog({ onClose }) {
+  const { name, link } = currentSession();
+  const code = useView((view) => view.code);
+  const origins = useLoaded(useCallback(() => link.origins(), [link]));
+  const [chosen, choose] = useState(null);
+  const [opener, setOpener] = useState('browser');
+  const hasServer = serverFor(routeOf(name)) !== null;
+  const origin = chosen ?? origins?.[0];
+  const url = origin && (hasServer && opener === 'browser' ? browserLink : appLink)(origin, code);
+  return (
+    <Dialog title="Join this session" closeLabel="Done" onClose={onClose}>
+      <Type variant="figure" centre style={{ fontSize: 44, lineHeight: 52, letterSpacing: 6 }}>
+        {code}
+      </Type>
+      {origins !== undefined && !origin && (
+        <Banner
+          tone="warning"
+          title="There is no address that other tablets can reach"
+          detail={hasServer ? NO_ADDRESS.server : NO_ADDRESS.tablet}
+        />
+      )}
+      {origin && (
+        <>
+          <View role="img" aria-label={`QR code for ${url}`} style={{ alignSelf: 'center' }}>
+            <QRCode value={url} size={260} quietZone={16} />
+          </View>
+          <Type centre selectable>
+            Scan it with the camera, or use the address <Type variant="strong">{plain(origin)}</Type> and the code.
+          </Type>
+          {hasServer && <Segments label="Open" options={OPENERS} value={opener} onChange={setOpener} />}
+          {origins.length > 1 && (
+            <Segments
+              label="Address"
+              options={origins.map((value) => ({ value, label: plain(value) }))}
+              value={origin}
+              onChange={choose}
+            />
+          )}
+        </>
+      )}
+    </Dialog>
+  );
+}

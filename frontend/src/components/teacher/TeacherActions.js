@@ -1,0 +1,77 @@
+import { courtOf } from '@scorer/core/session/state';
+import { useDialog } from '../../hooks/useDialog';
+import { act, useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { saveToFile } from '../../stores/teacher.actions';
+import { matchLine } from '../../text/labels';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Stack';
+
+const setStatus = (status) => act('statusChanged', { status });
+
+function CloseDialog({ onClose }) {
+  const state = useStateBetweenTaps();
+  const live = useSessionPart((current) => current.live);
+  const online = useView((view) => view.online);
+  const offline = state.devices.filter(({ id, removed }) => !removed && !online.includes(id));
+  const matches = live.map((match) => `Court ${courtOf(state, match.courtId).number}: ${matchLine(state, match)}`);
+  return (
+    <Dialog
+      title="Close the session?"
+      message="Sharing stops. You can still read and export it, and reopen it later."
+      confirm={{ label: 'Close session', kind: 'danger', run: () => setStatus('closed') }}
+      onClose={onClose}
+    >
+      {live.length > 0 && (
+        <Banner tone="warning" title="These matches will end without a result" detail={matches.join('\n')} />
+      )}
+      {offline.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="offline"
+          title={`Offline: ${offline.map(({ name }) => name).join(', ')}`}
+          detail="Any results that they hold are listed for you when you reopen the session."
+        />
+      )}
+      {state.session.status === 'paused' && (
+        <Banner
+          tone="warning"
+          title="Sharing is paused"
+          detail="Results played during the pause are still on their tablets. Resume first to count them."
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const SAVE_QUESTION = {
+  title: 'Save to a file',
+  message:
+    'Every change is already saved on this tablet. A file lets you carry on from another one. It holds the session’s key, so keep it from pupils.',
+  confirm: { label: 'Save file', run: async () => (await saveToFile()).problem },
+};
+
+const STATUS_SWITCH = {
+  live: ['Pause sharing', 'paused'],
+  paused: ['Resume sharing', 'live'],
+  closed: ['Reopen', 'live'],
+};
+
+export function TeacherActions({ navigation }) {
+  const [dialog, open] = useDialog();
+  const status = useSessionPart(({ session }) => session.status);
+  const readOnly = useView(({ connection }) => connection === 'superseded');
+  const [switchLabel, nextStatus] = STATUS_SWITCH[status];
+  return (
+    <Row wrap gap={0.6}>
+      <Button grow label="Edit results" onPress={() => navigation.navigate('Results')} />
+      <Button grow label={switchLabel} disabled={readOnly} onPress={() => setStatus(nextStatus)} />
+      <Button grow label="Save" onPress={() => open(Dialog, SAVE_QUESTION)} />
+      <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
+      <Button grow label="Setup" onPress={() => navigation.navigate('Setup')} />
+      {status !== 'closed' && <Button grow label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
+      {dialog}
+    </Row>
+  );
+}

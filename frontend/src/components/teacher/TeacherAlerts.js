@@ -1,0 +1,34 @@
+import { undecidedResults } from '@scorer/core/session/state';
+import { currentTablet, useSessionPart, useView } from '../../stores/session.store';
+import { plural } from '../../text/format';
+import { requestTag } from '../../text/labels';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+export function JoinRequest({ deviceId, detail }) {
+  const answer = (letIn) => currentTablet().answerRequest(deviceId, letIn);
+  return (
+    <Banner icon="tablet" title={`Tablet ${requestTag(deviceId)} asks to join`} detail={detail}>
+      <Button label="Decline" onPress={() => answer(false)} />
+      <Button kind="primary" label="Let in" onPress={() => answer(true)} />
+    </Banner>
+  );
+}
+
+/** What waits for the teacher: tablets at the door, and refused results. */
+export function TeacherAlerts({ navigation }) {
+  const waiting = useView((view) => view.waiting);
+  const refused = useSessionPart((state) => undecidedResults(state).length);
+  return (
+    <>
+      {waiting.length > 0 && (
+        <JoinRequest deviceId={waiting[0]} detail={waiting.length > 1 && `${waiting.length - 1} more waiting`} />
+      )}
+      {refused > 0 && (
+        <Banner tone="warning" title={`${plural(refused, 'result')} to check`}>
+          <Button label="Review" onPress={() => navigation.navigate('Results')} />
+        </Banner>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+/** The tutorial. `picture` names a drawing in Picture.js. */
+export const TUTORIAL_PAGES = [
+  {
+    picture: 'list',
+    title: 'Bring in your class',
+    text: 'Tap New session and import the list that your school’s system exports, as CSV. Pools are optional: players meet only others in their own.',
+  },
+  {
+    picture: 'hall',
+    title: 'Lay out the hall',
+    text: 'Add up to 14 courts, then drag and turn them to match your hall. In Options, choose how points are won.',
+  },
+  {
+    picture: 'code',
+    title: 'One tablet for each court',
+    text: 'Start the session. On the same Wi-Fi, each tablet scans the QR code or types the 6 characters. Pupils can also score on yours.',
+  },
+  {
+    picture: 'score',
+    title: 'Pupils referee',
+    text: 'Tap a free court, choose two players and tap the points. If the Wi-Fi drops, play on: results wait on the tablet and are sent when it is back.',
+  },
+  {
+    picture: 'ladder',
+    title: 'Watch the ladder',
+    text: 'Everybody starts on 1000 points, so the first ranks are alphabetical. You can correct any result, and export the ranking at the end.',
+  },
+];

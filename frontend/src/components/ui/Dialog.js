@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { layout, themedStyles } from '../../styles/theme';
+import { READING_WIDTH } from '../../styles/tokens';
+import { Problem } from './Banner';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Row, Stack } from './Stack';
+import { Type } from './Type';
+
+const useStyles = themedStyles(({ colors, gap }) => ({
+  scrim: { flex: 1, padding: gap, backgroundColor: colors.scrim },
+  panel: { width: '100%', maxHeight: '100%', padding: 20, gap },
+  body: { flexGrow: 0 },
+}));
+
+/**
+ * A centred dialog, shown while it is mounted. `confirm` is `{label, kind, disabled, run}`. If `run` returns a
+ * message, the dialog stays open and shows it; if it returns `false`, it just stays open.
+ */
+export function Dialog({ title, message, confirm, closeLabel = 'Cancel', roomy, onClose, children }) {
+  const styles = useStyles();
+  const [problem, setProblem] = useState(null);
+
+  async function onConfirm() {
+    const outcome = await confirm.run();
+    if (outcome || outcome === false) setProblem(outcome);
+    else onClose();
+  }
+
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+      <SafeAreaView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.centred]}>
+          <Card title={title} style={[styles.panel, { maxWidth: roomy ? READING_WIDTH : 480 }]}>
+            <ScrollView style={styles.body} keyboardShouldPersistTaps="handled" tabIndex={roomy ? 0 : undefined}>
+              <Stack>
+                {message ? <Type color="muted">{message}</Type> : null}
+                {typeof children === 'function' ? children(onConfirm) : children}
+              </Stack>
+            </ScrollView>
+            <Problem message={problem} />
+            <Row wrap>
+              <Button grow label={closeLabel} onPress={onClose} />
+              {confirm && (
+                <Button
+                  grow
+                  kind={confirm.kind ?? 'primary'}
+                  label={confirm.label}
+                  disabled={confirm.disabled}
+                  onPress={onConfirm}
+                />
+              )}
+            </Row>
+          </Card>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </Modal>
+  );
+}

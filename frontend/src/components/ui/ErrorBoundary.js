@@ -1,0 +1,36 @@
+import { Component } from 'react';
+import { reportCrash } from '../../services/crashReports';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+
+/** Catches a failure to draw. It shows `fallback` if there is one, and otherwise offers `onLeave` as the way back. */
+export class ErrorBoundary extends Component {
+  state = { failed: false };
+
+  static getDerivedStateFromError() {
+    return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    const { fallback, onLeave, children } = this.props;
+    if (!this.state.failed) return children;
+    if (fallback !== undefined) return fallback;
+    return (
+      <Screen narrow>
+        <EmptyState
+          icon="warning"
+          title="This screen ran into a problem"
+          detail="Scores and results are saved as you go, so they are safe."
+        >
+          <Button label="Try again" onPress={() => this.setState({ failed: false })} />
+          <Button kind="primary" label="Back to Home" onPress={onLeave} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,25 @@
+import { LIMITS } from '@scorer/core/limits';
+import { tidyText } from '@scorer/core/rules/names';
+import { useState } from 'react';
+import { Dialog } from './Dialog';
+import { Field } from './Field';
+
+/** Asks for one name. `onSave(name)` may return a message. */
+export function NameDialog({ title, name, onSave, onClose }) {
+  const [text, setText] = useState(name);
+  const run = () => (tidyText(text) ? onSave(tidyText(text)) : 'Enter a name');
+  return (
+    <Dialog title={title} confirm={{ label: 'Rename', run }} onClose={onClose}>
+      {(submit) => (
+        <Field
+          label="Name"
+          autoFocus
+          maxLength={LIMITS.nameLength}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Linking, Platform } from 'react-native';
+import { useLoaded } from '../hooks/useLoaded';
+import { HomeScreen } from '../screens/HomeScreen';
+import { JoinScreen } from '../screens/JoinScreen';
+import { TutorialScreen } from '../screens/TutorialScreen';
+import { memoryLoaded, useMemory } from '../stores/memory.store';
+import { useTheme } from '../styles/theme';
+import { linking } from './links';
+import { navigationRef } from './moves';
+import { SessionNavigator } from './SessionNavigator';
+import { STACK_PROPS } from './stackOptions';
+
+const Stack = createNativeStackNavigator();
+const HAS_ADDRESS_BAR = Platform.OS === 'web';
+const TITLE = { formatter: () => 'Classroom Scorer' };
+
+const rememberScreen = (screen) => HAS_ADDRESS_BAR || useMemory.setState({ screen });
+
+/** Where a native app was when it last ran, unless a link opened it. */
+async function lastScreen() {
+  await memoryLoaded;
+  return HAS_ADDRESS_BAR || (await Linking.getInitialURL()) ? null : useMemory.getState().screen;
+}
+
+export function AppNavigator() {
+  const { dark, colors } = useTheme();
+  const initialState = useLoaded(lastScreen);
+  if (initialState === undefined) return null;
+  const base = dark ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: colors.background } };
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={TITLE}
+      initialState={initialState ?? undefined}
+      onStateChange={rememberScreen}
+    >
+      <Stack.Navigator {...STACK_PROPS}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="Session" component={SessionNavigator} options={{ gestureEnabled: false }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+export const APP_SCHEME = 'classroomscorer';
+
+/** The link in the QR code: into a browser, or into the native app with the hub's address. */
+export const browserLink = (origin, code) => `${origin}/join/${code}`;
+export const appLink = (origin, code) => `${APP_SCHEME}://join/${code}?hub=${encodeURIComponent(origin)}`;
+
+export const linking = {
+  prefixes: [`${APP_SCHEME}://`],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      Join: 'join/:code?',
+      Tutorial: 'tutorial',
+      Session: {
+        path: 'session/:role(host|guest)/:sessionId',
+        initialRouteName: 'Board',
+        screens: {
+          Board: 'board',
+          Setup: {
+            path: 'setup',
+            screens: { Players: 'players', Pools: 'pools', Courts: 'courts', Options: 'options' },
+          },
+          NewMatch: 'new-match',
+          Scoring: 'match/:matchId',
+          Results: 'results',
+          Tablets: 'tablets',
+          Export: 'export',
+        },
+      },
+    },
+  },
+};

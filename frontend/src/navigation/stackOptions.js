@@ -1,0 +1,8 @@
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { goHome } from './moves';
+
+/** What every navigator shares: our own headers, and an error boundary around each screen. */
+export const STACK_PROPS = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ErrorBoundary onLeave={goHome}>{children}</ErrorBoundary>,
+};

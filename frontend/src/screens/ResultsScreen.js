@@ -1,0 +1,51 @@
+import { countedResults, undecidedResults } from '@scorer/core/session/state';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { ConnectionBanners } from '../components/session/ConnectionBanners';
+import { CountedResult, RefusedResult } from '../components/teacher/ResultRows';
+import { Problem } from '../components/ui/Banner';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Header } from '../components/ui/Header';
+import { Pill } from '../components/ui/Pill';
+import { Screen, useScreenStyles } from '../components/ui/Screen';
+import { useDialog } from '../hooks/useDialog';
+import { toBoard } from '../navigation/moves';
+import { useStateBetweenTaps } from '../stores/session.store';
+import { plural } from '../text/format';
+
+export function ResultsScreen({ navigation }) {
+  const { scrolled } = useScreenStyles();
+  const state = useStateBetweenTaps();
+  const [dialog, open] = useDialog();
+  const [problem, setProblem] = useState(null);
+  const [refused, counted] = [undecidedResults(state), countedResults(state)];
+  const pills = (
+    <>
+      <Pill label={plural(counted.length, 'result')} />
+      {refused.length > 0 && <Pill tone="warning" label={`${refused.length} to check`} />}
+    </>
+  );
+  return (
+    <Screen narrow>
+      <Header label="Result Editor" title={state.session.name} pills={pills} back={toBoard(navigation)} />
+      <ConnectionBanners />
+      <Problem message={problem} />
+      <FlatList
+        data={[...refused, ...[...counted].reverse()]}
+        keyExtractor={(item) => (item.result ? `refused ${item.result.ticket}` : item.id)}
+        contentContainerStyle={scrolled}
+        renderItem={({ item }) =>
+          item.result ? (
+            <RefusedResult state={state} entry={item} open={open} onProblem={setProblem} />
+          ) : (
+            <CountedResult state={state} result={item} open={open} />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState icon="results" title="No results yet" detail="Each match appears here once it is submitted." />
+        }
+      />
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { missingForStart } from '@scorer/core/session/decide/setup';
+import { activePlayers } from '@scorer/core/session/state';
+import { useEffect, useState } from 'react';
+import { ConnectionBanners } from '../../components/session/ConnectionBanners';
+import { SetupTabBar } from '../../components/setup/SetupTabBar';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Header } from '../../components/ui/Header';
+import { Pill } from '../../components/ui/Pill';
+import { Screen } from '../../components/ui/Screen';
+import { Row } from '../../components/ui/Stack';
+import { TO_HOME, toBoard } from '../../navigation/moves';
+import { STACK_PROPS } from '../../navigation/stackOptions';
+import { clearDrafts, draftsAreValid, useOptionDrafts } from '../../stores/options.store';
+import { explain, useStateBetweenTaps } from '../../stores/session.store';
+import { startSession } from '../../stores/teacher.actions';
+import { plural } from '../../text/format';
+import { MODE_TEXT } from '../../text/labels';
+import { CourtsTab } from './CourtsTab';
+import { OptionsTab } from './OptionsTab';
+import { PlayersTab } from './PlayersTab';
+import { PoolsTab } from './PoolsTab';
+
+const Tabs = createBottomTabNavigator();
+
+export function SetupScreen({ navigation }) {
+  const state = useStateBetweenTaps();
+  const optionsValid = useOptionDrafts(draftsAreValid);
+  const [tried, setTried] = useState(false);
+  const [starting, setStarting] = useState(false);
+  useEffect(() => clearDrafts, []);
+
+  const { session } = state;
+  const started = session.status !== 'setup';
+  const missing = [
+    ...missingForStart(state).map(explain),
+    ...(optionsValid ? [] : ['Correct the marked fields in Options']),
+  ];
+
+  async function start() {
+    setTried(true);
+    if (missing.length > 0) return;
+    setStarting(true);
+    await startSession();
+    setStarting(false);
+  }
+
+  const pills = [
+    plural(activePlayers(state).length, 'player'),
+    plural(state.plan.length, 'court'),
+    MODE_TEXT[session.mode].label,
+  ];
+  return (
+    <Screen>
+      <Header
+        label="Session Setup"
+        title={session.name}
+        back={started ? toBoard(navigation) : TO_HOME}
+        pills={pills.map((label) => (
+          <Pill key={label} label={label} />
+        ))}
+      >
+        <Row style={{ flexGrow: 1 }}>
+          <Button grow kind="onNavy" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
+          {!started && <Button grow kind="primary" label="Start session" disabled={starting} onPress={start} />}
+        </Row>
+      </Header>
+      <ConnectionBanners />
+      {tried && missing.length > 0 && <Banner tone="warning" title="Not ready to start" detail={missing.join('\n')} />}
+      <Tabs.Navigator {...STACK_PROPS} backBehavior="none" tabBar={(props) => <SetupTabBar {...props} />}>
+        <Tabs.Screen name="Players" component={PlayersTab} />
+        <Tabs.Screen name="Pools" component={PoolsTab} />
+        <Tabs.Screen name="Courts" component={CourtsTab} />
+        <Tabs.Screen name="Options" component={OptionsTab} />
+      </Tabs.Navigator>
+    </Screen>
+  );
+}

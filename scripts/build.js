@@ -1,0 +1,46 @@
+// Builds dist/: the web app, and the backend bundled into one file. Each is rebuilt only when its sources changed.
+import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { expo, filesUnder, inRoot, whenChanged } from './lib/run.js';
+
+const WEB = inRoot('dist/web');
+const CORE = filesUnder(inRoot('core')).filter(
+  (file) => !/[\\/](tests|node_modules)[\\/]/.test(file.slice(inRoot('core').length)),
+);
+const sources = (...paths) => [
+  ...CORE,
+  ...['package-lock.json', 'scripts/build.js', ...paths].flatMap((path) => filesUnder(inRoot(path))),
+];
+
+function buildWebApp() {
+  console.error('Building the web app. This takes about a minute.');
+  rmSync(inRoot('dist/.web'), { force: true });
+  expo(['export', '--platform', 'web', '--output-dir', WEB]);
+  copyFileSync(inRoot('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), `${WEB}/canvaskit.wasm`);
+  // Browsers accept Brotli only over HTTPS, and a gym's hub is plain HTTP.
+  for (const file of filesUnder(WEB).filter((name) => /\.(js|wasm)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
+const bundleBackend = () =>
+  build({
+    entryPoints: [inRoot('backend/src/cli.js')],
+    outfile: inRoot('dist/classroom-scorer.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    external: ['bufferutil', 'utf-8-validate'],
+    // The bundled CommonJS libraries require Node's own modules.
+    banner: { js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);" },
+  });
+
+const app = ['src', 'assets', 'public', 'index.js', 'app.json', 'metro.config.js', 'babel.config.js'].map(
+  (path) => `frontend/${path}`,
+);
+const publicSettings = Object.entries(process.env).filter(([name]) => name === 'EXPO_PUBLIC_HUB');
+
+mkdirSync(inRoot('dist'), { recursive: true });
+await whenChanged(inRoot('dist/.web'), { files: sources(...app), values: publicSettings }, buildWebApp);
+await whenChanged(inRoot('dist/.backend'), { files: sources('backend/src') }, bundleBackend);
