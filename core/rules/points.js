@@ -27,7 +27,7 @@ const atpChanges = (facts) => transfer(atpChange(facts));
 /** For each mode, `[winner's change, loser's change]` before any bonus. */
 const CHANGES = { atp: atpChanges, allPoints: allPointsChanges, style: styleChanges, bonusRace: atpChanges };
 
-function contractBonus(bonus, contract, score, bonusValue) {
+export function contractBonus(bonus, contract, score, bonusValue) {
   if (bonus === 'offensive') return score >= contract ? 2 * bonusValue : -bonusValue;
   return bonus === 'defensive' && score >= contract ? bonusValue : 0;
 }

@@ -77,7 +77,7 @@ const RELAY_TO_HOST = {
 };
 
 const sync = z.object({ epoch: count, seal: z.nullable(key), pass: z.nullable(key) });
-const commandHeader = z.object({ seq: count, after: count, ago: time });
+const commandHeader = z.object({ seq: count, after: count, ago: time, sent: time });
 
 const TO_GUEST = {
   denied,

@@ -58,7 +58,7 @@ export function createGuest({ key, sessionId, code, record, slot, env }) {
   function flush(now = clock.now()) {
     if (queue.entries().length === 0 || !contact.maySend()) return;
     const held = contact.standing === 'synced' && replica.confirmed.session.status === 'paused';
-    if (!held) queue.flush(contact.send, now, sendable(contact.standing));
+    if (!held) queue.flush(contact.send, { now, offset: replica.offset }, sendable(contact.standing));
   }
 
   function changed({ save, now }) {

@@ -53,7 +53,7 @@ export function createQueue(saved, clock) {
     },
 
     /** Sends the wanted commands that are not on their way, as far as the pace allows. */
-    flush(send, now, wanted) {
+    flush(send, { now, offset }, wanted) {
       let after = 0;
       for (const entry of entries) {
         if (!wanted(entry)) continue;
@@ -61,7 +61,8 @@ export function createQueue(saved, clock) {
           if (!pace.take()) return;
           entry.seq ??= seq += 1;
           sentAt.set(entry, clock.uptime());
-          send(encode(entry.type, { seq: entry.seq, after, ago: Math.max(0, now - entry.at), payload: entry.payload }));
+          const times = { ago: Math.max(0, now - entry.at), sent: Math.max(0, now + offset) };
+          send(encode(entry.type, { seq: entry.seq, after, ...times, payload: entry.payload }));
         }
         after = entry.seq;
       }

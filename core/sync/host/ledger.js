@@ -4,6 +4,11 @@ import { applyEvent } from '../../session/reducer.js';
 import { TEACHER, seated } from '../../session/state.js';
 import { steadyTime } from '../clock.js';
 
+const USUAL_TRANSIT_MS = 1000;
+
+/** A command says how long it waited on its tablet. It may then have waited in the socket of a sleeping host too. */
+const ageOf = ({ ago, sent }, arrival) => ago + (arrival - sent > USUAL_TRANSIT_MS ? arrival - sent : 0);
+
 /** The authority: judges commands, numbers their events and saves. It knows nothing of sockets. */
 export function createLedger({ record, slot, clock, onChange }) {
   const now = steadyTime(clock, record.extra.time);
@@ -44,13 +49,14 @@ export function createLedger({ record, slot, clock, onChange }) {
 
     /** Judges a guest's command. Returns null, leaving it in the guest's queue, when it cannot be judged yet. */
     fromGuest(deviceId, command) {
-      const { seq, after, ago } = command;
+      const { seq, after } = command;
       const judged = ledger.seqOf(deviceId);
       // A result is recognised by its ticket and not by its number, which a tablet with failing storage could reuse.
       if (seq <= judged && !carriesResult(command)) return {};
       if (after > judged) return null;
 
       const arrival = now();
+      const ago = ageOf(command, arrival);
       const at = Math.max(cursors.get(deviceId)[2], arrival - ago);
       const verdict = run(command, { actor: deviceId, at, receivedAt: ago > 0 ? arrival : null });
       if (verdict.refusal === 'tooManyUndecided') return null;

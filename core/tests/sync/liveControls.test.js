@@ -172,3 +172,17 @@ test('a long offline queue drains in order without tripping the rate limit', asy
   expect(results(teacher)).toEqual(Array.from({ length: 450 }, (_, count) => `E 500-${count} B`));
   expect([...statuses]).toEqual(['live']);
 });
+
+test('a result that was held up on its way to the host is late too, so entering it again is a conflict', async () => {
+  const match = start(one, 'E-B');
+  await pass(60_000);
+  const endedAt = teacher.tablet.now();
+  teacher.transport.faults.delay = () => 2400;
+  finish(one, match);
+  await pass(10);
+  teacher.transport.faults.delay = () => 1;
+  await pass(5000);
+  expect(Math.abs(teacher.state().history[0].endedAt - endedAt)).toBeLessThan(10);
+  play(teacher, 'E>B');
+  expect([results(teacher), listed(teacher)]).toEqual([['E 21-10 B'], ['E 21-10 B: duplicate']]);
+});

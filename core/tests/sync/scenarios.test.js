@@ -307,7 +307,7 @@ test("17: a guest has none of the teacher's powers, nor another tablet's", async
   const answers = [];
   two.transport.faults.tamper = (frame, way) =>
     way === 'down' && frame.includes('rejected') ? answers.push(JSON.parse(frame).reason) && [] : [frame];
-  const send = (type, seq, payload) => two.transport.send(encode(type, { seq, after: 0, ago: 0, payload }));
+  const send = (type, seq, payload) => two.transport.send(encode(type, { seq, after: 0, ago: 0, sent: 0, payload }));
   send('settingsChanged', 1, { basePoints: 99 });
   send('matchHandedOver', 2, { matchId, deviceId: two.id });
   send('scoreChanged', 3, { matchId, scoreA: 21, scoreB: 0 });

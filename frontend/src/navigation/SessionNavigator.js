@@ -1,14 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { SessionGate } from '../components/session/SessionGate';
 import { BoardScreen } from '../screens/BoardScreen';
-import { ExportScreen } from '../screens/ExportScreen';
 import { NewMatchScreen } from '../screens/NewMatchScreen';
-import { ResultsScreen } from '../screens/ResultsScreen';
 import { ScoringScreen } from '../screens/ScoringScreen';
-import { SetupScreen } from '../screens/setup/SetupScreen';
-import { TabletsScreen } from '../screens/TabletsScreen';
 import { useIsTeacher, useSessionPart } from '../stores/session.store';
 import { STACK_PROPS } from './stackOptions';
+import { ExportScreen, ResultsScreen, SetupScreen, TabletsScreen, fetchTeacherCode } from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -16,6 +14,7 @@ const Stack = createNativeStackNavigator();
 function Screens() {
   const teacher = useIsTeacher();
   const started = useSessionPart(({ session }) => session.status !== 'setup');
+  useEffect(() => void (teacher && fetchTeacherCode()), [teacher]);
   return (
     <Stack.Navigator {...STACK_PROPS}>
       {started && (

@@ -13,10 +13,10 @@ function rankingTables(state) {
   const { session, pools } = state;
   const capped = session.matchCap !== null;
   const columns = [
-    figures('Rank', 1),
-    words('Name', 7),
-    figures('Points', 2),
-    figures('Played', 2),
+    figures('#', 1.5),
+    words('Name', 6),
+    figures('Points', 2.4),
+    figures('Played', 2.6),
     ...(capped ? [figures('Left', 2)] : []),
   ];
   const rowOf = (player) => [

@@ -33,12 +33,7 @@ export function BoardScreen({ navigation }) {
     );
   }
 
-  const alerts = (
-    <>
-      <ConnectionBanners />
-      {teacher ? <TeacherAlerts navigation={navigation} /> : <GuestAlerts navigation={navigation} />}
-    </>
-  );
+  const alerts = teacher ? <TeacherAlerts navigation={navigation} /> : <GuestAlerts navigation={navigation} />;
   const actions = teacher && <TeacherActions navigation={navigation} />;
   const newMatch = (
     <Button kind="primary" label="New match" disabled={!canStart} onPress={() => navigation.navigate('NewMatch')} />
@@ -55,6 +50,7 @@ export function BoardScreen({ navigation }) {
           <RankingCard />
           <ResultsFeed count={8} />
         </Scroller>
+        <ConnectionBanners />
         {newMatch}
       </Screen>
     );
@@ -69,6 +65,7 @@ export function BoardScreen({ navigation }) {
           {actions}
         </Stack>
         <Stack grow>
+          <ConnectionBanners />
           {alerts}
           <RankingCard fill />
           {newMatch}

@@ -62,17 +62,16 @@ export function ExportScreen({ navigation }) {
     setBusy(false);
   }
 
+  function show(next) {
+    setKind(next);
+    setOutcome(null);
+  }
+
   const undrawn = kind === 'plan' && !drawings;
   return (
     <Screen narrow>
       <Header label="Export" title={state.session.name} back={toBoard(navigation)} />
-      <Segments
-        label="What to export"
-        options={optionsOf(REPORT_KINDS)}
-        value={kind}
-        disabled={busy}
-        onChange={(next) => [setKind(next), setOutcome(null)]}
-      />
+      <Segments label="What to export" options={optionsOf(REPORT_KINDS)} value={kind} disabled={busy} onChange={show} />
       <Scroller>
         {undrawn && (
           <Banner

@@ -11,9 +11,9 @@ import { Row } from '../components/ui/Stack';
 import { Type } from '../components/ui/Type';
 import { useDialog } from '../hooks/useDialog';
 import { goToSession } from '../navigation/moves';
+import { fetchTeacherCode } from '../navigation/teacherScreens';
 import { chooseSaveFile, createSession, openSaveFile, refreshLibrary, useLibrary } from '../stores/library.store';
 import { sampleClassCommands } from '../stores/sampleClass';
-import { loadClassListReader } from '../stores/setup.actions';
 import { day } from '../text/format';
 
 const REPLACING = {
@@ -30,8 +30,7 @@ export function HomeScreen({ navigation }) {
   useFocusEffect(
     useCallback(() => {
       refreshLibrary();
-      // Fetched now, so that a teacher can still import a class if the server goes away.
-      loadClassListReader().catch(() => {});
+      fetchTeacherCode();
     }, []),
   );
 

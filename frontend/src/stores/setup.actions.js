@@ -9,13 +9,11 @@ import { act, currentState, explain } from './session.store';
 
 // Each change returns the reason if it is refused, and otherwise null.
 
-export const loadClassListReader = () => import('../services/classListReader');
-
 /** Reads a class list that the user picks. The value is its table, or null if they cancel. */
 export const chooseClassList = () =>
   attempt(async () => {
     const file = await pickFile();
-    return file && (await loadClassListReader()).readClassList(file);
+    return file && (await import('../services/classListReader')).readClassList(file);
   }, 'The file could not be read.');
 
 export const importClassList = (preview) => act('rosterChanged', importPayload(preview, currentState().pools, uuid));

@@ -56,7 +56,7 @@ export const PALETTES = {
     text: '#F1F5F9',
     muted: '#A3B1C6',
     info: '#93C5FD',
-    infoSoft: '#172A52',
+    infoSoft: '#1D3668',
     infoLine: '#2B4A85',
     success: '#86EFAC',
     successSoft: '#0F3320',

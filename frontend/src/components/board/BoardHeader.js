@@ -1,10 +1,10 @@
 import { countedResults } from '@scorer/core/session/state';
 import { useDialog } from '../../hooks/useDialog';
 import { TO_HOME } from '../../navigation/moves';
+import { InviteDialog } from '../../navigation/teacherScreens';
 import { useIsTeacher, useSessionPart, useView } from '../../stores/session.store';
 import { useTheme } from '../../styles/theme';
 import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
-import { InviteDialog } from '../teacher/InviteDialog';
 import { Header, StatTile } from '../ui/Header';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';

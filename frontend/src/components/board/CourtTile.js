@@ -85,13 +85,11 @@ export const CourtTile = memo(function CourtTile({ courtId, number, width, heigh
   );
   const note = warning ?? (mine ? 'yours' : null);
   const Tile = tappable || canStart ? Touchable : View;
-  const playing = matchId && `${fullName(a)} ${scoreA}, ${fullName(b)} ${scoreB}`;
   const narrow = width < 175;
   return (
     <Tile
       testID={`court-${number}`}
       role={Tile === View ? 'group' : 'button'}
-      aria-label={dotted(`Court ${number}`, playing ?? 'Free', note)}
       onPress={() => onPress({ courtId, matchId, mine })}
       style={[styles.tile, matchId ? styles.playing : styles.free, warning && styles.stale]}
     >

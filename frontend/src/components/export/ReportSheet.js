@@ -6,11 +6,13 @@ import { CourtNumber, courtBox } from '../setup/CourtNumber';
 import { Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
 
-const WIDTH = 720;
 const PADDING = 24;
 
+/** A phone gets a narrow sheet where the content allows it, so that the preview needs no sideways scrolling. */
+const widthFor = ({ tables }, phone) => (phone && tables.every(({ columns }) => columns.length <= 5) ? 360 : 720);
+
 const useStyles = themedStyles(({ colors }) => ({
-  sheet: { width: WIDTH, padding: PADDING, backgroundColor: colors.surface },
+  sheet: { padding: PADDING, backgroundColor: colors.surface },
   row: { flexDirection: 'row', paddingVertical: 5, borderBottomWidth: 1, borderBottomColor: colors.border },
 }));
 
@@ -43,10 +45,10 @@ function Table({ table: { heading, columns, rows } }) {
   );
 }
 
-function Plan({ plan, drawings }) {
+function Plan({ plan, drawings, width }) {
   const { colors } = useTheme();
   const bounds = planBounds(plan);
-  const cell = Math.min(100, Math.floor((WIDTH - 2 * PADDING) / bounds.width));
+  const cell = Math.min(100, Math.floor(width / bounds.width));
   const uri = useMemo(() => drawings.planImage(plan, 2 * cell, colors), [drawings, plan, cell, colors]);
   const size = { width: bounds.width * cell, height: bounds.height * cell };
   return (
@@ -63,14 +65,15 @@ function Plan({ plan, drawings }) {
 
 function Sheet({ ref, report: { title, subtitle, tables, plan }, drawings }) {
   const { sheet } = useStyles();
+  const width = widthFor({ tables }, useTheme().phone);
   return (
-    <Stack ref={ref} collapsable={false} style={sheet}>
+    <Stack ref={ref} collapsable={false} style={[sheet, { width }]}>
       <Type variant="title">{title}</Type>
       <Type color="muted">{subtitle}</Type>
       {tables.map((table, index) => (
         <Table key={index} table={table} />
       ))}
-      {plan && drawings && <Plan plan={plan} drawings={drawings} />}
+      {plan && drawings && <Plan plan={plan} drawings={drawings} width={width - 2 * PADDING} />}
     </Stack>
   );
 }

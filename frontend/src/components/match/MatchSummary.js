@@ -1,5 +1,6 @@
 import { contractRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
+import { contractBonus } from '@scorer/core/rules/points';
 import { useState } from 'react';
 import { beginMatch } from '../../stores/match.actions';
 import { explain } from '../../stores/session.store';
@@ -20,7 +21,7 @@ const BONUS_OPTIONS = [
 ];
 
 function BonusForm({ player, session: { bonusValue, winningScore }, bet, error, onChange }) {
-  const stakes = bet.bonus === 'offensive' ? [2 * bonusValue, -bonusValue] : [bonusValue, 0];
+  const worth = (score) => contractBonus(bet.bonus, 1, score, bonusValue);
   return (
     <>
       <Segments
@@ -32,7 +33,7 @@ function BonusForm({ player, session: { bonusValue, winningScore }, bet, error, 
       <Field
         label={`Contract, from 1 to ${winningScore}`}
         aria-label={`Contract for ${fullName(player)}`}
-        hint={`Reach this score for ${signed(stakes[0])}. Miss it for ${stakes[1] ? signed(stakes[1]) : 'nothing'}.`}
+        hint={`Reach this score for ${signed(worth(1))}. Missing it costs ${-worth(0) || 'nothing'}.`}
         error={error}
         inputMode="numeric"
         value={bet.text}

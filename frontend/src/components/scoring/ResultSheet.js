@@ -3,7 +3,7 @@ import { drawRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { previewResult } from '@scorer/core/session/preview';
 import { playersOf } from '@scorer/core/session/state';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { submitResult } from '../../stores/match.actions';
@@ -16,6 +16,9 @@ import { Button } from '../ui/Button';
 import { useCardStyles } from '../ui/Card';
 import { Row, Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
+
+/** Submit appears where End match was, so the second half of a double tap must not press it. */
+const DOUBLE_TAP_MS = 400;
 
 const useStyles = themedStyles(({ colors }) => ({
   ground: {
@@ -46,6 +49,11 @@ export function ResultSheet({ match, onClose }) {
   const { bottom, top } = useSafeAreaInsets();
   const state = useStateBetweenTaps();
   const [problem, setProblem] = useState(null);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const draw = explain(drawRefusal(match));
   const { deltaA, deltaB } = draw ? {} : previewResult(state, match);
   const [a, b] = playersOf(state, match);
@@ -92,7 +100,7 @@ export function ResultSheet({ match, onClose }) {
               large
               kind="primary"
               label="Submit"
-              disabled={Boolean(draw)}
+              disabled={Boolean(draw) || !armed}
               onPress={() => setProblem(submitResult(match.id))}
             />
           </Row>

@@ -33,7 +33,6 @@ export const ScoreZone = memo(function ScoreZone({ matchId, side, player, score,
     <Pressable
       testID={`score-${side.toLowerCase()}`}
       role="button"
-      aria-label={`${fullName(player)}, ${score}. Add a point`}
       disabled={locked}
       onLayout={onLayout}
       onPress={() => scorePoint(matchId, side)}
@@ -45,7 +44,13 @@ export const ScoreZone = memo(function ScoreZone({ matchId, side, player, score,
       <Type color="onSolid" centre numberOfLines={2}>
         {note}
       </Type>
-      <Type variant="figure" color="onSolid" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+      <Type
+        variant="figure"
+        color="onSolid"
+        testID={`points-${side.toLowerCase()}`}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.15 }}
+      >
         {score}
       </Type>
       <Type color="onSolid">{locked ? 'Scoring has stopped' : 'Tap to add a point'}</Type>

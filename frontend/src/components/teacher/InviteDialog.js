@@ -28,19 +28,20 @@ export function InviteDialog({ onClose }) {
   const origins = useLoaded(useCallback(() => link.origins(), [link]));
   const [chosen, choose] = useState(null);
   const [opener, setOpener] = useState('browser');
-  const hasServer = serverFor(routeOf(name)) !== null;
-  const origin = chosen ?? origins?.[0];
-  const url = origin && (hasServer && opener === 'browser' ? browserLink : appLink)(origin, code);
+  const server = serverFor(routeOf(name));
+  const unreachable = origins !== undefined && !origins?.length;
+  const origin = chosen ?? (unreachable ? server : origins?.[0]);
+  const url = origin && (server && opener === 'browser' ? browserLink : appLink)(origin, code);
   return (
     <Dialog title="Join this session" closeLabel="Done" onClose={onClose}>
       <Type variant="figure" centre style={{ fontSize: 44, lineHeight: 52, letterSpacing: 6 }}>
         {code}
       </Type>
-      {origins !== undefined && !origin && (
+      {unreachable && (
         <Banner
           tone="warning"
           title="There is no address that other tablets can reach"
-          detail={hasServer ? NO_ADDRESS.server : NO_ADDRESS.tablet}
+          detail={server ? NO_ADDRESS.server : NO_ADDRESS.tablet}
         />
       )}
       {origin && (
@@ -51,8 +52,8 @@ export function InviteDialog({ onClose }) {
           <Type centre selectable>
             Scan it with the camera, or use the address <Type variant="strong">{plain(origin)}</Type> and the code.
           </Type>
-          {hasServer && <Segments label="Open" options={OPENERS} value={opener} onChange={setOpener} />}
-          {origins.length > 1 && (
+          {server && <Segments label="Open" options={OPENERS} value={opener} onChange={setOpener} />}
+          {origins?.length > 1 && (
             <Segments
               label="Address"
               options={origins.map((value) => ({ value, label: plain(value) }))}

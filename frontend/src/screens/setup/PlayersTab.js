@@ -41,12 +41,13 @@ export function PlayersTab() {
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
   const [outcome, setOutcome] = useState(null);
+  const players = playersByName(state);
   const columns = phone ? 1 : wide ? 3 : 2;
 
-  function onImported({ players, skipped }) {
+  function onImported({ players: added, skipped }) {
     setOutcome({
       tone: 'success',
-      title: `${plural(players.length, 'player')} imported`,
+      title: `${plural(added.length, 'player')} imported`,
       detail: skipped > 0 && `${plural(skipped, 'row')} skipped`,
     });
   }
@@ -68,8 +69,8 @@ export function PlayersTab() {
         key={columns}
         numColumns={columns}
         initialNumToRender={40}
-        style={{ margin: -4 }}
-        data={playersByName(state)}
+        style={players.length > 0 && { margin: -4 }}
+        data={players}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, padding: 4 }}>
             <PlayerRow player={item} pools={state.pools} started={state.session.status !== 'setup'} open={open} />

@@ -1,0 +1,47 @@
+import axe from 'axe-core';
+import { byId } from './support/screens.js';
+import { useGym } from './support/testing.js';
+import { takeTour } from './support/tour.js';
+
+const gym = useGym();
+
+async function seriousFindings(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  return serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+const smallTargets = (page) =>
+  page.locator('button, input, [role=tab], [role=radio]').evaluateAll((controls) =>
+    controls
+      .filter((control) => !control.dataset.testid?.startsWith('plan-court'))
+      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48)
+      .map((control) => `small target: ${control.ariaLabel ?? control.innerText}`),
+  );
+
+async function hiddenCourts(page) {
+  const [hall, last] = [await byId(page, 'hall').boundingBox(), await byId(page, 'court-14').boundingBox()];
+  return last.y + last.height > Math.min(hall.y + hall.height + 1, 768) ? ['court 14 is out of sight'] : [];
+}
+
+test.each([
+  [1024, 768, 'light'],
+  [768, 1024, 'dark'],
+  [390, 844, 'light'],
+])(
+  'every screen at %i x %i, %s',
+  async (width, height, colorScheme) => {
+    const findings = [];
+    await takeTour(gym, { viewport: { width, height }, colorScheme }, async (name, page) => {
+      const layout = name === 'board' && width === 1024 ? await hiddenCourts(page) : [];
+      findings.push(
+        ...[...(await seriousFindings(page)), ...(await smallTargets(page)), ...layout].map(
+          (found) => `${name}: ${found}`,
+        ),
+      );
+    });
+    expect(findings).toEqual([]);
+  },
+  240_000,
+);

@@ -1,0 +1,28 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { inRoot } from '../../scripts/lib/run.js';
+
+/** Runs the built command on loopback, as its own process. */
+export async function startBackend({ port = 0, env, command = inRoot('dist/classroom-scorer.js') } = {}) {
+  const child = spawn(process.execPath, [command], {
+    env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  let output = '';
+  const listening = new Promise((resolve) => {
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      const found = /127\.0\.0\.1:(\d+)/.exec(output);
+      if (found) resolve(Number(found[1]));
+    });
+  });
+  const ownPort = await Promise.race([listening, exited.then(() => null)]);
+  if (ownPort === null) throw new Error('The backend did not start');
+
+  async function kill(signal = 'SIGKILL') {
+    child.kill(signal);
+    return (await exited)[0];
+  }
+  return { port: ownPort, origin: `http://127.0.0.1:${ownPort}`, pid: child.pid, output: () => output, kill };
+}

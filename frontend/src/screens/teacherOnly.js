@@ -1,0 +1,6 @@
+// What only a teacher's tablet shows. Import it through navigation/teacherScreens.
+export { InviteDialog } from '../components/teacher/InviteDialog';
+export { ExportScreen } from './ExportScreen';
+export { ResultsScreen } from './ResultsScreen';
+export { SetupScreen } from './setup/SetupScreen';
+export { TabletsScreen } from './TabletsScreen';
