@@ -2,7 +2,7 @@
 import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
-import { expo, filesUnder, inRoot, whenChanged } from './lib/run.js';
+import { expoCommand, filesUnder, inRoot, run, whenChanged } from './lib/run.js';
 
 const WEB = inRoot('dist/web');
 const CORE = filesUnder(inRoot('core')).filter(
@@ -16,7 +16,7 @@ const sources = (...paths) => [
 function buildWebApp() {
   console.error('Building the web app. This takes about a minute.');
   rmSync(inRoot('dist/.web'), { force: true });
-  expo(['export', '--platform', 'web', '--output-dir', WEB]);
+  run(...expoCommand(['export', '--platform', 'web', '--output-dir', WEB]));
   copyFileSync(inRoot('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), `${WEB}/canvaskit.wasm`);
   // Browsers accept Brotli only over HTTPS, and a gym's hub is plain HTTP.
   for (const file of filesUnder(WEB).filter((name) => /\.(js|wasm)$/.test(name))) {

@@ -41,8 +41,8 @@ export const ensureInstalled = (folder = ROOT, flags = []) =>
     npm(['ci', '--include=dev', '--no-audit', '--no-fund', ...flags], { cwd: folder });
   });
 
-/** Runs the Expo CLI in frontend/. */
-export function expo(args, options) {
+/** The command, arguments and options that run the Expo CLI in frontend/. */
+export function expoCommand(args) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  run(process.execPath, [inRoot('node_modules/expo/bin/cli'), ...args], { cwd: inRoot('frontend'), env, ...options });
+  return [process.execPath, [inRoot('node_modules/expo/bin/cli'), ...args], { cwd: inRoot('frontend'), env }];
 }

@@ -11,7 +11,7 @@ const FINAL_DENIALS = ['badKey', 'notFound', 'tooManyTries', 'replaced'];
  */
 export function createContact({ key, sessionId, code, env, replica, onMessage, onChange, onReplaced }) {
   const { clock } = env;
-  const greeting = { protocol: PROTOCOL, run: newTicket(env.randomBytes), key, deviceId: deviceIdOf(key), sessionId };
+  const greeting = { protocol: PROTOCOL, run: newTicket(env.randomBytes), key, deviceId: deviceIdOf(key) };
   const contact = { standing: null, away: [], notice: null };
   let connection = null;
   let heardAt = clock.uptime();
@@ -56,7 +56,8 @@ export function createContact({ key, sessionId, code, env, replica, onMessage, o
   }
 
   function onOpen() {
-    connection.send(encode('join', replica.pass ? greeting : { ...greeting, code }));
+    const where = replica.confirmed ? { sessionId: replica.confirmed.session.id } : { sessionId, code };
+    connection.send(encode('join', { ...greeting, ...where }));
     ask();
   }
 

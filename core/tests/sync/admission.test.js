@@ -20,8 +20,13 @@ function overhear(device) {
   return frames;
 }
 
-test('the code alone admits a tablet at once, and an unknown one is not found', async () => {
-  expect((await room.addGuest({ sessionId: undefined })).view().connection).toBe('live');
+test('the code alone admits a tablet at once and for good, and an unknown one is not found', async () => {
+  const guest = await room.addGuest({ sessionId: undefined });
+  expect(guest.view().connection).toBe('live');
+  room.hub.kill();
+  room.hub.restart();
+  await pass(1000);
+  expect(guest.view().connection).toBe('live');
   expect((await room.addGuest({ sessionId: undefined, code: 'AAAAAA' })).view().connection).toBe('notFound');
 });
 

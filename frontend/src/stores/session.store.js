@@ -6,15 +6,23 @@ import { saveName } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
 import { run } from './running';
 
+const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
+
 /** The session on screen. `view` is its tablet's (see core/sync/tablet.js), the offline queue's state included. */
-export const useSessionStore = create(() => ({ name: null, session: null, view: null, problem: null }));
+export const useSessionStore = create(() => NOTHING_SHOWN);
 
 let unsubscribe = null;
 
+/** Takes the session off the screen. It keeps running. */
+export function hideSession() {
+  unsubscribe?.();
+  useSessionStore.setState(NOTHING_SHOWN);
+}
+
 export async function showSession(place) {
   const name = saveName(place);
-  unsubscribe?.();
-  useSessionStore.setState({ name, session: null, view: null, problem: null });
+  hideSession();
+  useSessionStore.setState({ name });
   const { value: session, problem } = await attempt(() => run(place), STORAGE_FAILED);
   if (useSessionStore.getState().name !== name) return;
   if (problem) return useSessionStore.setState({ problem });

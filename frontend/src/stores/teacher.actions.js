@@ -6,7 +6,7 @@ import { reserveCode } from '../services/hubApi';
 import { fileName } from '../text/format';
 import { attempt } from './attempt';
 import { routeOf, setRoute } from './memory.store';
-import { act, currentSession } from './session.store';
+import { currentSession } from './session.store';
 
 /** A server hands out a code that is free there. Without one, the session keeps the code that it drew itself. */
 export async function startSession() {
@@ -14,7 +14,7 @@ export async function startSession() {
   const server = serverFor(routeOf(name));
   const { code } = server ? await reserveCode(server, key) : {};
   if (CODE_PATTERN.test(code)) tablet.setCode(code);
-  return act('statusChanged', { status: 'live' });
+  tablet.act('statusChanged', { status: 'live' });
 }
 
 /** Shares through this server from now on, or through this tablet if it is null. */

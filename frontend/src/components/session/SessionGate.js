@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { goHome } from '../../navigation/moves';
 import { keepAwake } from '../../services/platform';
 import { saveName } from '../../services/savedSessions';
-import { showSession, useSessionStore } from '../../stores/session.store';
+import { hideSession, showSession, useSessionStore } from '../../stores/session.store';
 import { NOTICES } from '../../text/connection';
 import { requestTag } from '../../text/labels';
 import { Button } from '../ui/Button';
@@ -23,7 +23,10 @@ export function SessionGate({ role, sessionId, children }) {
   const stage = useSessionStore((store) => stageOf(store, saveName({ role, sessionId })));
   const problem = useSessionStore((store) => store.problem);
   const deviceId = useSessionStore((store) => store.view?.deviceId);
-  useEffect(() => void showSession({ role, sessionId }), [role, sessionId]);
+  useEffect(() => {
+    showSession({ role, sessionId });
+    return hideSession;
+  }, [role, sessionId]);
   useEffect(() => keepAwake('session'), []);
 
   if (stage === 'ready') return children;

@@ -35,14 +35,18 @@ function upgrade(relay, wire, request, address) {
   return { feed: (bytes) => driver.parse(bytes), end };
 }
 
-/** Serves one TCP connection: one HTTP request, or a WebSocket. */
-export function serveConnection(socket, hub) {
+/** Serves one TCP connection: one HTTP request, or a WebSocket. Its wire is in `wires` for as long as it lasts. */
+export function serveConnection(socket, hub, wires) {
   const address = socket.remoteAddress;
   const parser = new HTTPParser(HTTPParser.REQUEST);
   let body = Buffer.alloc(0);
   let request = null;
   let webSocket = null;
-  const wire = createWire(socket, () => webSocket?.end());
+  const wire = createWire(socket, () => {
+    wires.delete(wire);
+    webSocket?.end();
+  });
+  wires.add(wire);
 
   function respond(answer) {
     wire.write(responseBytes(answer));

@@ -6,18 +6,21 @@ import { AppState, Platform } from 'react-native';
 import { announceHub } from '../discovery';
 import { env } from '../environment';
 import { keepAwake } from '../platform';
+import { serveConnection } from './connection';
 import { createInProcessTransport } from './inProcessTransport';
 import { createListener } from './listener';
 
 export function startTabletHub(sessionId) {
   const relay = createRelay(env);
+  const wires = new Set();
   let withdraw = null;
 
   function onPort(port) {
     withdraw?.();
     withdraw = port && announceHub(port, sessionId);
   }
-  const listener = createListener({ hub: { relay, randomBytes: env.randomBytes }, onPort });
+  const onConnection = (socket) => serveConnection(socket, { relay, randomBytes: env.randomBytes }, wires);
+  const listener = createListener({ onConnection, onPort });
   const letSleep = keepAwake('hub');
 
   // iOS kills a listening socket in the background without telling the app, so it is closed first and opened anew.
@@ -39,6 +42,7 @@ export function startTabletHub(sessionId) {
       appState.remove();
       letSleep();
       relay.stop();
+      for (const wire of wires) wire.finish();
       listener.close();
     },
   };

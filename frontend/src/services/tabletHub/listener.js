@@ -1,12 +1,11 @@
 import { DEFAULT_PORT } from '@scorer/core/sync/origins';
 import TcpSocket from 'react-native-tcp-socket';
-import { serveConnection } from './connection';
 
 const PORTS_TO_TRY = 10;
 const RETRY_MS = 1000;
 
 /** Keeps a TCP port open for the hub. It takes the next one if its own is busy, and calls `onPort` at each change. */
-export function createListener({ hub, onPort }) {
+export function createListener({ onConnection, onPort }) {
   let preferred = DEFAULT_PORT;
   let server = null;
   let port = null;
@@ -20,7 +19,7 @@ export function createListener({ hub, onPort }) {
   function listen(attempt) {
     const own = TcpSocket.createServer((socket) => {
       reachedAt = socket.localAddress;
-      serveConnection(socket, hub);
+      onConnection(socket);
     });
     server = own;
     own.on('listening', () => {

@@ -1,0 +1,10 @@
+import { httpContract, overTheNetwork, relayContract } from '@scorer/core/tests/support/relayContract';
+import WebSocket from 'ws';
+import { readSettings } from '../src/config/settings.js';
+import { startServer } from '../src/server.js';
+
+relayContract(async () => {
+  const { port, stop } = await startServer(readSettings({ HOST: '127.0.0.1', PORT: '0' }));
+  return { ...overTheNetwork(`http://127.0.0.1:${port}`, { WebSocket, fetch }), stop };
+});
+httpContract();

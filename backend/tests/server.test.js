@@ -1,0 +1,91 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { deviceIdOf, newKey } from '@scorer/core/ids';
+import { PROTOCOL, SOCKET_PATHS, encode } from '@scorer/core/sync/protocol';
+import { realEnv, until } from '@scorer/core/tests/support/realTimeClass';
+import pino from 'pino';
+import request from 'supertest';
+import WebSocket from 'ws';
+import { readSettings } from '../src/config/settings.js';
+import { startServer } from '../src/server.js';
+import { clientAddress, tabletOrigins } from '../src/services/network.service.js';
+
+const BUNDLE = `app-${'0'.repeat(32)}.js`;
+const onLoopback = (port) => readSettings({ HOST: '127.0.0.1', PORT: String(port) });
+let server, origin, log, webRoot;
+
+beforeEach(async () => {
+  webRoot = mkdtempSync(join(tmpdir(), 'web-'));
+  for (const name of ['index.html', BUNDLE]) writeFileSync(join(webRoot, name), name);
+  log = [];
+  server = await startServer(onLoopback(0), {
+    webRoot,
+    logger: pino({ level: 'info' }, { write: (line) => log.push(line) }),
+  });
+  origin = `http://127.0.0.1:${server.port}`;
+});
+
+afterEach(async () => {
+  await server.stop();
+  rmSync(webRoot, { recursive: true });
+});
+
+test('every page is the app, bundles are cached for good, and nothing demands HTTPS', async () => {
+  const page = await request(origin)
+    .get('/session/guest/x/board')
+    .accept('html')
+    .expect(200, 'index.html')
+    .expect('Cache-Control', 'no-cache');
+  expect(JSON.stringify(page.headers)).not.toMatch(/strict-transport|upgrade-insecure/);
+  await request(origin).get('/join/K7MP4X').expect(200, 'index.html');
+  await request(origin)
+    .get(`/${BUNDLE}`)
+    .expect(200)
+    .expect('Cache-Control', /immutable/);
+  await request(origin).get('/missing.js').accept('html').expect(404);
+});
+
+test('no code or key reaches the log', async () => {
+  const { code, key } = (await request(origin).post('/sessions')).body;
+  await request(origin).get(`/sessions/${code}`).expect(200);
+  await request(origin).get(`/join/${code}`).expect(200);
+  await request(origin).post('/sessions').send(`{"key":"${key}"`).expect(400);
+  await until(() => log.length === 4);
+  expect(log.join()).not.toMatch(new RegExp(`${code}|${key}`));
+});
+
+test('a guest that never reads is dropped before its backlog grows large', async () => {
+  const [hostKey, key] = [newKey(realEnv().randomBytes), newKey(realEnv().randomBytes)];
+  const [host, guest] = ['host', 'guest'].map((role) => new WebSocket(origin + SOCKET_PATHS[role]));
+  const heard = [];
+  host.on('message', (frame) => String(frame) === '.' || heard.push(JSON.parse(frame)));
+  await Promise.all([once(host, 'open'), once(guest, 'open')]);
+  host.send(encode('host', { protocol: PROTOCOL, run: 'run', key: hostKey, code: 'AAAAAA', name: 'Class', epoch: 0 }));
+  await until(() => heard.length === 1);
+  guest.send(encode('join', { protocol: PROTOCOL, run: 'run', key, deviceId: deviceIdOf(key), code: 'AAAAAA' }));
+  await until(() => heard.length === 2);
+  guest.pause();
+  for (let count = 0; count < 60; count += 1) host.send(`+${heard[1].link}:${'x'.repeat(500_000)}`);
+  await until(() => heard.length === 3);
+  expect(heard[2].type).toBe('left');
+  guest.terminate();
+});
+
+test('a busy port and a bad setting each get a clear message', async () => {
+  await expect(startServer(onLoopback(server.port))).rejects.toThrow(`Port ${server.port} is already in use`);
+  expect(() => readSettings({ PORT: 'eighty' })).toThrow('PORT cannot be "eighty"');
+});
+
+test("tablets are given the machine's real network first, and never loopback", () => {
+  const v4 = (address, internal = false) => [{ family: 'IPv4', address, internal }];
+  const interfaces = { lo: v4('127.0.0.1', true), docker0: v4('172.17.0.1'), wlan0: v4('192.168.1.20') };
+  expect(tabletOrigins('0.0.0.0', 3000, interfaces)).toEqual(['http://192.168.1.20:3000', 'http://172.17.0.1:3000']);
+  expect(tabletOrigins('127.0.0.1', 3000, interfaces)).toEqual([]);
+});
+
+test('a forwarded address is believed only behind a declared proxy', () => {
+  const call = { socket: { remoteAddress: '10.0.0.1' }, headers: { 'x-forwarded-for': 'forged, 198.51.100.7' } };
+  expect([0, 1].map((trustedProxies) => clientAddress(call, { trustedProxies }))).toEqual(['10.0.0.1', '198.51.100.7']);
+});

@@ -1,0 +1,89 @@
+// What can be checked of the native builds without a device: their configuration and their JavaScript bundles.
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { DISCOVERY_SERVICE } from '../core/sync/origins.js';
+import { expoCommand, filesUnder } from '../scripts/lib/run.js';
+
+async function expo(...args) {
+  const [command, commandArgs, options] = expoCommand(args);
+  const env = { ...options.env, NODE_ENV: 'production' };
+  return (await promisify(execFile)(command, commandArgs, { ...options, env, maxBuffer: 1e8 })).stdout;
+}
+
+describe('the introspected configuration', () => {
+  let ios, android;
+  beforeAll(
+    async () =>
+      ({ ios, android } = JSON.parse(await expo('config', '--type', 'introspect', '--json'))._internal.modResults),
+  );
+
+  test('Info.plist', () => {
+    const orientations = expect.arrayContaining([
+      'UIInterfaceOrientationPortrait',
+      'UIInterfaceOrientationLandscapeLeft',
+    ]);
+    expect(ios.infoPlist).toMatchObject({
+      NSLocalNetworkUsageDescription: expect.stringContaining("teacher's tablet"),
+      NSBonjourServices: expect.arrayContaining([`_${DISCOVERY_SERVICE.type}._${DISCOVERY_SERVICE.protocol}`]),
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSPhotoLibraryAddUsageDescription: expect.stringContaining('export'),
+      UISupportedInterfaceOrientations: orientations,
+      'UISupportedInterfaceOrientations~ipad': orientations,
+      UILaunchStoryboardName: 'SplashScreen',
+    });
+    expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('classroomscorer');
+    expect(ios.infoPlist).not.toHaveProperty('NSPhotoLibraryUsageDescription');
+  });
+
+  test('AndroidManifest.xml', () => {
+    const { application, 'uses-permission': permissions } = android.manifest.manifest;
+    const granted = permissions
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].split('.').at(-1));
+    expect(granted).toEqual(
+      expect.arrayContaining(['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'CHANGE_WIFI_MULTICAST_STATE']),
+    );
+    expect(granted.join()).not.toMatch(/READ_MEDIA|LOCATION|CAMERA/);
+    expect(application[0].$['android:usesCleartextTraffic']).toBe('true');
+    const [activity] = application[0].activity;
+    expect(activity.$['android:screenOrientation']).toBe('unspecified');
+    expect(JSON.stringify(activity['intent-filter'])).toContain('"android:scheme":"classroomscorer"');
+  });
+});
+
+test('both bundles are exported, with the in-app hub and nothing of Node or the browser', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'native-'));
+  try {
+    // The Hermes compiler is published for x64 only.
+    const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
+    await expo(
+      'export',
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--source-maps',
+      ...bytecode,
+      '--output-dir',
+      folder,
+    );
+    const maps = filesUnder(folder).filter((file) => file.endsWith('.map'));
+    expect(maps).toHaveLength(2);
+    for (const map of maps) {
+      const { sources } = JSON.parse(readFileSync(map, 'utf8'));
+      for (const part of ['sync/relay/relay.js', 'websocket-driver', 'shims/crypto.js', 'react-native-zeroconf']) {
+        expect(sources).toContainEqual(expect.stringContaining(part));
+      }
+      expect(
+        sources.filter((source) =>
+          /frontend\/src.*\.web\.js|node_modules\/(ws|express|react-native-web)\/|node:/.test(source),
+        ),
+      ).toEqual([]);
+    }
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}, 900_000);

@@ -1,0 +1,98 @@
+import { results } from '@scorer/core/tests/support/moves';
+import { screen } from '@testing-library/react-native';
+import { Linking, NativeModules } from 'react-native';
+import { appLink } from '../src/navigation/links';
+import * as app from './support/app';
+import { listeningHub, otherTeacher, stopOtherTablets } from './support/otherTablets';
+
+const { press, type, expectSoon, expectText } = app;
+let teacher;
+
+beforeEach(async () => {
+  NativeModules.RNZeroconf.blocked = false;
+  Linking.getInitialURL.mockResolvedValue(null);
+  teacher = await otherTeacher();
+});
+afterEach(async () => {
+  await app.uninstall();
+  await stopOtherTablets();
+});
+
+async function openJoin() {
+  await app.launch();
+  await press('Join session');
+}
+
+async function joinWithCode() {
+  await openJoin();
+  await expectText('Year 8');
+  await type('Session code', teacher.code.toLowerCase());
+  await press('Join');
+  await expectText('Live');
+}
+
+test('find the hub, join by code, score and submit', async () => {
+  await joinWithCode();
+  await app.playMatch('Eson', 'Bson');
+  await expectSoon(() => results(teacher), ['E 3-1 B']);
+  await expectText('1013');
+});
+
+test('a session from the list needs the teacher’s approval', async () => {
+  await openJoin();
+  await press(/Year 8/);
+  await expectText(/Waiting for the teacher/);
+  teacher.tablet.answerRequest(teacher.view().waiting[0], true);
+  await expectText('Live');
+});
+
+test('with several hubs the pupil picks one first, and the code goes to no other', async () => {
+  const other = await otherTeacher('Year 9');
+  const requests = jest.fn(fetch);
+  Object.defineProperty(globalThis, 'fetch', { value: requests });
+  await openJoin();
+  await screen.findByRole('radio', { name: 'Year 9' });
+  await type('Session code', other.code);
+  await press('Join');
+  await expectText(/Pick your class first/);
+  await press('Year 9', 'radio');
+  await press('Join');
+  await expectText('Live');
+  expect(requests.mock.calls.map(([url]) => url).filter((url) => url.includes(other.code))).toEqual([
+    `${other.hub.origin}/sessions/${other.code}`,
+  ]);
+});
+
+test('where discovery is blocked, Join says what to try, and a typed address works', async () => {
+  NativeModules.RNZeroconf.blocked = true;
+  await openJoin();
+  await expectText(/same Wi-Fi[^]*Local Network[^]*mobile data off/);
+  await type('Session code', teacher.code);
+  await type('Teacher’s address', teacher.hub.origin.replace('http://', ''));
+  await press('Join');
+  await expectText('Live');
+});
+
+test('where discovery is blocked, the QR link opens the right hub and session', async () => {
+  NativeModules.RNZeroconf.blocked = true;
+  Linking.getInitialURL.mockResolvedValue(appLink(teacher.hub.origin, teacher.code));
+  await app.launch();
+  await expectText('Live');
+});
+
+test('a restart comes back mid-match, and a result follows the teacher to a new address', async () => {
+  await joinWithCode();
+  for (const name of ['New match', /Court 1/, /Eson/, /Bson/, 'Start match']) await press(name);
+  await app.pressId('score-a');
+  await app.quit();
+  await app.launch();
+  expect(await screen.findByTestId('points-a')).toHaveTextContent('1');
+  await expectSoon(() => teacher.view().online.length, 1);
+
+  const moved = await listeningHub(teacher.sessionId);
+  teacher.tablet.connect(moved.transport);
+  teacher.hub.stop();
+  await press('End match');
+  await press('Submit');
+  await expectSoon(() => results(teacher), ['E 1-0 B']);
+});

@@ -1,0 +1,8 @@
+import { httpContract, overTheNetwork, relayContract } from '@scorer/core/tests/support/relayContract';
+import { listeningHub, stopOtherTablets } from './support/otherTablets';
+
+relayContract(async () => ({
+  ...overTheNetwork((await listeningHub()).origin, { WebSocket, fetch }),
+  stop: stopOtherTablets,
+}));
+httpContract();
