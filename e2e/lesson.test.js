@@ -1,6 +1,8 @@
 import { fixturePath } from '../core/tests/support/fixtures.js';
+import { redrawnDuring } from './support/redraws.js';
 import * as ui from './support/screens.js';
 import { expectShown, expectSoon, useGym } from './support/testing.js';
+import { transfersOf } from './support/transfers.js';
 
 const gym = useGym();
 const { byId, press, text, tile } = ui;
@@ -117,19 +119,23 @@ test('Join says when a code is unknown or the server is away, and gets in once i
 
 test("a guest's first load is under 600 kB with no CanvasKit, and its second comes from the cache", async () => {
   const guest = await gym.guest(await ui.startSampleClass(await gym.teacher()));
-  const transfers = () =>
-    guest.evaluate(() =>
-      performance
-        .getEntries()
-        .filter((entry) => 'transferSize' in entry)
-        .map(({ name, transferSize }) => ({ name, transferSize })),
-    );
-  const total = (entries) => entries.reduce((sum, { transferSize }) => sum + transferSize, 0);
-  await guest.waitForLoadState('networkidle');
-  const first = await transfers();
-  expect(total(first)).toBeLessThan(600_000);
-  expect(first.map(({ name }) => name).join()).not.toMatch(/canvaskit/i);
+  const first = await transfersOf(guest);
+  expect(first.bytes).toBeLessThan(600_000);
+  expect(first.names).not.toMatch(/canvaskit/i);
   await guest.reload();
-  await byId(guest, 'court-1').waitFor();
-  expect(total(await transfers())).toBeLessThan(5000);
+  expect((await transfersOf(guest)).bytes).toBeLessThan(5000);
+});
+
+test("a tap redraws that court's tile and nothing else", async () => {
+  const teacher = await gym.teacher();
+  const code = await ui.startSampleClass(teacher);
+  const [scorer, watcher] = [await gym.guest(code), await gym.guest(code)];
+  await ui.startMatch(scorer, 2, 'Ada', 'Ben');
+  for (const [index, board] of [watcher, teacher].entries()) {
+    const redrawn = await redrawnDuring(board, async () => {
+      await ui.tap(scorer, 1);
+      await expectSoon(() => tile(board, 2), `COURT 2 Ada A. ${index + 1} Ben B. 0`);
+    });
+    expect(redrawn).toEqual(['court-2']);
+  }
 });

@@ -1,4 +1,5 @@
 const RETRY_MS = 1000;
+const SOON_MS = 500;
 
 /**
  * Runs `write` after every change, one at a time, so that changes made during a write share the next.
@@ -10,7 +11,7 @@ export function createAutosave({ write, onHealth, clock }) {
   let writing = false;
   let failing = false;
   let stopped = false;
-  let retry = null;
+  let timer = null;
   let attempt = Promise.resolve();
 
   function setFailing(value) {
@@ -28,7 +29,7 @@ export function createAutosave({ write, onHealth, clock }) {
         await write();
       } catch {
         dirty = true;
-        if (!stopped) retry = clock.setTimeout(changed, RETRY_MS);
+        if (!stopped) changedIn(RETRY_MS);
         setFailing(true);
         break;
       }
@@ -40,14 +41,18 @@ export function createAutosave({ write, onHealth, clock }) {
   }
 
   function changed() {
+    if (timer) clock.clearTimeout(timer);
+    timer = null;
     dirty = true;
-    if (writing) return;
-    if (failing) clock.clearTimeout(retry);
-    attempt = drain();
+    if (!writing) attempt = drain();
   }
+
+  const changedIn = (ms) => (timer ??= clock.setTimeout(changed, ms));
 
   return {
     changed,
+    /** For a change that nothing waits for. */
+    changedSoon: () => stopped || changedIn(SOON_MS),
     isFailing: () => failing,
     /** Calls back once every change so far is saved. Callbacks keep their order. */
     whenSaved(callback) {
@@ -59,7 +64,7 @@ export function createAutosave({ write, onHealth, clock }) {
     stop() {
       stopped = true;
       waiting = [];
-      clock.clearTimeout(retry);
+      clock.clearTimeout(timer);
     },
   };
 }

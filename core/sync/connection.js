@@ -2,8 +2,8 @@ import { SILENCE_MS } from './protocol.js';
 
 const DIAL_TIMEOUT_MS = 3000;
 const FIRST_DELAY_MS = 100;
-const QUICK_DELAY_MS = 400;
-const QUICK_ATTEMPTS = 150; // About a minute. After that the hub is probably off, and the battery matters more.
+const QUICK_DELAY_MS = 250;
+const QUICK_ATTEMPTS = 300; // About a minute. After that the hub is probably off, and the battery matters more.
 const SLOW_DELAY_MS = 2000;
 const LONGEST_PATIENCE_MS = 40_000;
 

@@ -8,7 +8,9 @@ export async function startBackend({ port = 0, env, command = inRoot('dist/class
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const killChild = () => child.kill('SIGKILL');
+  process.once('exit', killChild);
+  const exited = once(child, 'exit').finally(() => process.off('exit', killChild));
   let output = '';
   const listening = new Promise((resolve) => {
     child.stdout.on('data', (chunk) => {

@@ -61,9 +61,10 @@ export function createGuest({ key, sessionId, code, record, slot, env }) {
     if (!held) queue.flush(contact.send, { now, offset: replica.offset }, sendable(contact.standing));
   }
 
-  function changed({ save, now }) {
+  function changed({ save, saveSoon, now }) {
     flush(now);
     if (save) autosave.changed();
+    else if (saveSoon) autosave.changedSoon();
     publish();
   }
 

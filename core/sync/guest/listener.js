@@ -18,7 +18,7 @@ function applied(state, event) {
 
 /**
  * What a guest does with each message from the host. `contact` is its standing with the host (see contact.js), and
- * `changed({save})` is called whenever there is something new to show.
+ * `changed({save, saveSoon})` is called whenever there is something new to show.
  */
 export function createListener({ replica, contact, deviceId, clock, changed }) {
   const { queue } = replica;
@@ -47,8 +47,8 @@ export function createListener({ replica, contact, deviceId, clock, changed }) {
     const next = message.revision === held.revision + 1 ? applied(held, event) : null;
     if (!next) return contact.askForSnapshot();
     replica.confirm(next, event);
-    // Other courts' taps are not worth a write: the next snapshot brings them back.
-    changed({ save: event.by === deviceId || event.type !== 'scoreChanged' });
+    // What other courts do is safe on the host. Their taps are not worth a write, and the rest can share one.
+    changed({ save: event.by === deviceId, saveSoon: event.type !== 'scoreChanged' });
   }
 
   function verdict({ seq, revision, reason }) {
