@@ -9,16 +9,14 @@ export const clockOf = (platform) => ({
   clearTimeout: (timer) => platform.clearTimeout(timer),
 });
 
-/** Calls back every `ms` until the returned function is called. */
-export function every(clock, ms, callback) {
+/** Calls back after `firstMs`, then every `ms`, until the returned function is called. */
+export function every(clock, ms, callback, firstMs = ms) {
   let timer;
-  const arm = () => {
-    timer = clock.setTimeout(() => {
-      arm();
-      callback();
-    }, ms);
-  };
-  arm();
+  function tick() {
+    timer = clock.setTimeout(tick, ms);
+    callback();
+  }
+  timer = clock.setTimeout(tick, firstMs);
   return () => clock.clearTimeout(timer);
 }
 

@@ -2,18 +2,7 @@
 import * as z from 'zod/mini';
 import { CODE_PATTERN, KEY_PATTERN } from '../ids.js';
 import { parseJson } from '../json.js';
-import {
-  COMMANDS,
-  EVENTS,
-  checked,
-  checkedMessage,
-  count,
-  id,
-  refusal,
-  score,
-  time,
-  title,
-} from '../session/schemas.js';
+import { COMMANDS, EVENTS, checked, checkedMessage, count, id, refusal, time, title } from '../session/schemas.js';
 
 export const PROTOCOL = 1;
 
@@ -93,27 +82,24 @@ const TO_GUEST = {
 };
 
 const eventHeader = z.object({ revision: count, by: z.optional(id), seq: z.optional(count) });
-const tap = z.tuple([count, count, score, score, count]);
+const TAP = /^\[(\d{1,15}),(\d{1,2}),(\d{1,3}),(\d{1,3}),(\d{1,15})\]$/;
 
 function control(schemas, message) {
   const fields = Object.hasOwn(schemas, message.type) && checked(schemas[message.type], message);
-  return fields ? { ...fields, type: message.type } : null;
+  return fields ? Object.assign(fields, { type: message.type }) : null;
 }
 
 function withHeader(header, schemas, message) {
   const fields = checked(header, message);
   const body = fields && checkedMessage(schemas, message);
-  return body && { ...fields, ...body };
+  return body && Object.assign(fields, body);
 }
 
 /** Makes a decoder, which returns a checked message or null and never throws. */
-const decoder =
-  (decodeMessage, decodeArray = () => null) =>
-  (frame) => {
-    const message = parseJson(frame);
-    if (Array.isArray(message)) return decodeArray(message);
-    return typeof message?.type === 'string' ? decodeMessage(message) : null;
-  };
+const decoder = (decodeMessage) => (frame) => {
+  const message = parseJson(frame);
+  return typeof message?.type === 'string' ? decodeMessage(message) : null;
+};
 
 export const decodeGreeting = decoder((message) =>
   // Another version's greeting may have any shape, and still deserves a clear answer.
@@ -128,8 +114,12 @@ export const decodeFromGuest = decoder(
   (message) => control({ sync }, message) ?? withHeader(commandHeader, COMMANDS, message),
 );
 
-export const decodeForGuest = decoder(
+const decodeMessageForGuest = decoder(
   (message) => control(TO_GUEST, message) ?? withHeader(eventHeader, EVENTS, message),
-  (row) =>
-    checked(tap, row) && { type: 'tap', revision: row[0], place: row[1], scoreA: row[2], scoreB: row[3], seq: row[4] },
 );
+
+export function decodeForGuest(frame) {
+  const tap = TAP.exec(frame);
+  if (!tap) return decodeMessageForGuest(frame);
+  return { type: 'tap', revision: +tap[1], place: +tap[2], scoreA: +tap[3], scoreB: +tap[4], seq: +tap[5] };
+}

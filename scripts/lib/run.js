@@ -15,7 +15,7 @@ export function run(command, args, options) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const npm = (args, options) => run('npm', args, { shell: process.platform === 'win32', ...options });
+const npm = (args, options) => run('npm', args, { shell: process.platform === 'win32', ...options });
 
 export const filesUnder = (path) =>
   statSync(path).isDirectory()
@@ -34,11 +34,17 @@ export async function whenChanged(stamp, { files, values = [] }, work) {
   writeFileSync(stamp, fingerprint);
 }
 
+const whenLockChanged = (folder, work) =>
+  whenChanged(join(folder, 'node_modules', '.installed'), { files: [join(folder, 'package-lock.json')] }, work);
+
+/** Notes an install that somebody ran by hand, so that it is not done again. */
+export const markInstalled = () => whenLockChanged(ROOT, () => {});
+
 /** Installs a folder's dependencies if they are missing or its lockfile has changed. */
 export const ensureInstalled = (folder = ROOT, flags = []) =>
-  whenChanged(join(folder, 'node_modules', '.installed'), { files: [join(folder, 'package-lock.json')] }, () => {
+  whenLockChanged(folder, () => {
     console.error('Installing dependencies. This takes about a minute.');
-    npm(['ci', '--include=dev', '--no-audit', '--no-fund', ...flags], { cwd: folder });
+    npm(['ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error', ...flags], { cwd: folder });
   });
 
 /** The command, arguments and options that run the Expo CLI in frontend/. */

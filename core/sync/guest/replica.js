@@ -79,9 +79,9 @@ export function createReplica({ record, deviceId, clock }) {
       const own = event.by === deviceId;
       const wasOnShow = own && queue.settle(event.seq);
       replica.confirmed = state;
-      if (queue.entries().length === 0) rebase();
-      else if (event.type === 'scoreChanged' && !own) replica.shown = applyEvent(replica.shown, event);
-      else if (!wasOnShow || replica.anyRefused) rebase();
+      const idle = queue.entries().length === 0;
+      if (event.type === 'scoreChanged' && !own) replica.shown = idle ? state : applyEvent(replica.shown, event);
+      else if (idle || !wasOnShow || replica.anyRefused) rebase();
     },
 
     /** Takes a snapshot, first queueing any result that the host has lost, for the teacher to count. */

@@ -9,6 +9,7 @@ import { createDirectory } from './directory.js';
 import { forwardFromHost, leaveRoom, seatGuest, seatHost } from './rooms.js';
 
 const MOST_SOCKETS = 10_000;
+const SWEEP_MS = 5000;
 const PULSES_TO_GREET = 3;
 const PULSES_OF_SILENCE = 20; // Long enough for a large snapshot on a slow link.
 
@@ -36,6 +37,15 @@ function receive(directory, peer, frame) {
   peer.close(greeting?.type === 'outdated' ? 'outdated' : null);
 }
 
+function pulse(peer) {
+  peer.silentPulses += 1;
+  if (peer.silentPulses > (peer.room ? PULSES_OF_SILENCE : PULSES_TO_GREET)) peer.close();
+  else peer.send(PULSE);
+}
+
+/** Spreads the sockets' pulses evenly in time. Sent all at once, they and their answers would hold up the taps. */
+const phaseOf = (link) => PULSE_MS - ((link * 1237) % PULSE_MS);
+
 export function createRelay(env) {
   const directory = createDirectory(env);
   const peers = new Set();
@@ -59,22 +69,17 @@ export function createRelay(env) {
         if (peer.closed) return;
         if (reason) socket.send(encode('denied', { reason }));
         peer.closed = true;
+        stopPulse();
         peers.delete(peer);
         socket.close();
         if (peer.room) leaveRoom(directory, peer);
       },
     };
+    const stopPulse = every(env.clock, PULSE_MS, () => pulse(peer), phaseOf(peer.link));
     return peer;
   }
 
-  const stopPulse = every(env.clock, PULSE_MS, () => {
-    for (const peer of peers) {
-      peer.silentPulses += 1;
-      if (peer.silentPulses > (peer.room ? PULSES_OF_SILENCE : PULSES_TO_GREET)) peer.close();
-      else peer.send(PULSE);
-    }
-    directory.sweep();
-  });
+  const stopSweeping = every(env.clock, SWEEP_MS, directory.sweep);
 
   return {
     directory,
@@ -90,7 +95,7 @@ export function createRelay(env) {
       return { receive: (frame) => peer.closed || receive(directory, peer, frame), end: () => peer.close() };
     },
     stop() {
-      stopPulse();
+      stopSweeping();
       for (const peer of peers) peer.close();
     },
   };

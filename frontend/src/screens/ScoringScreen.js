@@ -56,10 +56,10 @@ export function ScoringScreen({ navigation, route }) {
           ))}
         </Zones>
         <ScoringControls
-          match={match}
-          stranded={Boolean(reason)}
-          onBoard={() => navigation.popTo('Board')}
-          onEnd={() => setConfirming(true)}
+          matchId={matchId}
+          stranded={reason ? match : null}
+          navigation={navigation}
+          onConfirming={setConfirming}
         />
       </Screen>
       {confirming && <ResultSheet match={match} onClose={() => setConfirming(false)} />}

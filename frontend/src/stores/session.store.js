@@ -1,3 +1,4 @@
+import { differsOnlyInScores } from '@scorer/core/session/reducer';
 import { REFUSALS } from '@scorer/core/session/refusals';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,6 +20,17 @@ export function hideSession() {
   useSessionStore.setState(NOTHING_SHOWN);
 }
 
+/** Drawing a guest's tap on the teacher's board must not hold up its broadcast to everybody else. */
+function canWait({ role, state, deviceId }) {
+  const shown = useSessionStore.getState().view?.state;
+  return (
+    role === 'host' &&
+    shown &&
+    differsOnlyInScores(shown, state) &&
+    state.live.every((match) => match.deviceId !== deviceId)
+  );
+}
+
 export async function showSession(place) {
   const name = saveName(place);
   hideSession();
@@ -28,13 +40,14 @@ export async function showSession(place) {
   if (problem) return useSessionStore.setState({ problem });
 
   function mirror() {
+    if (useSessionStore.getState().name !== name) return;
     const view = session.tablet.getView();
     if (view.state && view.state.players !== useSessionStore.getState().view?.state?.players)
       hideNames(view.state.players);
     useSessionStore.setState({ session, view });
   }
   unsubscribe?.();
-  unsubscribe = session.tablet.subscribe(mirror);
+  unsubscribe = session.tablet.subscribe(() => (canWait(session.tablet.getView()) ? setTimeout(mirror) : mirror()));
   mirror();
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useDialog } from '../../hooks/useDialog';
 import { undoPoint } from '../../stores/match.actions';
 import { useTrails } from '../../stores/memory.store';
@@ -8,11 +9,10 @@ import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Stack';
 import { MoveCourtDialog } from './MoveCourtDialog';
 
-/** A `stranded` match is no longer on the host: moving it starts it again at its score, and abandoning forgets it. */
-export function ScoringControls({ match, stranded, onBoard, onEnd }) {
+/** `stranded` is the match, if the host no longer has it: moving starts it again at its score, and abandoning forgets it. */
+export const ScoringControls = memo(function ScoringControls({ matchId, stranded, navigation, onConfirming }) {
   const { phone } = useTheme();
   const [dialog, open] = useDialog();
-  const matchId = match.id;
   const canUndo = useTrails(({ trails }) => Boolean(trails[matchId])) && !stranded;
 
   const abandon = {
@@ -26,19 +26,19 @@ export function ScoringControls({ match, stranded, onBoard, onEnd }) {
     },
   };
   const move = (courtId) =>
-    stranded ? act('matchStarted', { match: { ...match, courtId } }) : act('matchMoved', { matchId, courtId });
+    stranded ? act('matchStarted', { match: { ...stranded, courtId } }) : act('matchMoved', { matchId, courtId });
   return (
     <Row wrap justify="space-between">
       <Row align="stretch" style={phone && { flexGrow: 1 }}>
         <Button grow large={!phone} kind="danger" label="Abandon" onPress={() => open(Dialog, abandon)} />
         <Button grow label="Move court" onPress={() => open(MoveCourtDialog, { onChoose: move })} />
-        <Button grow label="Board" onPress={onBoard} />
+        <Button grow label="Board" onPress={() => navigation.popTo('Board')} />
       </Row>
       <Row style={{ flexGrow: 1, flexBasis: 260, maxWidth: 520 }}>
         <Button grow large label="Undo" disabled={!canUndo} onPress={() => undoPoint(matchId)} />
-        <Button grow large kind="primary" label="End match" onPress={onEnd} />
+        <Button grow large kind="primary" label="End match" onPress={() => onConfirming(true)} />
       </Row>
       {dialog}
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { REFUSALS } from '@scorer/core/session/refusals';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useView } from '../../stores/session.store';
 import { themedStyles, useTheme } from '../../styles/theme';
@@ -38,7 +38,7 @@ function useRefusedMove() {
   return shown?.reason;
 }
 
-export function ScoringHeader({ label, title, reason, targetReached }) {
+export const ScoringHeader = memo(function ScoringHeader({ label, title, reason, targetReached }) {
   const styles = useStyles();
   const { phone } = useTheme();
   const refusal = useRefusedMove() ?? reason;
@@ -56,4 +56,4 @@ export function ScoringHeader({ label, title, reason, targetReached }) {
       </View>
     </Header>
   );
-}
+});
