@@ -27,8 +27,11 @@ async function hiddenCourts(page) {
 
 test.each([
   [1024, 768, 'light'],
+  [1024, 768, 'dark'],
+  [768, 1024, 'light'],
   [768, 1024, 'dark'],
   [390, 844, 'light'],
+  [390, 844, 'dark'],
 ])(
   'every screen at %i x %i, %s',
   async (width, height, colorScheme) => {

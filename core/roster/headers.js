@@ -28,7 +28,7 @@ const PEOPLE =
 const FILLERS = new Set(words('s a in innen de d l du des del la et y and und of legal preferred'));
 
 /** `{role, rank}` for a header that names one of our columns, where a lower rank is a surer match. Else null. */
-export function headerMeaning(cell) {
+function headerMeaning(cell) {
   const parts = foldText(cell.replace(/\(.*?\)/g, '')).match(/[a-z0-9]+/g) ?? [];
   const telling = parts.filter((part) => !FILLERS.has(part));
   const key = telling

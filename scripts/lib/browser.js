@@ -11,7 +11,7 @@ const USUAL_PLACES = [
 ];
 
 /** CHROME_PATH, or else Chrome or Chromium wherever it is installed. */
-export function findBrowser() {
+function findBrowser() {
   const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
   return process.env.CHROME_PATH || [...onPath, ...USUAL_PLACES, chromium.executablePath()].find(existsSync);
 }

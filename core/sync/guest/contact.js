@@ -43,7 +43,9 @@ export function createContact({ key, sessionId, code, env, replica, onMessage, o
   function onFrame(frame) {
     if (frame === PULSE) {
       connection.send(PULSE);
-      if (contact.standing !== 'synced' && clock.uptime() - askedAt >= ASK_AGAIN_MS) ask();
+      // A host that has restarted sends nothing until it is asked, so silence from it is a reason to ask too.
+      const inTouch = contact.standing === 'synced' && clock.uptime() - heardAt < ASK_AGAIN_MS;
+      if (!inTouch && clock.uptime() - askedAt >= ASK_AGAIN_MS) ask();
       return;
     }
     const message = decodeForGuest(frame);

@@ -4,7 +4,7 @@ import { startMatch, submitMatch } from '../../sync/tablet.js';
 
 const stateOf = ({ tablet }) => tablet.getView().state;
 
-export const tryToStart = ({ tablet }, [playerAId, , playerBId], court = 1) =>
+const tryToStart = ({ tablet }, [playerAId, , playerBId], court = 1) =>
   startMatch(tablet, { courtId: `court-${court}`, playerAId, playerBId });
 
 export function start(device, pair, court) {

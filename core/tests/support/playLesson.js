@@ -58,7 +58,11 @@ export function playLesson({ name, options, players, steps }) {
     host.act('statusChanged', { status: 'live' });
   if (unfit && unfit !== 'needsPlayers') throw new InputError(`"${name}" cannot start: ${REFUSALS[unfit]}`);
 
-  const refused = steps.flatMap((step, index) => (perform[step.do](step) ? [index] : []));
+  const refused = steps.flatMap((step, index) => {
+    // A class in which nobody has an opponent yet starts as soon as somebody does.
+    if (unfit) host.act('statusChanged', { status: 'live' });
+    return perform[step.do](step) ? [index] : [];
+  });
   const rows = activePlayers(host.getView().state).map((p) => [
     p.id,
     [p.rank, p.points, p.matchesPlayed, p.challengesUsed],

@@ -186,3 +186,13 @@ test('a result that was held up on its way to the host is late too, so entering 
   play(teacher, 'E>B');
   expect([results(teacher), listed(teacher)]).toEqual([['E 21-10 B'], ['E 21-10 B: duplicate']]);
 });
+
+test("a guest that missed the news of the host's restart still gets back in", async () => {
+  one.transport.faults.tamper = (frame) => (/hostAway|hostHere/.test(frame) ? [] : [frame]);
+  teacher.crash();
+  await teacher.boot();
+  await pass();
+  play(one, 'E>B');
+  await pass(9000);
+  expect([one.view().connection, results(teacher)]).toEqual(['live', ['E 21-10 B']]);
+});

@@ -1,4 +1,4 @@
-export const APP_SCHEME = 'classroomscorer';
+const APP_SCHEME = 'classroomscorer';
 
 /** The link in the QR code: into a browser, or into the native app with the hub's address. */
 export const browserLink = (origin, code) => `${origin}/join/${code}`;

@@ -1,4 +1,5 @@
-// Every colour of the app, by meaning. LOOK.md says how they are used.
+// Every colour of the app, by meaning. LOOK.md says how they are used. A tone (info, success, warning, danger) has a
+// text colour of its own name, and a ground named with `Soft`.
 
 /** The header and the playing courts are navy in both schemes, so what stands on them never changes. */
 const ON_NAVY = {
@@ -67,9 +68,6 @@ export const PALETTES = {
     dangerLine: '#7F1D1D',
   },
 };
-
-/** Each has a text colour of its own name, and a ground named with `Soft`. */
-export const TONES = ['info', 'success', 'warning', 'danger'];
 
 export const RADIUS = { card: 16, control: 12, pill: 999 };
 export const TARGET = 48;

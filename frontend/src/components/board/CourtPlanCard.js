@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useDialog } from '../../hooks/useDialog';
 import { useSize } from '../../hooks/useSize';
 import { useSessionPart } from '../../stores/session.store';
@@ -8,6 +8,9 @@ import { CourtControlDialog } from '../teacher/CourtControlDialog';
 import { Card } from '../ui/Card';
 import { CourtTile } from './CourtTile';
 import { layOutPlan } from './planLayout';
+
+/** In a browser, a changed score then lays out and paints its own tile and no more. */
+const SLOT = { position: 'absolute', ...Platform.select({ web: { contain: 'strict', willChange: 'transform' } }) };
 
 /** The courts where the teacher put them. With `fill`, the plan fits the card; otherwise the card fits the plan. */
 export function CourtPlanCard({ navigation, fill }) {
@@ -30,7 +33,7 @@ export function CourtPlanCard({ navigation, fill }) {
     <Card title="Courts" aside={`${playing} playing · ${plan.length - playing} free`} style={fill && layout.fill}>
       <View testID="hall" onLayout={onLayout} style={fill ? layout.fill : { height }}>
         {tiles.map(({ court, box }) => (
-          <View key={court.id} style={[{ position: 'absolute' }, box]}>
+          <View key={court.id} style={[SLOT, box]}>
             <CourtTile
               courtId={court.id}
               number={court.number}

@@ -100,7 +100,7 @@ export const CourtTile = memo(function CourtTile({ courtId, number, width, heigh
         maxFontSizeMultiplier={1.1}
         style={narrow && { letterSpacing: 0 }}
       >
-        {dotted(note && width < 150 ? String(number) : `Court ${number}`, note)}
+        {dotted(width < (note ? 150 : 100) ? `C${number}` : `Court ${number}`, note)}
       </Type>
       {matchId ? (
         <>
