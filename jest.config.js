@@ -3,5 +3,10 @@ const suite = (displayName, folder) => ({ displayName, roots: [`<rootDir>/${fold
 
 export default {
   testTimeout: 120_000,
-  projects: [suite('core', 'core'), suite('backend', 'backend'), suite('browser', 'e2e')],
+  projects: [
+    suite('core', 'core'),
+    suite('backend', 'backend'),
+    { ...suite('browser', 'e2e'), testPathIgnorePatterns: ['<rootDir>/e2e/native/'] },
+    suite('native-build', 'e2e/native'),
+  ],
 };

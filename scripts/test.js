@@ -6,10 +6,13 @@ await ensureInstalled();
 await import('./build.js');
 (await import('./lib/browser.js')).ensureBrowser();
 
-// A browser test keeps two cores busy.
-const workers = `--maxWorkers=${Math.max(1, Math.floor(availableParallelism() / 2))}`;
-const jest = inRoot('node_modules/jest/bin/jest.js');
-run(process.execPath, ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', jest, workers], {
-  stdio: 'inherit',
-});
-run(process.execPath, [jest, workers], { cwd: inRoot('frontend'), stdio: 'inherit' });
+// A browser test keeps two cores busy, and the simulation and the bundler would starve it, so they take turns.
+const jest = [
+  inRoot('node_modules/jest/bin/jest.js'),
+  `--maxWorkers=${Math.max(1, Math.floor(availableParallelism() / 2))}`,
+];
+for (const projects of [['core', 'backend'], ['browser'], ['native-build']]) {
+  const asModules = ['--experimental-vm-modules', '--disable-warning=ExperimentalWarning'];
+  run(process.execPath, [...asModules, ...jest, '--selectProjects', ...projects], { stdio: 'inherit' });
+}
+run(process.execPath, jest, { cwd: inRoot('frontend'), stdio: 'inherit' });

@@ -7,9 +7,12 @@ const KEY_OR_CODE = /\b([0-9a-f]{32}|[A-Z2-9]{6})\b/g;
 const CODE_IN_PATH = /(\/(?:join|sessions)\/)[^\s/?#]+/g;
 
 const privateWords = new Set();
+const listsSeen = new WeakSet();
 
 /** Marks every word of these players' names as one that no report may hold. */
 export function hideNames(players) {
+  if (listsSeen.has(players)) return;
+  listsSeen.add(players);
   for (const { firstName, lastName } of players) {
     for (const word of `${firstName} ${lastName}`.match(WORD) ?? []) privateWords.add(foldText(word));
   }
@@ -23,38 +26,20 @@ const scrubText = (text) =>
     .replace(KEY_OR_CODE, HIDDEN)
     .replace(WORD, (word) => (privateWords.has(foldText(word)) ? HIDDEN : word));
 
-function scrubException({ type, value, mechanism, stacktrace }) {
-  const frames = stacktrace?.frames?.map(({ filename, function: name, lineno, colno, in_app }) => {
-    return { filename: scrubPath(filename), function: name, lineno, colno, in_app };
-  });
-  const how = mechanism && { type: mechanism.type, handled: mechanism.handled };
-  return { type, value: scrubText(value), mechanism: how, stacktrace: frames && { frames } };
-}
+const pick = (object, names) => Object.fromEntries(names.split(' ').map((name) => [name, object[name]]));
+
+const scrubFrame = (frame) => ({ ...pick(frame, 'function lineno colno in_app'), filename: scrubPath(frame.filename) });
+
+const scrubException = ({ type, value, mechanism, stacktrace }) => ({
+  type,
+  value: scrubText(value),
+  mechanism: mechanism && pick(mechanism, 'type handled'),
+  stacktrace: stacktrace?.frames && { frames: stacktrace.frames.map(scrubFrame) },
+});
 
 /** Builds a report from a list of what is safe, so that whatever else the SDK collects stays on the tablet. */
-export function scrubEvent({
-  event_id,
-  timestamp,
-  platform,
-  level,
-  release,
-  dist,
-  environment,
-  sdk,
-  exception,
-  contexts,
-}) {
-  const values = exception?.values?.map(scrubException) ?? [];
-  return {
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    exception: { values },
-    contexts: { os: contexts?.os },
-  };
-}
+export const scrubEvent = (event) => ({
+  ...pick(event, 'event_id timestamp platform level release dist environment sdk'),
+  exception: { values: event.exception?.values?.map(scrubException) ?? [] },
+  contexts: { os: event.contexts?.os },
+});

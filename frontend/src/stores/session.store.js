@@ -42,8 +42,7 @@ export async function showSession(place) {
   function mirror() {
     if (useSessionStore.getState().name !== name) return;
     const view = session.tablet.getView();
-    if (view.state && view.state.players !== useSessionStore.getState().view?.state?.players)
-      hideNames(view.state.players);
+    if (view.state) hideNames(view.state.players);
     useSessionStore.setState({ session, view });
   }
   unsubscribe?.();

@@ -4,8 +4,8 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { DISCOVERY_SERVICE } from '../core/sync/origins.js';
-import { expoCommand, filesUnder } from '../scripts/lib/run.js';
+import { DISCOVERY_SERVICE } from '../../core/sync/origins.js';
+import { expoCommand, filesUnder } from '../../scripts/lib/run.js';
 
 async function expo(...args) {
   const [command, commandArgs, options] = expoCommand(args);
