@@ -6,6 +6,8 @@ import { takeTour } from './support/tour.js';
 const gym = useGym();
 
 async function seriousFindings(page) {
+  // A dialog gets its role one render after it appears.
+  await page.waitForFunction(() => !document.querySelector('[aria-modal]:not([role])'));
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');

@@ -1,4 +1,7 @@
 // Scenarios of docs/sync.md in real browsers, with real cut sockets and a real kill -9.
+import { once } from 'node:events';
+import WebSocket from 'ws';
+import { PROTOCOL, SOCKET_PATHS, encode } from '../core/sync/protocol.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
@@ -237,4 +240,18 @@ test('changes in Setup while live reach the guests', async () => {
   await press(teacher, 'Apply changes');
   await ui.playMatch(one, 7, 'Ada', 'Aardvarks');
   expect([await ui.feed(one), (await ui.ranking(one)).length]).toEqual([['Ada Abbott +21 3–1 Aardvarks −21'], 24]);
+});
+
+test("the newest tab carries on when an older tab's greeting reaches the relay late", async () => {
+  const [key, { epoch }] = await teacher.evaluate(() => {
+    const saved = (prefix) =>
+      Object.entries(localStorage).find(([name]) => name.startsWith(prefix) && !name.endsWith('/taps'))[1];
+    return [saved('key.'), JSON.parse(saved('host/')).session];
+  });
+  const late = new WebSocket(gym.backend.origin + SOCKET_PATHS.host);
+  await once(late, 'open');
+  late.send(encode('host', { protocol: PROTOCOL, run: 'older-tab', key, code, name: 'Sample class', epoch }));
+  await expectSoon(() => late.readyState, WebSocket.CLOSED);
+  await ui.playMatch(one, 1, 'Eve', 'Ben');
+  await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–1 Ben Baird −13']);
 });

@@ -37,11 +37,11 @@ export async function eraseSaved(place) {
   if (place.role === 'host') await sessionKeys.remove(place.sessionId);
 }
 
-/** Starts a host or a guest from storage, unconnected. A guest needs nothing saved. Returns `{tablet, key, close}`. */
+/** Starts a host or a guest from storage, unconnected. A guest needs nothing saved.  */
 export async function openTablet(place, code) {
   const { role, sessionId } = place;
   let tablet = null;
-  const { storage, release } = claimSave(saveName(place), () => tablet?.yieldToTwin());
+  const { storage, isNewestTab, release } = claimSave(saveName(place), () => tablet?.yieldToTwin());
   try {
     const slot = SLOTS[role](sessionId, { ...env, storage });
     const record = await slot.read();
@@ -49,7 +49,7 @@ export async function openTablet(place, code) {
     if (role === 'host' && !record) throw new InputError('This session is not saved on this tablet.');
     if (!key) throw new InputError('This session’s key is missing from this tablet. Open its save file from Home.');
     tablet = (role === 'host' ? createHost : createGuest)({ key, sessionId, code, record, slot, env });
-    return { tablet, key, close: () => (tablet.stop(), release()) };
+    return { tablet, key, isNewestTab, close: () => (tablet.stop(), release()) };
   } catch (error) {
     release();
     throw error;

@@ -1,4 +1,4 @@
 import { storage } from './storage';
 
-/** A native app runs once, so a saved session has one writer by nature. */
-export const claimSave = () => ({ storage, release() {} });
+/** A native app has no tabs, so a saved session has one writer by nature. */
+export const claimSave = () => ({ storage, isNewestTab: () => false, release() {} });

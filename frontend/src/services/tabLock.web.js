@@ -20,5 +20,9 @@ export function claimSave(name, onLost) {
     onLost();
     throw new Error('Another tab has this session');
   }
-  return { storage: { ...storage, set }, release: () => window.removeEventListener('storage', onStorage) };
+  return {
+    storage: { ...storage, set },
+    isNewestTab: () => !isLost(),
+    release: () => window.removeEventListener('storage', onStorage),
+  };
 }

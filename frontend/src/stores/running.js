@@ -26,7 +26,8 @@ async function start(place) {
   const { role, sessionId } = place;
   const name = saveName(place);
   await memoryLoaded;
-  const { tablet, key, close } = await openTablet(place, routeOf(name)?.code);
+  const { close, ...opened } = await openTablet(place, routeOf(name)?.code);
+  const { tablet } = opened;
   const connect = role === 'host' ? connectHost : connectGuest;
   const link = connect(
     tablet,
@@ -40,10 +41,10 @@ async function start(place) {
     link.stop();
     close();
   }
-  return { name, tablet, key, link, stop };
+  return { ...opened, name, link, stop };
 }
 
-/** `{name, tablet, key, link}` if that session is running, and has not been taken over by another tab. */
+/** `{name, tablet, key, link, isNewestTab}` if that session is running, and has not been taken over by another tab. */
 export function runningAt(place) {
   const current = running[place.role];
   return current?.name === saveName(place) && current.tablet.getView().connection !== 'replaced' ? current : null;

@@ -12,6 +12,8 @@ const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
 /** The session on screen. `view` is its tablet's (see core/sync/tablet.js), the offline queue's state included. */
 export const useSessionStore = create(() => NOTHING_SHOWN);
 
+const TAKE_BACK_MS = 10_000;
+let takenBackAt = 0;
 let unsubscribe = null;
 
 /** Takes the session off the screen. It keeps running. */
@@ -31,6 +33,16 @@ function canWait({ role, state, deviceId }) {
   );
 }
 
+/**
+ * An older tab's last greeting can reach the relay after the newest tab's, which would leave both stopped. So the
+ * newest starts again, though not so often that two copies of one browser profile could fight for good.
+ */
+function mayTakeBack({ isNewestTab }) {
+  if (!isNewestTab() || Date.now() - takenBackAt < TAKE_BACK_MS) return false;
+  takenBackAt = Date.now();
+  return true;
+}
+
 export async function showSession(place) {
   const name = saveName(place);
   hideSession();
@@ -42,6 +54,7 @@ export async function showSession(place) {
   function mirror() {
     if (useSessionStore.getState().name !== name) return;
     const view = session.tablet.getView();
+    if (view.connection === 'replaced' && mayTakeBack(session)) return void showSession(place);
     if (view.state) hideNames(view.state.players);
     useSessionStore.setState({ session, view });
   }

@@ -64,7 +64,7 @@ export function PoolCard({ pool, players, dragging, open, onTap }) {
         {players.map((player) => (
           <GestureDetector key={player.id} gesture={dragging.gestureFor(player)} touchAction="pan-y">
             <View collapsable={false} style={[styles.slot, dragging.player?.id === player.id && layout.disabled]}>
-              <Touchable onPress={() => dragging.justEnded() || onTap(player)} style={styles.chip}>
+              <Touchable onPress={() => dragging.justDragged(player) || onTap(player)} style={styles.chip}>
                 <Icon name="drag" color="muted" />
                 <Type numberOfLines={1} style={layout.shrink}>
                   {fullName(player)}

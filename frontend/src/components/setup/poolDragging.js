@@ -14,7 +14,7 @@ const inside = ({ absoluteX: x, absoluteY: y }, box) =>
 export function usePoolDragging(onDrop) {
   const rootRef = useRef(null);
   const cards = useRef(new Map()).current;
-  const drag = useRef({ boxes: new Map(), root: { x: 0, y: 0 }, endedAt: 0 }).current;
+  const drag = useRef({ boxes: new Map(), root: { x: 0, y: 0 }, endedAt: 0, playerId: null }).current;
   const position = useSharedValue({ x: 0, y: 0 });
   const [player, setPlayer] = useState(null);
   const [overId, setOverId] = useState();
@@ -43,7 +43,7 @@ export function usePoolDragging(onDrop) {
       })
       .onUpdate(follow)
       .onEnd((point, completed) => {
-        drag.endedAt = Date.now();
+        Object.assign(drag, { endedAt: Date.now(), playerId: dragged.id });
         setPlayer(null);
         setOverId(undefined);
         if (completed && poolUnder(point) !== undefined) onDrop(dragged, poolUnder(point));
@@ -52,7 +52,7 @@ export function usePoolDragging(onDrop) {
   return {
     ...{ rootRef, position, player, overId, gestureFor },
     cardRef: (poolId) => (card) => void cards.set(poolId, card),
-    justEnded: () => Date.now() - drag.endedAt < CLICK_AFTER_DRAG_MS,
+    justDragged: ({ id }) => id === drag.playerId && Date.now() - drag.endedAt < CLICK_AFTER_DRAG_MS,
   };
 }
 
