@@ -1,4 +1,5 @@
 // The hall is a grid of cells. A court covers 3 x 2 of them, or 2 x 3 when turned.
+import { distinct } from '../distinct.js';
 import { LIMITS } from '../limits.js';
 
 export const HALL = Object.freeze({ width: 15, height: 10 });
@@ -19,10 +20,9 @@ function fits(court, others) {
 }
 
 export function planRefusal(plan) {
-  const distinct = (key) => new Set(plan.map((court) => court[key])).size === plan.length;
   if (plan.length > LIMITS.courts) return 'tooManyCourts';
-  if (!distinct('id')) return 'invalid';
-  if (!distinct('number')) return 'courtNumberTaken';
+  if (!distinct(plan.map(({ id }) => id))) return 'invalid';
+  if (!distinct(plan.map(({ number }) => number))) return 'courtNumberTaken';
   return plan.every((court) => fits(court, plan)) ? null : 'courtsOverlap';
 }
 

@@ -2,7 +2,7 @@
 // matches become rows of numbers that point into a table of the ids and point values that they share.
 import { planRefusal } from './courtPlan.js';
 import { checked, sessionSource } from './schemas.js';
-import { courtOf, fromSource, playerOf, playersOf } from './state.js';
+import { courtOf, fromSource, isInKnownPool, playerOf, playersOf } from './state.js';
 
 function createTable() {
   const table = [];
@@ -94,7 +94,7 @@ function expand(packed) {
 /** Whether everything that a screen will look up is there. */
 export function holdsTogether(state) {
   const hasPlayers = (match, strangers) => playersOf(state, match, strangers).every(Boolean);
-  const hasPool = ({ poolId, removed }) => removed || poolId === null || state.pools.some(({ id }) => id === poolId);
+  const hasPool = (player) => player.removed || isInKnownPool(player, state.pools);
   return (
     planRefusal(state.plan) === null &&
     state.players.every(hasPool) &&

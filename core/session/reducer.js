@@ -1,11 +1,10 @@
 // Applies the host's events. They are already validated, and host and guests run this same code.
 import { pointValuesOf, samePointValues } from '../rules/options.js';
 import { replay } from './replay.js';
-import { liveMatchOf, playerOf, refusedOf, replayed, resultOf, seated } from './state.js';
+import { isInKnownPool, liveMatchOf, playerOf, refusedOf, replayed, resultOf, seated, timeOf } from './state.js';
 
 const ABANDONED_KEPT = 200;
 
-const timeOf = (entry) => entry.at ?? entry.endedAt;
 const patch = (list, id, fields) => list.map((item) => (item.id === id ? { ...item, ...fields } : item));
 const changeLive = (state, id, fields) => ({ ...state, live: patch(state.live, id, fields) });
 const changeResult = (state, id, fields) => replayed({ ...state, history: patch(state.history, id, fields) });
@@ -41,7 +40,7 @@ function countRefused(state, { result, strangers }) {
   const arrivals = strangers
     .filter((player) => !playerOf(state, player.id))
     .map((player) => {
-      const poolId = state.pools.some((pool) => pool.id === player.poolId) ? player.poolId : null;
+      const poolId = isInKnownPool(player, state.pools) ? player.poolId : null;
       return { at: endedAt, player: { ...player, poolId } };
     });
   return recordResult(record(state, arrivals), result);

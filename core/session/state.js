@@ -69,6 +69,12 @@ export const matchOnCourt = (state, courtId) => state.live.find((match) => match
 export const resultOf = (state, id) => state.history.find((entry) => entry.id === id);
 export const refusedOf = (state, ticket) => state.refused.find((entry) => entry.result.ticket === ticket);
 
+/** When a result ended, or a roster change was made. */
+export const timeOf = (entry) => entry.at ?? entry.endedAt;
+
+/** Whether a player is in General or in one of these pools. */
+export const isInKnownPool = ({ poolId }, pools) => poolId === null || pools.some(({ id }) => id === poolId);
+
 /** Players who have not been removed, in ranking order. */
 export const activePlayers = (state) => present(state.players);
 export const playersByName = (state) => alphabetical(activePlayers(state));

@@ -1,10 +1,9 @@
+import { distinct } from '../../distinct.js';
 import { LIMITS } from '../../limits.js';
 import { FIXED_OPTIONS } from '../../rules/options.js';
 import { planRefusal } from '../courtPlan.js';
-import { activePlayers, playerOf, rankings, rosterEntry } from '../state.js';
+import { activePlayers, isInKnownPool, playerOf, rankings, rosterEntry } from '../state.js';
 import { ALREADY_DONE, unlessRefused } from './verdicts.js';
-
-const distinct = (values) => new Set(values).size === values.length;
 
 export function settingsChanged({ session }, payload) {
   const changes = Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
@@ -52,7 +51,7 @@ function playersRefusal(state, players, hasPool) {
 
 /** `players` are added or replaced. `pools`, if given, is the whole list; a dropped pool's players go to General. */
 export function rosterChanged(state, { pools = state.pools, players: named }, { at }) {
-  const hasPool = ({ poolId }) => poolId === null || pools.some((pool) => pool.id === poolId);
+  const hasPool = (player) => isInKnownPool(player, pools);
   const displaced = activePlayers(state).filter((one) => !hasPool(one) && !named.some(({ id }) => id === one.id));
   const players = [...named, ...displaced.map((player) => ({ ...rosterEntry(player), poolId: null }))];
   const refusal = poolsRefusal(pools) ?? playersRefusal(state, players, hasPool);

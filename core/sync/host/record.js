@@ -10,7 +10,7 @@ import { offersOfMissingResults } from '../../session/missingResults.js';
 import { applyEvent } from '../../session/reducer.js';
 import { count, id, time } from '../../session/schemas.js';
 import { createSlot } from '../../session/slot.js';
-import { TEACHER, emptySession, seated } from '../../session/state.js';
+import { TEACHER, emptySession, seated, timeOf } from '../../session/state.js';
 import { code } from '../protocol.js';
 
 const extraSchema = z.object({
@@ -41,7 +41,7 @@ export const isNewerThanFile = ({ state }, file) =>
 export function recordFromFile(file, replaced, { clock }) {
   const known = [file.state.epoch, replaced?.state.epoch ?? 0, replaced?.extra.supersededBy ?? 0];
   const last = file.state.history.at(-1);
-  const now = Math.max(clock.now(), last?.at ?? last?.endedAt ?? 0);
+  const now = Math.max(clock.now(), last ? timeOf(last) : 0);
   let state = seated({ ...file.state, epoch: epochAfter(known, clock) });
   for (const offer of replaced ? offersOfMissingResults(replaced.state, state) : []) {
     const { event } = decide(state, offer, { actor: TEACHER, at: now });

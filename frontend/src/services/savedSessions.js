@@ -37,7 +37,7 @@ export async function eraseSaved(place) {
   if (place.role === 'host') await sessionKeys.remove(place.sessionId);
 }
 
-/** Starts a host or a guest from storage, unconnected. A guest needs nothing saved.  */
+/** Starts a host or a guest from storage, unconnected. A guest needs nothing saved. */
 export async function openTablet(place, code) {
   const { role, sessionId } = place;
   let tablet = null;
