@@ -2,6 +2,7 @@
 // The `classroom-scorer` command. The build bundles it into dist/, beside the web app that it serves.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
 import { InputError } from '@scorer/core/inputError';
 import { originOf } from '@scorer/core/sync/origins';
 import { SETTINGS, readSettings } from './config/settings.js';
@@ -30,10 +31,19 @@ function printAddresses({ host }, port) {
     console.log('  Tablets cannot reach it: HOST is loopback, or this machine is on no network.');
 }
 
-async function main([argument]) {
-  if (argument === '--help' || argument === '-h') return console.log(HELP);
-  if (argument === '--version') return console.log(version);
-  if (argument) throw new InputError(`Unknown argument "${argument}".\n\n${HELP}`);
+function readArguments() {
+  try {
+    return parseArgs({ options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean' } } }).values;
+  } catch (error) {
+    if (!error.code?.startsWith('ERR_PARSE_ARGS')) throw error;
+    throw new InputError(`Unknown argument. ${error.message}\n\n${HELP}`);
+  }
+}
+
+async function main() {
+  const wanted = readArguments();
+  if (wanted.help) return console.log(HELP);
+  if (wanted.version) return console.log(version);
   const settings = readSettings(process.env);
   const { port, stop } = await startServer(settings, { webRoot: beside('web') });
   let stopping = null;
@@ -42,7 +52,7 @@ async function main([argument]) {
 }
 
 try {
-  await main(process.argv.slice(2));
+  await main();
 } catch (error) {
   if (!(error instanceof InputError)) throw error;
   console.error(error.message);

@@ -56,6 +56,18 @@ test('no code or key reaches the log', async () => {
   expect(log.join()).not.toMatch(new RegExp(`${code}|${key}`));
 });
 
+test('a log line has the id that the caller was given, the route and the status', async () => {
+  const { headers } = await request(origin).get('/sessions/K7MP4X').expect(404);
+  await until(() => log.length === 1);
+  expect(JSON.parse(log[0])).toMatchObject({
+    id: headers['x-request-id'],
+    method: 'GET',
+    route: '/sessions/:code',
+    status: 404,
+    ms: expect.any(Number),
+  });
+});
+
 test('a guest that never reads is dropped before its backlog grows large', async () => {
   const [hostKey, key] = [newKey(realEnv().randomBytes), newKey(realEnv().randomBytes)];
   const [host, guest] = ['host', 'guest'].map((role) => new WebSocket(origin + SOCKET_PATHS[role]));

@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { isLoopback, originOf } from '@scorer/core/sync/origins';
+import proxyAddr from 'proxy-addr';
 
 const EVERYWHERE = ['0.0.0.0', '::'];
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vbox|vEthernet|utun|tun|tap|wg|zt|tailscale)/i;
@@ -16,7 +17,7 @@ export function tabletOrigins(host, port, interfaces = networkInterfaces()) {
 }
 
 /** The caller's address, for requests and sockets alike. Only as many forwarded hops as there are proxies are believed. */
-export function clientAddress({ socket, headers }, { trustedProxies }) {
-  const hops = [...(headers['x-forwarded-for']?.split(',') ?? []), socket.remoteAddress ?? ''];
-  return hops[Math.max(0, hops.length - 1 - trustedProxies)].trim();
+export function clientAddress(request, { trustedProxies }) {
+  // A socket that has already closed has no address.
+  return proxyAddr(request, (_address, hop) => hop < trustedProxies) ?? '';
 }
