@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { foldText } from '../rules/names.js';
+import { GENERAL_POOL } from '../rules/pools.js';
 import { createNamer } from './uniqueNames.js';
 import { nameSplitterFor } from './wholeNames.js';
 
@@ -33,7 +34,11 @@ function rowError({ lastName, firstName, pool }, cells, { headers }, columns) {
 
 /** Pool names match ignoring case, and the first spelling wins. */
 function createPoolMatcher(existing) {
-  const names = new Map([['', null], ['general', null], ...existing.map((name) => [name.toLowerCase(), name])]);
+  const names = new Map([
+    ['', null],
+    [GENERAL_POOL.name.toLowerCase(), null],
+    ...existing.map((name) => [name.toLowerCase(), name]),
+  ]);
   return {
     match: (name) =>
       (names.has(name.toLowerCase()) ? names : names.set(name.toLowerCase(), name)).get(name.toLowerCase()),

@@ -21,6 +21,20 @@ export function pairRefusal(a, b) {
   return a.poolId === b.poolId ? null : 'differentPools';
 }
 
+/** What stops one player from taking this side, whoever the opponent is and wherever they are at the moment. */
+export function sideRefusal(player, side, options) {
+  return !player || player.removed ? 'playerGone' : capRefusal(player, side, options);
+}
+
+/** What stops `a` from playing `b`, wherever they are at the moment. */
+export const matchupRefusal = (a, b, options) =>
+  pairRefusal(a, b) ?? sideRefusal(a, 'A', options) ?? sideRefusal(b, 'B', options);
+
+export function courtRefusal(court) {
+  if (!court) return 'courtGone';
+  return court.occupiedByMatchId ? 'courtBusy' : null;
+}
+
 export function contractRefusal({ bonusA, bonusB, contractA, contractB }, { mode, winningScore }) {
   const choices = [bonusA, bonusB, contractA, contractB];
   if (mode !== 'bonusRace') return choices.every((choice) => choice === null) ? null : 'invalid';

@@ -1,4 +1,5 @@
 import { fullName } from '@scorer/core/rules/names';
+import { GENERAL_POOL } from '@scorer/core/rules/pools';
 import { TEACHER, deviceOf, playersOf } from '@scorer/core/session/state';
 import { scoreLine } from './format';
 
@@ -27,7 +28,7 @@ export function formatLabel({ format, matchCap }) {
 /** "Pool A" for a pool called "A"; a longer name stands by itself. */
 export const poolLabel = ({ name }) => (name.length <= 2 ? `Pool ${name}` : name);
 
-export const poolLabelOf = (pools, poolId) => poolLabel(pools.find(({ id }) => id === poolId) ?? { name: 'General' });
+export const poolLabelOf = (pools, poolId) => poolLabel(pools.find(({ id }) => id === poolId) ?? GENERAL_POOL);
 
 export const tabletName = (state, id) =>
   id === TEACHER ? "Teacher's tablet" : (deviceOf(state, id)?.name ?? 'Another tablet');

@@ -1,4 +1,5 @@
 import { fullName } from '@scorer/core/rules/names';
+import { GENERAL_POOL } from '@scorer/core/rules/pools';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { removePool, renamePool } from '../../stores/setup.actions';
@@ -38,7 +39,7 @@ export function PoolCard({ pool, players, dragging, open, onTap }) {
   const rename = { title: 'Rename the pool', name: pool.name, onSave: (name) => renamePool(pool.id, name) };
   const question = {
     title: `Remove ${label}?`,
-    message: 'Its players go to General.',
+    message: `Its players go to ${GENERAL_POOL.name}.`,
     confirm: { label: 'Remove pool', kind: 'danger', run: () => removePool(pool.id) },
   };
   const tools = (
