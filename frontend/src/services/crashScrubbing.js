@@ -2,8 +2,9 @@ import { foldText } from '@scorer/core/rules/names';
 
 const HIDDEN = '[hidden]';
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
-const QUOTED = /"[^"]*"|'[^']*'|`[^`]*`/g;
-const KEY_OR_CODE = /\b([0-9a-f]{32}|[A-Z2-9]{6})\b/g;
+// From the first double quote to the last, because an error may quote JSON, which has quotes of its own.
+const QUOTED = /"[\s\S]*"|'[^']*'|`[^`]*`/g;
+const KEY_OR_CODE = /\b([0-9a-f]{32,}|[A-Z2-9]{6})\b/g;
 const CODE_IN_PATH = /(\/(?:join|sessions)\/)[^\s/?#]+/g;
 
 const privateWords = new Set();
@@ -20,7 +21,8 @@ export function hideNames(players) {
 
 const scrubPath = (path) => path?.replace(CODE_IN_PATH, `$1${HIDDEN}`);
 
-const scrubText = (text) =>
+/** Text without codes, keys, anything in quotes, or any name given to `hideNames`. */
+export const scrubText = (text) =>
   scrubPath(text)
     ?.replace(QUOTED, HIDDEN)
     .replace(KEY_OR_CODE, HIDDEN)
@@ -41,5 +43,6 @@ const scrubException = ({ type, value, mechanism, stacktrace }) => ({
 export const scrubEvent = (event) => ({
   ...pick(event, 'event_id timestamp platform level release dist environment sdk'),
   exception: { values: event.exception?.values?.map(scrubException) ?? [] },
+  tags: { where: event.tags?.where },
   contexts: { os: event.contexts?.os },
 });

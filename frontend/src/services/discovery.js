@@ -2,15 +2,24 @@ import { DISCOVERY_SERVICE, originOf } from '@scorer/core/sync/origins';
 import { PROTOCOL } from '@scorer/core/sync/protocol';
 import Zeroconf from 'react-native-zeroconf';
 import { uuid } from './environment';
+import { reportError } from './errorReports';
 
 const { type, protocol } = DISCOVERY_SERVICE;
 const DOMAIN = 'local.';
 const IPV4 = /^\d+\.\d+\.\d+\.\d+$/;
 
 let shared = null;
-const zeroconf = () => (shared ??= new Zeroconf());
 // The native module runs one scan for everybody.
 let watchers = 0;
+
+/** The library drops the failures of a scan or an announcement unless somebody listens for them. */
+function zeroconf() {
+  if (!shared) {
+    shared = new Zeroconf();
+    shared.on('error', (error) => reportError(error, 'discovery'));
+  }
+  return shared;
+}
 
 function hubsFound() {
   return Object.values(zeroconf().getServices()).flatMap(({ addresses = [], port, txt }) => {

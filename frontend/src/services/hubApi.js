@@ -1,5 +1,6 @@
 // The app's one gateway for HTTP.
 import { parseJson } from '@scorer/core/json';
+import { reportError } from './errorReports';
 
 const TIMEOUT_MS = 4000;
 const UNREACHABLE = { error: { code: 'unreachable', message: 'Cannot reach the teacher’s tablet or the server' } };
@@ -16,8 +17,10 @@ async function request(origin, path, { body, timeoutMs = TIMEOUT_MS } = {}) {
     };
     const response = await fetch(origin + path, { ...post, signal: controller.signal });
     const answer = parseJson(await response.text());
-    return answer && (response.ok || typeof answer.error?.message === 'string') ? answer : UNREACHABLE;
-  } catch {
+    if (answer && (response.ok || typeof answer.error?.message === 'string')) return answer;
+    throw new Error(`An answer with status ${response.status} could not be read`);
+  } catch (error) {
+    reportError(error, 'hub request');
     return UNREACHABLE;
   } finally {
     clearTimeout(timer);

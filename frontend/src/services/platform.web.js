@@ -1,3 +1,5 @@
+import { reportError } from './errorReports';
+
 export const HOME_HUB = process.env.EXPO_PUBLIC_HUB || window.location.origin;
 
 export function onWake(callback) {
@@ -12,12 +14,15 @@ export function onWake(callback) {
 
 /** Only HTTPS and localhost pages have a wake lock, and a hidden page loses it. */
 export function keepAwake() {
+  const report = (error) => reportError(error, 'keep awake');
   let lock = null;
-  const acquire = () => (lock = navigator.wakeLock?.request('screen').catch(() => null));
+  function acquire() {
+    if (!document.hidden) lock = navigator.wakeLock?.request('screen').catch(report);
+  }
   const stopWatching = onWake(acquire);
   acquire();
   return () => {
     stopWatching();
-    lock?.then((held) => held?.release());
+    lock?.then((held) => held?.release()).catch(report);
   };
 }

@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { reportError } from '../services/errorReports';
 import { storage } from '../services/storage';
 
 const TRAILS_KEPT = 20;
 
-// None of this is a result, so a failure to save it needs no banner of its own.
+// None of this is a result, so a failure to save it is reported, and needs no banner of its own.
 const forgiving = {
   getItem: storage.get,
-  setItem: (name, value) => storage.set(name, value).catch(() => {}),
+  setItem: (name, value) => storage.set(name, value).catch((error) => reportError(error, 'save memory')),
   removeItem: storage.remove,
 };
 
@@ -21,7 +22,10 @@ const persisted = (name, initial, onLoaded) =>
       name,
       version: 1,
       storage: createJSONStorage(() => forgiving),
-      onRehydrateStorage: () => onLoaded,
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) reportError(error, 'read memory');
+        onLoaded?.();
+      },
     }),
   );
 

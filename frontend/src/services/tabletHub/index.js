@@ -34,7 +34,7 @@ export function startTabletHub(sessionId) {
     transport: createInProcessTransport(relay),
     /** Where guests reach this tablet. None while it is not listening, or cannot tell its own address. */
     async origins() {
-      const wifi = await getIpAddressAsync().catch(() => null);
+      const wifi = await getIpAddressAsync().catch((error) => env.reportError(error, 'own address'));
       const address = wifi && wifi !== '0.0.0.0' ? wifi : listener.reachedAt();
       return address && listener.port() ? [originOf(address, listener.port())] : [];
     },
