@@ -44,6 +44,22 @@ test("an unhandled error arrives with no pupil's name, code or key in it", async
   expect(received.join()).not.toMatch(new RegExp(`\\bEve\\b|Egan|Baird|Somebody|${code}|${key}`, 'i'));
 });
 
+test("a caught error reaches Sentry and the console with its label, and with no pupil's name", async () => {
+  const logged = [];
+  page.on('console', (message) => logged.push(message.text()));
+  await page.evaluate((words) => {
+    URL.createObjectURL = () => {
+      throw new RangeError(words);
+    };
+  }, `No room for Eve Egan in ${code}`);
+  await ui.press(page, 'Save');
+  await ui.press(page, 'Save file');
+  await expectShown(ui.text(page, 'The file could not be written.'));
+  await expectSoon(() => received.join(), expect.stringContaining('"where":"write a save file"'));
+  expect(logged.join()).toContain('[write a save file] RangeError: No room for [hidden] [hidden] in [hidden]');
+  expect([...logged, ...received].join()).not.toMatch(new RegExp(`\\bEve\\b|Egan|${code}`, 'i'));
+});
+
 test('a screen that fails offers a way back, and is reported', async () => {
   await ui.playMatch(page, 1, 'Eve', 'Ben');
   await page.evaluate(() =>

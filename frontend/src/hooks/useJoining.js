@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { goToSession } from '../navigation/moves';
+import { UNEXPECTED, attempt } from '../stores/attempt';
 import { joinByCode } from '../stores/join.actions';
+import { isRefused } from '../stores/outcome';
 
 const RETRY_MS = 1500;
 
@@ -13,11 +15,11 @@ export function useJoining(first) {
     let wanted = request !== null;
     let retry = null;
     async function lookUp() {
-      const { place, error } = await joinByCode(request.origin, request.code);
+      const answer = await attempt('join', UNEXPECTED, () => joinByCode(request.origin, request.code));
       if (!wanted) return;
-      if (place) return goToSession(place);
-      setOutcome({ request, error });
-      if (error.code === 'unreachable') retry = setTimeout(lookUp, RETRY_MS);
+      if (!isRefused(answer)) return goToSession(answer.value);
+      setOutcome({ request, error: answer });
+      if (answer.refusal === 'unreachable') retry = setTimeout(lookUp, RETRY_MS);
     }
     if (wanted) lookUp();
     return () => {

@@ -1,13 +1,9 @@
 import { useEffect, useState } from 'react';
-import { watchHubs } from '../services/discovery';
-import { listSessions } from '../services/hubApi';
-import { HOME_HUB } from '../services/platform';
-
-const SERVER_POLL_MS = 3000;
+import { searchNearbyHubs } from '../stores/nearbyHubs';
 
 /**
  * The hubs on this network, each `{origin, sessions}`, where `sessions` is undefined until it has answered and null
- * if it did not. A tablet's hub is asked once a search, because every connection costs an Android host two threads.
+ * if it did not.
  */
 export function useNearbySessions() {
   const [origins, setOrigins] = useState([]);
@@ -15,21 +11,8 @@ export function useNearbySessions() {
   const [round, setRound] = useState(0);
 
   useEffect(() => {
-    const asked = new Set();
-    const ask = async (origin) => {
-      const sessions = await listSessions(origin);
-      setAnswers((before) => ({ ...before, [origin]: sessions }));
-    };
-    const poll = HOME_HUB && setInterval(() => ask(HOME_HUB), SERVER_POLL_MS);
-    const stop = watchHubs((hubs) => {
-      const found = [...new Set(hubs.map(({ origin }) => origin))];
-      setOrigins(found);
-      for (const origin of found) if (!asked.has(origin) && asked.add(origin)) ask(origin);
-    });
-    return () => {
-      clearInterval(poll);
-      stop();
-    };
+    const onSessions = (origin, sessions) => setAnswers((before) => ({ ...before, [origin]: sessions }));
+    return searchNearbyHubs({ onOrigins: setOrigins, onSessions });
   }, [round]);
 
   return {

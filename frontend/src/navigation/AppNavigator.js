@@ -26,7 +26,7 @@ async function lastScreen() {
 
 export function AppNavigator() {
   const { dark, colors } = useTheme();
-  const initialState = useLoaded(lastScreen);
+  const initialState = useLoaded(lastScreen, 'last screen');
   if (initialState === undefined) return null;
   const base = dark ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: colors.background } };

@@ -4,5 +4,9 @@ import { goHome } from './moves';
 /** What every navigator shares: our own headers, and an error boundary around each screen. */
 export const STACK_PROPS = {
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ErrorBoundary onLeave={goHome}>{children}</ErrorBoundary>,
+  screenLayout: ({ children }) => (
+    <ErrorBoundary where="screen" onLeave={goHome}>
+      {children}
+    </ErrorBoundary>
+  ),
 };

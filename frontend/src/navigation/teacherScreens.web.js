@@ -1,16 +1,20 @@
 // In a browser the teacher's screens are a download of their own, which keeps a guest's first load small.
 import { Dialog } from '../components/ui/Dialog';
 import { useLoaded } from '../hooks/useLoaded';
+import { fetchClassListReader } from '../stores/classListReader';
+import { reportError } from '../stores/device';
 
 let loaded = null;
 const load = async () => (loaded ??= await import('../screens/teacherOnly'));
 
 /** Called as soon as a tablet may be a teacher's, so that it can do everything if the server then goes away. */
-export const fetchTeacherCode = () => void Promise.allSettled([load(), import('../services/classListReader')]);
+export function fetchTeacherCode() {
+  Promise.all([load(), fetchClassListReader()]).catch((error) => reportError(error, 'teacher screens'));
+}
 
 const onDemand = (name) =>
   function OnDemand(props) {
-    const outcome = useLoaded(load);
+    const outcome = useLoaded(load, 'teacher screens');
     const Component = loaded?.[name];
     if (Component) return <Component {...props} />;
     const message = 'The server could not be reached. Try again when it is back.';

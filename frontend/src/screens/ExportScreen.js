@@ -1,70 +1,66 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { ReportSheet } from '../components/export/ReportSheet';
+import { loadDrawings } from '../components/setup/loadDrawings';
 import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Header } from '../components/ui/Header';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Segments } from '../components/ui/Segments';
 import { Row } from '../components/ui/Stack';
+import { useAction } from '../hooks/useAction';
 import { useLoaded } from '../hooks/useLoaded';
 import { toBoard } from '../navigation/moves';
-import { reportHtml } from '../reports/reportHtml';
 import { REPORT_KINDS, buildReport, paginate } from '../reports/reports';
-import { IMAGE_DESTINATION, exportImage, exportPdf, mayExportImage } from '../services/exporting';
-import { loadDrawings } from '../services/skia';
-import { attempt } from '../stores/attempt';
+import { saveImages, savePdf } from '../stores/export.actions';
+import { isRefused } from '../stores/outcome';
 import { useStateBetweenTaps } from '../stores/session.store';
-import { fileName, plural } from '../text/format';
+import { plural } from '../text/format';
 import { optionsOf } from '../text/labels';
 
 const ROWS_PER_IMAGE = 100;
-const MOST_IMAGES = 10;
 const LAYOUT_MS = 100;
 
-const DENIED = {
-  tone: 'warning',
-  title: 'The app may not add to your photo library',
-  detail: 'Saving an image needs that permission. You can allow it in Settings, or export a PDF instead.',
-  offersPdf: true,
-};
-const TOO_LONG = { tone: 'warning', title: `This list would need more than ${MOST_IMAGES} images`, offersPdf: true };
+const PHOTOS_ADVICE = 'Saving an image needs that permission. You can allow it in Settings, or export a PDF instead.';
+
+function OutcomeBanner({ outcome, onPdf }) {
+  const { refusal, message, value: saved } = outcome;
+  if (refusal === 'photosDenied' || refusal === 'tooManyImages') {
+    return (
+      <Banner tone="warning" title={message} detail={refusal === 'photosDenied' && PHOTOS_ADVICE}>
+        <Button label="Export as PDF instead" onPress={onPdf} />
+      </Banner>
+    );
+  }
+  if (isRefused(outcome)) return <Banner tone="danger" title={message} />;
+  return saved && <Banner tone="success" title={`${plural(saved.count, 'image')} saved to ${saved.destination}`} />;
+}
 
 export function ExportScreen({ navigation }) {
   const state = useStateBetweenTaps();
   const sheet = useRef(null);
   const [kind, setKind] = useState('ranking');
   const [capturing, setCapturing] = useState(null);
-  const [busy, setBusy] = useState(false);
-  const [outcome, setOutcome] = useState(null);
-  const drawings = useLoaded(useCallback(async () => (kind === 'plan' ? loadDrawings() : undefined), [kind]));
+  const { run, busy, outcome, clear } = useAction();
+  const drawings = useLoaded(
+    useCallback(async () => (kind === 'plan' ? loadDrawings() : undefined), [kind]),
+    'plan drawing',
+  );
   const report = useMemo(() => buildReport(kind, state, Date.now()), [kind, state]);
   const pages = paginate(report, ROWS_PER_IMAGE);
 
-  async function saveImages() {
-    if (pages.length > MOST_IMAGES) return TOO_LONG;
-    if (!(await mayExportImage())) return DENIED;
-    for (const [index, page] of pages.entries()) {
-      setCapturing(page);
-      await new Promise((resolve) => setTimeout(resolve, LAYOUT_MS));
-      await exportImage(sheet.current, fileName(report.title, pages.length > 1 ? `${index + 1}.png` : 'png'));
-    }
-    return { tone: 'success', title: `${plural(pages.length, 'image')} saved to ${IMAGE_DESTINATION}` };
+  async function draw(page) {
+    setCapturing(page);
+    await new Promise((resolve) => setTimeout(resolve, LAYOUT_MS));
+    return sheet.current;
   }
 
-  const savePdf = async () => void (await exportPdf(reportHtml(report), fileName(report.title, 'pdf')));
-
-  async function run(work) {
-    setBusy(true);
-    const { value, problem } = await attempt(work, 'The export failed. Try again, or try the other format.');
-    setOutcome(problem ? { tone: 'danger', title: problem } : value);
-    setCapturing(null);
-    setBusy(false);
-  }
+  const onImages = () => run(() => saveImages(report.title, pages, draw).finally(() => setCapturing(null)));
+  const onPdf = () => run(() => savePdf(report));
 
   function show(next) {
     setKind(next);
-    setOutcome(null);
+    clear();
   }
 
   const undrawn = kind === 'plan' && !drawings;
@@ -82,14 +78,10 @@ export function ExportScreen({ navigation }) {
           <ReportSheet ref={sheet} report={capturing ?? pages[0]} drawings={drawings} />
         </ScrollView>
       </Scroller>
-      {outcome && (
-        <Banner {...outcome}>
-          {outcome.offersPdf && <Button label="Export as PDF instead" onPress={() => run(savePdf)} />}
-        </Banner>
-      )}
+      {outcome && <OutcomeBanner outcome={outcome} onPdf={onPdf} />}
       <Row>
-        <Button grow icon="image" label="Save image" disabled={busy || undrawn} onPress={() => run(saveImages)} />
-        <Button grow kind="primary" icon="document" label="Export PDF" disabled={busy} onPress={() => run(savePdf)} />
+        <Button grow icon="image" label="Save image" disabled={busy || undrawn} onPress={onImages} />
+        <Button grow kind="primary" icon="document" label="Export PDF" disabled={busy} onPress={onPdf} />
       </Row>
     </Screen>
   );

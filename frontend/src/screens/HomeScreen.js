@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback } from 'react';
 import { SessionRow } from '../components/home/SessionRow';
 import { Problem } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
@@ -9,10 +9,12 @@ import { Header } from '../components/ui/Header';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Row } from '../components/ui/Stack';
 import { Type } from '../components/ui/Type';
+import { useAction } from '../hooks/useAction';
 import { useDialog } from '../hooks/useDialog';
 import { goToSession } from '../navigation/moves';
 import { fetchTeacherCode } from '../navigation/teacherScreens';
 import { chooseSaveFile, createSession, openSaveFile, refreshLibrary, useLibrary } from '../stores/library.store';
+import { done } from '../stores/outcome';
 import { sampleClassCommands } from '../stores/sampleClass';
 import { day } from '../text/format';
 
@@ -22,11 +24,12 @@ const REPLACING = {
   damaged: 'This tablet holds a copy of this session that cannot be opened. The file will replace it.',
 };
 
+const enter = ({ value: place }) => place && goToSession(place);
+
 export function HomeScreen({ navigation }) {
   const { entries, problem: listProblem } = useLibrary();
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   const [dialog, open] = useDialog();
-  const entering = useRef(false);
   useFocusEffect(
     useCallback(() => {
       refreshLibrary();
@@ -34,28 +37,18 @@ export function HomeScreen({ navigation }) {
     }, []),
   );
 
-  /** Goes to the session that `make` saves. A second press meanwhile does nothing. */
-  async function enter(make) {
-    if (entering.current) return;
-    entering.current = true;
-    const { value: place, problem: failure } = await make();
-    entering.current = false;
-    setProblem(failure);
-    if (place) goToSession(place);
-  }
-
+  /** The value is the place of the session that was opened, or null if the user cancelled or is being asked. */
   async function openFile() {
-    const { value, problem: failure } = await chooseSaveFile();
-    setProblem(failure);
-    if (!value) return;
-    const run = () => enter(() => openSaveFile(value.file));
-    const message = REPLACING[value.replaces];
-    if (!message) return run();
+    const chosen = await chooseSaveFile();
+    if (!chosen.value) return chosen;
+    const { file, replaces } = chosen.value;
+    if (!REPLACING[replaces]) return openSaveFile(file);
     open(Dialog, {
-      title: `Replace ${value.file.state.session.name}?`,
-      message,
-      confirm: { label: 'Open the file', kind: 'danger', run },
+      title: `Replace ${file.state.session.name}?`,
+      message: REPLACING[replaces],
+      confirm: { label: 'Open the file', kind: 'danger', run: () => openSaveFile(file), onAccepted: enter },
     });
+    return done();
   }
 
   return (
@@ -69,7 +62,7 @@ export function HomeScreen({ navigation }) {
             kind="primary"
             icon="add"
             label="New session"
-            onPress={() => enter(() => createSession(`PE, ${day(Date.now())}`))}
+            onPress={() => run(() => createSession(`PE, ${day(Date.now())}`), enter)}
           />
           <Button grow large icon="join" label="Join session" onPress={() => navigation.navigate('Join')} />
         </Row>
@@ -90,9 +83,9 @@ export function HomeScreen({ navigation }) {
             grow
             icon="ranking"
             label="Try a sample class"
-            onPress={() => enter(() => createSession('Sample class', sampleClassCommands()))}
+            onPress={() => run(() => createSession('Sample class', sampleClassCommands()), enter)}
           />
-          <Button grow icon="file" label="Open a save file" onPress={openFile} />
+          <Button grow icon="file" label="Open a save file" onPress={() => run(openFile, enter)} />
           <Button grow icon="help" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
         </Row>
       </Scroller>

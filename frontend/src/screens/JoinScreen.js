@@ -13,7 +13,7 @@ import { Segments } from '../components/ui/Segments';
 import { useJoining } from '../hooks/useJoining';
 import { useNearbySessions } from '../hooks/useNearbySessions';
 import { TO_HOME } from '../navigation/moves';
-import { HOME_HUB } from '../services/platform';
+import { HOME_HUB } from '../stores/device';
 
 const CODE_STYLE = { fontSize: 32, fontWeight: '800', letterSpacing: 6, textAlign: 'center', minHeight: 64 };
 const ADVICE = {
@@ -92,7 +92,7 @@ function JoinForm({ linkedCode = '', linkedHub = '' }) {
               onChangeText={setAddress}
             />
           )}
-          {error && <Banner tone="danger" title={error.message} detail={ADVICE[error.code]} />}
+          {error && <Banner tone="danger" title={error.message} detail={ADVICE[error.refusal]} />}
           <Button kind="primary" large label="Join" onPress={submit} />
         </Card>
         <NearbySessions hubs={hubs} onSearchAgain={searchAgain} />

@@ -1,4 +1,4 @@
-import { busyRefusal, capRefusal, pairRefusal } from '@scorer/core/rules/eligibility';
+import { busyRefusal, courtRefusal, matchupRefusal, sideRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { courtOf, playerOf } from '@scorer/core/session/state';
 import { useState } from 'react';
@@ -12,18 +12,15 @@ import { Header } from '../components/ui/Header';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Stepper } from '../components/ui/Stepper';
 import { toBoard } from '../navigation/moves';
-import { explain, useStateBetweenTaps } from '../stores/session.store';
+import { explain } from '../stores/outcome';
+import { useStateBetweenTaps } from '../stores/session.store';
 
 /** For each of the three picks, why it no longer holds: other tablets take courts and players meanwhile. */
-function lapses(session, court, a, b) {
-  const unavailable = (player, side) =>
-    !player || player.removed ? 'playerGone' : (busyRefusal(player) ?? capRefusal(player, side, session));
-  return [
-    court ? court.occupiedByMatchId && 'courtBusy' : 'courtGone',
-    unavailable(a, 'A'),
-    unavailable(b, 'B') ?? pairRefusal(a, b),
-  ];
-}
+const lapses = (session, court, a, b) => [
+  courtRefusal(court),
+  sideRefusal(a, 'A', session) ?? busyRefusal(a),
+  matchupRefusal(a, b, session) ?? busyRefusal(b),
+];
 
 export function NewMatchScreen({ navigation, route }) {
   const state = useStateBetweenTaps();

@@ -1,9 +1,7 @@
 import { countedResults, undecidedResults } from '@scorer/core/session/state';
-import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { CountedResult, RefusedResult } from '../components/teacher/ResultRows';
-import { Problem } from '../components/ui/Banner';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Pill } from '../components/ui/Pill';
@@ -17,7 +15,6 @@ export function ResultsScreen({ navigation }) {
   const { scrolled } = useScreenStyles();
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
-  const [problem, setProblem] = useState(null);
   const [refused, counted] = [undecidedResults(state), countedResults(state)];
   const pills = (
     <>
@@ -29,14 +26,13 @@ export function ResultsScreen({ navigation }) {
     <Screen narrow>
       <Header label="Result Editor" title={state.session.name} pills={pills} back={toBoard(navigation)} />
       <ConnectionBanners />
-      <Problem message={problem} />
       <FlatList
         data={[...refused, ...[...counted].reverse()]}
         keyExtractor={(item) => (item.result ? `refused ${item.result.ticket}` : item.id)}
         contentContainerStyle={scrolled}
         renderItem={({ item }) =>
           item.result ? (
-            <RefusedResult state={state} entry={item} open={open} onProblem={setProblem} />
+            <RefusedResult state={state} entry={item} open={open} />
           ) : (
             <CountedResult state={state} result={item} open={open} />
           )

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { courtOf, playersOf } from '@scorer/core/session/state';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ResultSheet } from '../components/scoring/ResultSheet';
 import { ScoreZone } from '../components/scoring/ScoreZone';
@@ -8,7 +8,8 @@ import { ScoringControls } from '../components/scoring/ScoringControls';
 import { ScoringHeader } from '../components/scoring/ScoringHeader';
 import { Screen } from '../components/ui/Screen';
 import { Row, Stack } from '../components/ui/Stack';
-import { ownMatch } from '../stores/match.actions';
+import { useAction } from '../hooks/useAction';
+import { ownMatch, scorePoint, undoPoint } from '../stores/match.actions';
 import { useStateBetweenTaps, useView } from '../stores/session.store';
 import { layout } from '../styles/theme';
 import { dotted } from '../text/format';
@@ -26,6 +27,9 @@ export function ScoringScreen({ navigation, route }) {
   const state = useStateBetweenTaps();
   const { match, reason } = useView((view) => ownMatch(view, matchId) ?? {});
   const [confirming, setConfirming] = useState(false);
+  const { run, problem } = useAction();
+  const onPoint = useCallback((side) => run(() => scorePoint(matchId, side)), [run, matchId]);
+  const onUndo = useCallback(() => run(() => undoPoint(matchId)), [run, matchId]);
   const over = useIsFocused() && !match;
   useEffect(() => void (over && navigation.popTo('Board')), [over, navigation]);
   if (!match) return <Screen />;
@@ -40,18 +44,19 @@ export function ScoringScreen({ navigation, route }) {
           label={courtLabel(courtOf(state, match.courtId)?.number ?? null)}
           title={`First to ${winningScore}`}
           reason={reason}
+          problem={problem}
           targetReached={Math.max(match.scoreA, match.scoreB) >= winningScore && match.scoreA !== match.scoreB}
         />
         <Zones {...(Zones === Row && { align: 'stretch' })} style={layout.fill}>
           {['A', 'B'].map((side, index) => (
             <ScoreZone
               key={side}
-              matchId={matchId}
               side={side}
               player={players[index]}
               score={match[`score${side}`]}
               note={noteFor(match, side, players[index])}
               locked={Boolean(reason)}
+              onPoint={onPoint}
             />
           ))}
         </Zones>
@@ -59,6 +64,7 @@ export function ScoringScreen({ navigation, route }) {
           matchId={matchId}
           stranded={reason ? match : null}
           navigation={navigation}
+          onUndo={onUndo}
           onConfirming={setConfirming}
         />
       </Screen>

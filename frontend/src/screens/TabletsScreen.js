@@ -3,20 +3,22 @@ import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { HubCard } from '../components/teacher/HubCard';
 import { InviteDialog } from '../components/teacher/InviteDialog';
 import { JoinRequest } from '../components/teacher/TeacherAlerts';
-import { Banner } from '../components/ui/Banner';
+import { Banner, Problem } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Dialog } from '../components/ui/Dialog';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { ListCard } from '../components/ui/ListCard';
 import { Screen, Scroller } from '../components/ui/Screen';
+import { useAction } from '../hooks/useAction';
 import { useDialog } from '../hooks/useDialog';
 import { toBoard } from '../navigation/moves';
-import { act, useStateBetweenTaps, useView } from '../stores/session.store';
+import { useStateBetweenTaps, useView } from '../stores/session.store';
+import { setTabletRemoved } from '../stores/teacher.actions';
 import { dotted } from '../text/format';
 
 function TabletRow({ state, device, online, open }) {
-  const setRemoved = (removed) => act('deviceChanged', { device: { ...device, removed } });
+  const { run, problem } = useAction();
   const courts = state.live
     .filter(({ deviceId }) => deviceId === device.id)
     .map(({ courtId }) => courtOf(state, courtId).number);
@@ -29,22 +31,25 @@ function TabletRow({ state, device, online, open }) {
     title: `Remove ${device.name}?`,
     message:
       'It stops getting scores, and its results are listed for you to check. From now on every new tablet needs your approval.',
-    confirm: { label: 'Remove tablet', kind: 'danger', run: () => setRemoved(true) },
+    confirm: { label: 'Remove tablet', kind: 'danger', run: () => setTabletRemoved(device, true) },
   };
   return (
-    <ListCard
-      testID="tablet-row"
-      icon="tablet"
-      tone={tone}
-      title={device.name}
-      detail={dotted(standing, courts.length > 0 && `scoring court ${courts.join(', ')}`)}
-    >
-      {device.removed ? (
-        <Button label="Let back in" onPress={() => setRemoved(false)} />
-      ) : (
-        <Button kind="danger" label="Remove" onPress={() => open(Dialog, question)} />
-      )}
-    </ListCard>
+    <>
+      <ListCard
+        testID="tablet-row"
+        icon="tablet"
+        tone={tone}
+        title={device.name}
+        detail={dotted(standing, courts.length > 0 && `scoring court ${courts.join(', ')}`)}
+      >
+        {device.removed ? (
+          <Button label="Let back in" onPress={() => run(() => setTabletRemoved(device, false))} />
+        ) : (
+          <Button kind="danger" label="Remove" onPress={() => open(Dialog, question)} />
+        )}
+      </ListCard>
+      <Problem message={problem} />
+    </>
   );
 }
 

@@ -1,10 +1,10 @@
 import { scrubEvent } from './crashScrubbing';
+import { reportError, sendReportsTo } from './errorReports';
 import { hubConfig } from './hubApi';
 import { HOME_HUB } from './platform';
 
-let sentry = Promise.resolve(null);
-
-async function start() {
+/** Resolves to a function that sends a caught error, or to null if there is no DSN. */
+async function startSentry() {
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN || (HOME_HUB && (await hubConfig(HOME_HUB)).sentryDsn);
   if (!dsn) return null;
   const Sentry = await import('@sentry/react-native');
@@ -16,12 +16,15 @@ async function start() {
     enableAutoSessionTracking: false,
     beforeSend: scrubEvent,
   });
-  return Sentry;
+  return (error, where) => Sentry.captureException(error, { tags: { where } });
 }
 
 /** With no DSN, or no way to reach Sentry, the app carries on and shows nothing. */
-export function startCrashReports() {
-  sentry = start().catch(() => null);
+export async function startCrashReports() {
+  try {
+    sendReportsTo(await startSentry());
+  } catch (error) {
+    sendReportsTo(null);
+    reportError(error, 'starting Sentry');
+  }
 }
-
-export const reportCrash = (error) => sentry.then((Sentry) => Sentry?.captureException(error));

@@ -1,2 +1,2 @@
-/** The app's Skia drawings. */
-export const loadDrawings = async () => require('../components/setup/hallDrawings');
+/** Resolves once Skia can draw. A native app has it built in. */
+export const loadSkia = async () => {};

@@ -1,10 +1,16 @@
 let loading = null;
 
+async function fetchCanvasKit() {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+}
+
 /** CanvasKit is several megabytes, so only the Courts tab and the export of a court plan ever fetch it. */
-export function loadDrawings() {
-  loading ??= import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb')
-    .then(({ LoadSkiaWeb }) => LoadSkiaWeb({ locateFile: (file) => `/${file}` }))
-    .then(() => import('../components/setup/hallDrawings'));
-  loading.catch(() => (loading = null));
-  return loading;
+export async function loadSkia() {
+  try {
+    await (loading ??= fetchCanvasKit());
+  } catch (error) {
+    loading = null;
+    throw error;
+  }
 }

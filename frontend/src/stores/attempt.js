@@ -1,15 +1,22 @@
 import { InputError } from '@scorer/core/inputError';
-import { reportCrash } from '../services/crashReports';
+import { reportError } from '../services/errorReports';
+import { refused } from './outcome';
 
 export const STORAGE_FAILED = 'This tablet’s storage is full or failing. Delete an old session, then try again.';
+export const UNEXPECTED = 'Something went wrong. Try again.';
 
-/** Runs `work` and resolves to `{value}`, or to `{problem}`: an InputError's own message, or else `fallback`. */
-export async function attempt(work, fallback) {
+/** The outcome of an action that threw. An InputError speaks for itself. Any other is reported, and reads `message`. */
+export function outcomeOfError(error, where, message = UNEXPECTED) {
+  if (error instanceof InputError) return refused(error.message, 'badInput');
+  reportError(error, where);
+  return refused(message, 'failed');
+}
+
+/** Resolves to the outcome that `work` returns, or to a refusal if it throws. */
+export async function attempt(where, message, work) {
   try {
-    return { value: await work() };
+    return await work();
   } catch (error) {
-    if (error instanceof InputError) return { problem: error.message };
-    reportCrash(error);
-    return { problem: fallback };
+    return outcomeOfError(error, where, message);
   }
 }

@@ -9,15 +9,19 @@ import { pickFile } from '../services/files';
 import { eraseSaved, openTablet, readSaved, saveHostRecord, saveName, savedPlaces } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
 import { setRoute } from './memory.store';
+import { done, isRefused, outcomeOf, refused } from './outcome';
 import { runningAt, whileStopped } from './running';
-import { explain } from './session.store';
 
 /** The saved sessions, newest first, for Home. Null until they have been read. */
 export const useLibrary = create(() => ({ entries: null, problem: null }));
 
+/** The value is the session's record, or null if it is not saved here. */
+const readRecord = (place) =>
+  attempt('read a session', 'This saved session cannot be read.', async () => done(await readSaved(place)));
+
 async function summaryOf(place) {
   await runningAt(place)?.tablet.saved();
-  const { value: record, problem } = await attempt(() => readSaved(place), 'This saved session cannot be read.');
+  const { value: record, message: problem } = await readRecord(place);
   if (!record) return { place, problem, createdAt: 0 };
   const { state, extra } = record;
   const { name, status, createdAt } = state.session;
@@ -35,23 +39,26 @@ async function summaryOf(place) {
 }
 
 export async function refreshLibrary() {
-  const { value: places = [], problem = null } = await attempt(savedPlaces, STORAGE_FAILED);
-  const entries = await Promise.all(places.map(summaryOf));
+  const { value: places, message: problem } = await attempt('list sessions', STORAGE_FAILED, async () =>
+    done(await savedPlaces()),
+  );
+  const entries = await Promise.all((places ?? []).map(summaryOf));
   useLibrary.setState({ entries: entries.sort((a, b) => b.createdAt - a.createdAt), problem });
 }
 
-/** Changes what is saved, then the list. Resolves to `{value}` or `{problem}`. */
-async function change(work) {
-  const outcome = await attempt(work, STORAGE_FAILED);
+/** Changes what is saved, then the list. */
+async function change(where, work) {
+  const outcome = await attempt(where, STORAGE_FAILED, work);
   await refreshLibrary();
   return outcome;
 }
 
-/** Runs commands on a saved session, whether or not it is running, and returns the reason if one is refused. */
+/** Runs commands on a saved session, whether or not it is running, and answers with the first refusal, if any. */
 async function command(place, commands) {
   async function perform({ tablet }) {
-    const refusal = commands.map(([type, payload]) => tablet.act(type, payload)).find(Boolean);
-    return (await tablet.saved()) ? explain(refusal) : STORAGE_FAILED;
+    const outcomes = commands.map(([type, payload]) => outcomeOf(tablet.act(type, payload)));
+    if (!(await tablet.saved())) return refused(STORAGE_FAILED, 'failed');
+    return outcomes.find(isRefused) ?? done();
   }
   if (runningAt(place)) return perform(runningAt(place));
   return whileStopped(place, async () => {
@@ -62,40 +69,49 @@ async function command(place, commands) {
 
 const hostPlace = ({ state }) => ({ role: 'host', sessionId: state.session.id });
 
+/** The value is the new session's place. */
 export const createSession = (name, commands = []) =>
-  change(async () => {
+  change('create a session', async () => {
     const { key, record } = newHostRecord(name, env);
     await saveHostRecord(key, record);
-    await command(hostPlace(record), commands);
-    return hostPlace(record);
+    const outcome = await command(hostPlace(record), commands);
+    return isRefused(outcome) ? outcome : done(hostPlace(record));
   });
 
-export async function renameSession(place, name) {
-  const { value, problem } = await change(() => command(place, [['settingsChanged', { name }]]));
-  return problem ?? value;
+export const renameSession = (place, name) =>
+  change('rename a session', () => command(place, [['settingsChanged', { name }]]));
+
+export const deleteSession = (place) =>
+  change('delete a session', async () => {
+    setRoute(saveName(place), undefined);
+    await whileStopped(place, () => eraseSaved(place));
+    return done();
+  });
+
+/** What opening a file would replace on this tablet: null, 'older', 'newer' or 'damaged'. */
+async function replacedBy(file) {
+  const held = await readRecord(hostPlace(file));
+  if (isRefused(held)) return 'damaged';
+  if (!held.value) return null;
+  return isNewerThanFile(held.value, file) ? 'newer' : 'older';
 }
 
-export async function deleteSession(place) {
-  setRoute(saveName(place), undefined);
-  return (await change(() => whileStopped(place, () => eraseSaved(place)))).problem;
-}
-
-/** Reads a save file that the user picks. The value is `{file, replaces}`: null, 'older', 'newer' or 'damaged'. */
+/** Reads a save file that the user picks. The value is `{file, replaces}`, or null if they cancel. */
 export const chooseSaveFile = () =>
-  attempt(async () => {
+  attempt('read a save file', 'The file could not be read.', async () => {
     const picked = await pickFile();
-    if (!picked) return null;
+    if (!picked) return done();
     checkSaveFileSize(picked.size);
     const file = readSaveFile(await picked.text());
-    const { value: held, problem } = await attempt(() => readSaved(hostPlace(file)), STORAGE_FAILED);
-    return { file, replaces: problem ? 'damaged' : held && (isNewerThanFile(held, file) ? 'newer' : 'older') };
-  }, 'The file could not be read.');
+    return done({ file, replaces: await replacedBy(file) });
+  });
 
+/** The value is the session's place. A copy here that cannot be read is replaced like any other. */
 export const openSaveFile = (file) =>
-  change(() =>
+  change('open a save file', () =>
     whileStopped(hostPlace(file), async () => {
-      const held = await readSaved(hostPlace(file)).catch(() => null);
+      const { value: held } = await readRecord(hostPlace(file));
       await saveHostRecord(file.key, recordFromFile(file, held, env));
-      return hostPlace(file);
+      return done(hostPlace(file));
     }),
   );

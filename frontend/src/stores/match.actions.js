@@ -1,7 +1,8 @@
 import { liveMatchOf } from '@scorer/core/session/state';
 import { addPoints, startMatch, submitMatch } from '@scorer/core/sync/tablet';
 import { setTrail, trailOf } from './memory.store';
-import { currentTablet, explain } from './session.store';
+import { done, isRefused, outcomeOf, refusedAs } from './outcome';
+import { act, currentTablet } from './session.store';
 
 /** A match that this tablet is scoring, or was until the host rolled it back: `{match, reason}`. Else undefined. */
 export function ownMatch({ state, deviceId, stranded = [] }, matchId) {
@@ -9,24 +10,40 @@ export function ownMatch({ state, deviceId, stranded = [] }, matchId) {
   return match?.deviceId === deviceId ? { match, reason: null } : stranded.find((entry) => entry.match.id === matchId);
 }
 
-export function beginMatch(choices) {
-  const { matchId, refusal } = startMatch(currentTablet(), choices);
-  return { matchId, problem: explain(refusal) };
-}
+/** The value is the match's id. */
+export const beginMatch = (choices) => outcomeOf(startMatch(currentTablet(), choices));
 
 export function scorePoint(matchId, side) {
-  if (!addPoints(currentTablet(), matchId, side, 1)) setTrail(matchId, trailOf(matchId) + side);
+  const outcome = outcomeOf(addPoints(currentTablet(), matchId, side, 1));
+  if (!isRefused(outcome)) setTrail(matchId, trailOf(matchId) + side);
+  return outcome;
 }
 
 export function undoPoint(matchId) {
   const trail = trailOf(matchId);
-  if (trail && !addPoints(currentTablet(), matchId, trail.at(-1), -1)) setTrail(matchId, trail.slice(0, -1));
+  if (!trail) return done();
+  const outcome = outcomeOf(addPoints(currentTablet(), matchId, trail.at(-1), -1));
+  if (!isRefused(outcome)) setTrail(matchId, trail.slice(0, -1));
+  return outcome;
 }
 
 /** The match is read at the moment of the press, so a second press finds nothing to submit. */
 export function submitResult(matchId) {
   const own = ownMatch(currentTablet().getView(), matchId);
-  return own ? explain(submitMatch(currentTablet(), own.match)) : null;
+  return own ? outcomeOf(submitMatch(currentTablet(), own.match)) : refusedAs('matchEnded');
+}
+
+export const moveMatch = (matchId, courtId) => act('matchMoved', { matchId, courtId });
+
+export const abandonMatch = (matchId) => act('matchAbandoned', { matchId });
+
+/** Starts a match that the host no longer has again, at its score. */
+export const restartMatch = (match, courtId) => act('matchStarted', { match: { ...match, courtId } });
+
+/** Forgets a match that the host no longer has. */
+export function discardMatch(matchId) {
+  currentTablet().discard(matchId);
+  return done();
 }
 
 /** A pause stops guests from starting matches, and the teacher's tablet works on. */

@@ -2,6 +2,7 @@ import { tidyText } from '@scorer/core/rules/names';
 import { OPTION_RANGES } from '@scorer/core/rules/options';
 import { create } from 'zustand';
 import { readNumber } from '../text/numbers';
+import { FIELDS_INVALID, done, isRefused } from './outcome';
 import { act, currentState } from './session.store';
 
 const FIRST_CHALLENGER_CAP = 5;
@@ -26,19 +27,26 @@ const readDrafts = () =>
 
 export const draftsAreValid = () => readDrafts().every(([, { error }]) => !error);
 
-export const applyDrafts = () =>
-  act('settingsChanged', Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])));
+export function applyDrafts() {
+  const outcome = act('settingsChanged', Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])));
+  if (!isRefused(outcome)) clearDrafts();
+  return outcome;
+}
 
 /** Before the start, a valid value applies as it is typed. After it, half-typed values would reach live matches. */
 export function typeOption(name, text) {
   const { session } = currentState();
   const { value, error } = readDraft(name, text, session);
   useOptionDrafts.setState({ [name]: text });
-  if (session.status === 'setup' && !error) act('settingsChanged', { [name]: value });
+  if (error) return FIELDS_INVALID;
+  return session.status === 'setup' ? act('settingsChanged', { [name]: value }) : done();
 }
+
+export const chooseMode = (mode) => act('settingsChanged', { mode });
 
 export function chooseFormat(format) {
   const matchCap = currentState().session.matchCap ?? (format === 'challenger' ? FIRST_CHALLENGER_CAP : null);
-  useOptionDrafts.setState({ matchCap: String(matchCap ?? '') });
-  act('settingsChanged', { format, matchCap });
+  const outcome = act('settingsChanged', { format, matchCap });
+  if (!isRefused(outcome)) useOptionDrafts.setState({ matchCap: String(matchCap ?? '') });
+  return outcome;
 }

@@ -13,6 +13,7 @@ let turn = Promise.resolve();
 /** Starting and stopping take turns, so that a double tap never makes two writers of one save. */
 function inTurn(work) {
   const outcome = turn.then(work);
+  // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, through `outcome`
   turn = outcome.catch(() => {});
   return outcome;
 }

@@ -1,10 +1,10 @@
 import { differsOnlyInScores } from '@scorer/core/session/reducer';
-import { REFUSALS } from '@scorer/core/session/refusals';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { hideNames } from '../services/crashScrubbing';
 import { saveName } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
+import { done, outcomeOf } from './outcome';
 import { run } from './running';
 
 const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
@@ -15,6 +15,9 @@ export const useSessionStore = create(() => NOTHING_SHOWN);
 const TAKE_BACK_MS = 10_000;
 let takenBackAt = 0;
 let unsubscribe = null;
+
+/** Whether the store's state is about the session at this place, open yet or not. */
+export const isAbout = ({ name }, place) => name === saveName(place);
 
 /** Takes the session off the screen. It keeps running. */
 export function hideSession() {
@@ -43,11 +46,14 @@ function mayTakeBack({ isNewestTab }) {
   return true;
 }
 
+/** Puts a session on the screen. If it cannot be opened, the store's `problem` says why. */
 export async function showSession(place) {
   const name = saveName(place);
   hideSession();
   useSessionStore.setState({ name });
-  const { value: session, problem } = await attempt(() => run(place), STORAGE_FAILED);
+  const { value: session, message: problem } = await attempt('open a session', STORAGE_FAILED, async () =>
+    done(await run(place)),
+  );
   if (useSessionStore.getState().name !== name) return;
   if (problem) return useSessionStore.setState({ problem });
 
@@ -79,12 +85,13 @@ export function useStateBetweenTaps() {
 
 export const useIsTeacher = () => useView((view) => view.role === 'host');
 
+// These three are for other stores. Screens call a named action.
 export const currentSession = () => useSessionStore.getState().session;
 export const currentTablet = () => currentSession().tablet;
-export const currentState = () => currentTablet().getView().state;
+export const act = (type, payload) => outcomeOf(currentTablet().act(type, payload));
 
-/** The text for a refusal code, or null for none. */
-export const explain = (refusal) => (refusal ? REFUSALS[refusal] : null);
+export const currentView = () => currentTablet().getView();
+export const currentState = () => currentView().state;
 
-/** Tries a command. Returns the reason if it is refused, and otherwise null. */
-export const act = (type, payload) => explain(currentTablet().act(type, payload));
+/** The time on the teacher's tablet. */
+export const sessionTime = () => currentTablet().now();

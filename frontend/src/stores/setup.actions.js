@@ -5,16 +5,18 @@ import { activePlayers, playerOf, rosterEntry } from '@scorer/core/session/state
 import { uuid } from '../services/environment';
 import { pickFile } from '../services/files';
 import { attempt } from './attempt';
-import { act, currentState, explain } from './session.store';
-
-// Each change returns the reason if it is refused, and otherwise null.
+import { fetchClassListReader } from './classListReader';
+import { done, refusedAs } from './outcome';
+import { act, currentState } from './session.store';
 
 /** Reads a class list that the user picks. The value is its table, or null if they cancel. */
 export const chooseClassList = () =>
-  attempt(async () => {
+  attempt('read a class list', 'The file could not be read.', async () => {
     const file = await pickFile();
-    return file && (await import('../services/classListReader')).readClassList(file);
-  }, 'The file could not be read.');
+    if (!file) return done();
+    const { readClassList } = await fetchClassListReader();
+    return done(await readClassList(file));
+  });
 
 export const importClassList = (preview) => act('rosterChanged', importPayload(preview, currentState().pools, uuid));
 
@@ -45,7 +47,7 @@ export const removeCourt = (id) =>
 export function addCourt() {
   const { plan } = currentState();
   const court = nextCourt(uuid(), plan);
-  return court ? act('courtsChanged', { courts: [...plan, court] }) : explain('courtsOverlap');
+  return court ? act('courtsChanged', { courts: [...plan, court] }) : refusedAs('courtsOverlap');
 }
 
 /** Moves or turns a court. It lands on the nearest free cell. */
@@ -54,7 +56,7 @@ export function placeCourt(id, fields) {
   const placed = snapped({ ...plan.find((court) => court.id === id), ...fields }, plan);
   return placed
     ? act('courtsChanged', { courts: plan.map((court) => (court.id === id ? placed : court)) })
-    : explain('courtsOverlap');
+    : refusedAs('courtsOverlap');
 }
 
 /** If another court has that number, the two swap, so numbers stay unique. */

@@ -1,6 +1,8 @@
+import { useAction } from '../../hooks/useAction';
 import { goToSession } from '../../navigation/moves';
-import { HOME_HUB } from '../../services/platform';
+import { HOME_HUB } from '../../stores/device';
 import { prepareToJoin } from '../../stores/join.actions';
+import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListCard } from '../ui/ListCard';
@@ -14,6 +16,12 @@ const WHAT_TO_TRY = [
 ].join('\n');
 
 export function NearbySessions({ hubs, onSearchAgain }) {
+  const { run, problem } = useAction();
+  const join = (session) =>
+    run(
+      () => prepareToJoin(session),
+      ({ value: place }) => goToSession(place),
+    );
   const sessions = hubs.flatMap((hub) => hub.sessions ?? []);
   return (
     <Card title="On this network" aside={!HOME_HUB && <Button label="Search again" onPress={onSearchAgain} />}>
@@ -26,9 +34,10 @@ export function NearbySessions({ hubs, onSearchAgain }) {
           testID="nearby-session"
           title={session.name}
           detail="Ask the teacher to let this tablet in"
-          onPress={async () => goToSession(await prepareToJoin(session))}
+          onPress={() => join(session)}
         />
       ))}
+      <Problem message={problem} />
     </Card>
   );
 }

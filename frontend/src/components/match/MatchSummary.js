@@ -1,9 +1,8 @@
-import { contractRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { contractBonus } from '@scorer/core/rules/points';
 import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { beginMatch } from '../../stores/match.actions';
-import { explain } from '../../stores/session.store';
 import { dotted, signed } from '../../text/format';
 import { readNumber } from '../../text/numbers';
 import { Problem } from '../ui/Banner';
@@ -47,20 +46,19 @@ function BonusForm({ player, session: { bonusValue, winningScore }, bet, error, 
 export function MatchSummary({ session, courtId, players, onStarted }) {
   const [bets, setBets] = useState(players.map(() => ({ bonus: 'defensive', text: '' })));
   const [tried, setTried] = useState(false);
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   const racing = session.mode === 'bonusRace';
   const contracts = bets.map(({ text }) => readNumber(text, { min: 1, max: session.winningScore }));
 
   function start() {
     const [contractA = null, contractB = null] = contracts.map(({ value }) => value);
     const bonuses = racing && { bonusA: bets[0].bonus, bonusB: bets[1].bonus, contractA, contractB };
-    const refusal = racing && contractRefusal(bonuses, session);
-    const outcome = refusal
-      ? { problem: explain(refusal) }
-      : beginMatch({ courtId, playerAId: players[0].id, playerBId: players[1].id, ...bonuses });
+    const choices = { courtId, playerAId: players[0].id, playerBId: players[1].id, ...bonuses };
     setTried(true);
-    setProblem(outcome.problem);
-    if (!outcome.problem) onStarted(outcome.matchId);
+    run(
+      () => beginMatch(choices),
+      ({ value: matchId }) => onStarted(matchId),
+    );
   }
 
   return (

@@ -1,19 +1,15 @@
-import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { courtChoices } from '../match/choices';
 import { Problem } from '../ui/Banner';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { Dialog } from '../ui/Dialog';
 
-/** `onChoose(courtId)` may return the reason why not. */
+/** `onChoose(courtId)` is an action. */
 export function MoveCourtDialog({ onChoose, onClose }) {
   const free = courtChoices(useStateBetweenTaps()).filter(({ disabled }) => !disabled);
-  const [problem, setProblem] = useState(null);
-  function choose(courtId) {
-    const refusal = onChoose(courtId);
-    if (refusal) setProblem(refusal);
-    else onClose();
-  }
+  const { run, problem } = useAction();
+  const choose = (courtId) => run(() => onChoose(courtId), onClose);
   return (
     <Dialog
       title="Move to a free court"

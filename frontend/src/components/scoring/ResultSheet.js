@@ -6,8 +6,10 @@ import { playersOf } from '@scorer/core/session/state';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../../hooks/useAction';
 import { submitResult } from '../../stores/match.actions';
-import { explain, useStateBetweenTaps } from '../../stores/session.store';
+import { explain } from '../../stores/outcome';
+import { useStateBetweenTaps } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
 import { READING_WIDTH } from '../../styles/tokens';
 import { Change } from '../board/ResultLine';
@@ -48,7 +50,7 @@ export function ResultSheet({ match, onClose }) {
   const { divided } = useCardStyles();
   const { bottom, top } = useSafeAreaInsets();
   const state = useStateBetweenTaps();
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   const [armed, setArmed] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
@@ -101,7 +103,7 @@ export function ResultSheet({ match, onClose }) {
               kind="primary"
               label="Submit"
               disabled={Boolean(draw) || !armed}
-              onPress={() => setProblem(submitResult(match.id))}
+              onPress={() => run(() => submitResult(match.id))}
             />
           </Row>
         </Stack>

@@ -2,7 +2,6 @@ import { fullName } from '@scorer/core/rules/names';
 import { memo } from 'react';
 import { Pressable } from 'react-native';
 import { useSize } from '../../hooks/useSize';
-import { scorePoint } from '../../stores/match.actions';
 import { layout, themedStyles } from '../../styles/theme';
 import { Type } from '../ui/Type';
 
@@ -22,7 +21,7 @@ const useStyles = themedStyles(({ colors, phone, scaled }) => ({
 }));
 
 /** One player's half of the Scoring screen. All of it is the button. */
-export const ScoreZone = memo(function ScoreZone({ matchId, side, player, score, note, locked }) {
+export const ScoreZone = memo(function ScoreZone({ side, player, score, note, locked, onPoint }) {
   const styles = useStyles();
   const [size, onLayout] = useSize();
   const digits = Math.max(2, String(score).length);
@@ -35,7 +34,7 @@ export const ScoreZone = memo(function ScoreZone({ matchId, side, player, score,
       role="button"
       disabled={locked}
       onLayout={onLayout}
-      onPress={() => scorePoint(matchId, side)}
+      onPress={() => onPoint(side)}
       style={({ pressed }) => [styles.zone, layout.centred, styles[side], pressed && layout.pressed]}
     >
       <Type variant="figure" color="onSolid" numberOfLines={1} style={styles.name}>

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { useDialog } from '../../hooks/useDialog';
-import { undoPoint } from '../../stores/match.actions';
+import { abandonMatch, discardMatch, moveMatch, restartMatch } from '../../stores/match.actions';
 import { useTrails } from '../../stores/memory.store';
-import { act, currentTablet } from '../../stores/session.store';
 import { useTheme } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -10,7 +9,7 @@ import { Row } from '../ui/Stack';
 import { MoveCourtDialog } from './MoveCourtDialog';
 
 /** `stranded` is the match, if the host no longer has it: moving starts it again at its score, and abandoning forgets it. */
-export const ScoringControls = memo(function ScoringControls({ matchId, stranded, navigation, onConfirming }) {
+export const ScoringControls = memo(function ScoringControls({ matchId, stranded, navigation, onUndo, onConfirming }) {
   const { phone } = useTheme();
   const [dialog, open] = useDialog();
   const canUndo = useTrails(({ trails }) => Boolean(trails[matchId])) && !stranded;
@@ -22,11 +21,10 @@ export const ScoringControls = memo(function ScoringControls({ matchId, stranded
     confirm: {
       label: 'Abandon match',
       kind: 'danger',
-      run: () => (stranded ? currentTablet().discard(matchId) : act('matchAbandoned', { matchId })),
+      run: () => (stranded ? discardMatch(matchId) : abandonMatch(matchId)),
     },
   };
-  const move = (courtId) =>
-    stranded ? act('matchStarted', { match: { ...stranded, courtId } }) : act('matchMoved', { matchId, courtId });
+  const move = (courtId) => (stranded ? restartMatch(stranded, courtId) : moveMatch(matchId, courtId));
   return (
     <Row wrap justify="space-between">
       <Row align="stretch" style={phone && { flexGrow: 1 }}>
@@ -35,7 +33,7 @@ export const ScoringControls = memo(function ScoringControls({ matchId, stranded
         <Button grow label="Board" onPress={() => navigation.popTo('Board')} />
       </Row>
       <Row style={{ flexGrow: 1, flexBasis: 260, maxWidth: 520 }}>
-        <Button grow large label="Undo" disabled={!canUndo} onPress={() => undoPoint(matchId)} />
+        <Button grow large label="Undo" disabled={!canUndo} onPress={onUndo} />
         <Button grow large kind="primary" label="End match" onPress={() => onConfirming(true)} />
       </Row>
       {dialog}

@@ -38,13 +38,17 @@ function useRefusedMove() {
   return shown?.reason;
 }
 
-export const ScoringHeader = memo(function ScoringHeader({ label, title, reason, targetReached }) {
+/** `reason` is why the host rolled the match back, and `problem` why the last tap or Undo did not count. */
+export const ScoringHeader = memo(function ScoringHeader({ label, title, reason, problem, targetReached }) {
   const styles = useStyles();
   const { phone } = useTheme();
   const refusal = useRefusedMove() ?? reason;
+  const notices = useView(noticesFor).map((key) => NOTICES[key]);
+  const warning = refusal ? REFUSALS[refusal] : problem;
+  const saidByNotice = notices.some((notice) => notice.title === warning);
   const messages = [
-    ...(refusal ? [{ tone: 'danger', title: REFUSALS[refusal] }] : []),
-    ...useView(noticesFor).map((key) => NOTICES[key]),
+    ...(warning && !saidByNotice ? [{ tone: 'danger', title: warning }] : []),
+    ...notices,
     ...(targetReached ? [{ tone: 'success', title: 'Target reached: tap End match' }] : []),
   ];
   return (

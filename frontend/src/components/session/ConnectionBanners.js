@@ -1,4 +1,5 @@
-import { currentTablet, useView } from '../../stores/session.store';
+import { useView } from '../../stores/session.store';
+import { reclaimSession } from '../../stores/teacher.actions';
 import { NOTICES, noticesFor } from '../../text/connection';
 import { useDialog } from '../../hooks/useDialog';
 import { Banner } from '../ui/Banner';
@@ -10,7 +11,7 @@ function Reclaim() {
   const question = {
     title: 'Run the session on this tablet?',
     message: 'The other teacher’s tablet turns read-only. Results played there are listed for you in Edit results.',
-    confirm: { label: 'Run it here', run: () => void currentTablet().reclaim() },
+    confirm: { label: 'Run it here', run: reclaimSession },
   };
   return (
     <>

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { goHome } from '../../navigation/moves';
-import { keepAwake } from '../../services/platform';
-import { saveName } from '../../services/savedSessions';
-import { hideSession, showSession, useSessionStore } from '../../stores/session.store';
+import { keepAwake } from '../../stores/device';
+import { hideSession, isAbout, showSession, useSessionStore } from '../../stores/session.store';
 import { NOTICES } from '../../text/connection';
 import { requestTag } from '../../text/labels';
 import { Button } from '../ui/Button';
@@ -10,8 +9,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
 /** 'ready', or why the session cannot be shown: 'opening', 'failed', 'replaced' or a key of NOTICES. */
-function stageOf({ name, problem, view }, wanted) {
-  if (name !== wanted) return 'opening';
+function stageOf(store, place) {
+  const { problem, view } = store;
+  if (!isAbout(store, place)) return 'opening';
   if (!view) return problem ? 'failed' : 'opening';
   if (view.connection === 'replaced') return 'replaced';
   if (view.state) return 'ready';
@@ -20,7 +20,7 @@ function stageOf({ name, problem, view }, wanted) {
 
 /** Opens a session, and shows its screens once there is a state to show. */
 export function SessionGate({ role, sessionId, children }) {
-  const stage = useSessionStore((store) => stageOf(store, saveName({ role, sessionId })));
+  const stage = useSessionStore((store) => stageOf(store, { role, sessionId }));
   const problem = useSessionStore((store) => store.problem);
   const deviceId = useSessionStore((store) => store.view?.deviceId);
   useEffect(() => {

@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLoaded } from '../../hooks/useLoaded';
-import { loadDrawings } from '../../services/skia';
 import { layout, themedStyles, useTheme } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
 import { dotted } from '../../text/format';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Touchable } from '../ui/Touchable';
 import { CourtNumber, courtBox } from './CourtNumber';
+import { loadDrawings } from './loadDrawings';
 
 const useStyles = themedStyles(({ colors }) => ({
   hall: {
@@ -62,7 +62,7 @@ function CourtHandle({ court, shown, cell, selected, onSelect, onDrag, onDrop })
 export function HallEditor({ courts, cell, selectedId, onSelect, onDrop }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const drawings = useLoaded(loadDrawings);
+  const drawings = useLoaded(loadDrawings, 'hall drawing');
   const [dragged, setDragged] = useState(null);
   const shown = useMemo(
     () => courts.map((court) => (court.id === dragged?.id ? { ...court, ...dragged } : court)),
@@ -70,7 +70,7 @@ export function HallEditor({ courts, cell, selectedId, onSelect, onDrop }) {
   );
   return (
     <View style={[styles.hall, { width: HALL.width * cell, height: HALL.height * cell }]}>
-      <ErrorBoundary fallback={null}>
+      <ErrorBoundary where="hall drawing" fallback={null}>
         {drawings && <drawings.HallCanvas courts={shown} cell={cell} colors={colors} />}
       </ErrorBoundary>
       {courts.map((court, index) => (

@@ -43,14 +43,14 @@ export function ImportDialog({ table, onImported, onClose }) {
     pools: state.pools.map(({ name }) => name),
   });
   const { rows, players, skipped, refusal } = preview;
-  const run = () => importClassList(preview) ?? void onImported(preview);
+  const confirm = {
+    label: `Import ${plural(players.length, 'player')}`,
+    disabled: Boolean(refusal),
+    run: () => importClassList(preview),
+    onAccepted: () => onImported(preview),
+  };
   return (
-    <Dialog
-      roomy
-      title="Check the class list"
-      confirm={{ label: `Import ${plural(players.length, 'player')}`, disabled: Boolean(refusal), run }}
-      onClose={onClose}
-    >
+    <Dialog roomy title="Check the class list" confirm={confirm} onClose={onClose}>
       <Problem message={refusal} />
       {skipped > 0 && (
         <Banner tone="warning" title={`${plural(skipped, 'row')} skipped`} detail="Each is marked below." />

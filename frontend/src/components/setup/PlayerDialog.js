@@ -1,6 +1,8 @@
 import { LIMITS } from '@scorer/core/limits';
 import { tidyText } from '@scorer/core/rules/names';
+import { GENERAL_POOL } from '@scorer/core/rules/pools';
 import { useState } from 'react';
+import { FIELDS_INVALID } from '../../stores/outcome';
 import { useSessionPart } from '../../stores/session.store';
 import { savePlayer } from '../../stores/setup.actions';
 import { poolLabel } from '../../text/labels';
@@ -19,15 +21,11 @@ export function PlayerDialog({ player, onClose }) {
 
   function run() {
     setTried(true);
-    return (
-      !error && savePlayer({ id: player?.id, lastName: tidyText(lastName), firstName: tidyText(firstName), poolId })
-    );
+    if (error) return FIELDS_INVALID;
+    return savePlayer({ id: player?.id, lastName: tidyText(lastName), firstName: tidyText(firstName), poolId });
   }
 
-  const options = [
-    ...pools.map((pool) => ({ value: pool.id, label: poolLabel(pool) })),
-    { value: null, label: 'General' },
-  ];
+  const options = [...pools, GENERAL_POOL].map((pool) => ({ value: pool.id, label: poolLabel(pool) }));
   const name = { maxLength: LIMITS.nameLength, autoCapitalize: 'words' };
   return (
     <Dialog title={player ? 'Edit the player' : 'New player'} confirm={{ label: 'Save player', run }} onClose={onClose}>

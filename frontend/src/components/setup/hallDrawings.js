@@ -1,4 +1,4 @@
-// Everything that Skia draws. Load it through services/skia.js. A browser's Skia has no fonts, so the courts'
+// Everything that Skia draws. Load it through loadDrawings.js. A browser's Skia has no fonts, so the courts'
 // numbers are views laid on top.
 import { Canvas, PaintStyle, Picture, Skia, createPicture } from '@shopify/react-native-skia';
 import { HALL, footprint, planBounds } from '@scorer/core/session/courtPlan';

@@ -1,6 +1,9 @@
 import { TEACHER, courtOf, liveMatchOf } from '@scorer/core/session/state';
 import { useState } from 'react';
-import { act, useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { useAction } from '../../hooks/useAction';
+import { abandonMatch, moveMatch } from '../../stores/match.actions';
+import { useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { handOverMatch } from '../../stores/teacher.actions';
 import { matchLine, tabletName } from '../../text/labels';
 import { MoveCourtDialog } from '../scoring/MoveCourtDialog';
 import { Problem } from '../ui/Banner';
@@ -14,20 +17,20 @@ export function CourtControlDialog({ matchId, navigation, onClose }) {
   const match = useSessionPart((current) => liveMatchOf(current, matchId));
   const online = useView((view) => view.online);
   const [step, setStep] = useState('menu');
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   if (!match) return <Dialog title="That match has ended" closeLabel="Done" onClose={onClose} />;
 
   function handTo(deviceId) {
-    const refusal = act('matchHandedOver', { matchId, deviceId });
-    if (refusal) return setProblem(refusal);
-    onClose();
-    if (deviceId === TEACHER) navigation.navigate('Scoring', { matchId });
+    function onHandedOver() {
+      onClose();
+      if (deviceId === TEACHER) navigation.navigate('Scoring', { matchId });
+    }
+    run(() => handOverMatch(matchId, deviceId), onHandedOver);
   }
 
-  if (step === 'move')
-    return <MoveCourtDialog onChoose={(courtId) => act('matchMoved', { matchId, courtId })} onClose={onClose} />;
+  if (step === 'move') return <MoveCourtDialog onChoose={(courtId) => moveMatch(matchId, courtId)} onClose={onClose} />;
   if (step === 'free') {
-    const confirm = { label: 'Free the court', kind: 'danger', run: () => act('matchAbandoned', { matchId }) };
+    const confirm = { label: 'Free the court', kind: 'danger', run: () => abandonMatch(matchId) };
     const message = `${matchLine(state, match)} ends without a result. If its tablet sends one later, it is listed for you.`;
     return <Dialog title="Free the court?" message={message} confirm={confirm} onClose={onClose} />;
   }

@@ -2,7 +2,9 @@ import { LIMITS } from '@scorer/core/limits';
 import { fullName } from '@scorer/core/rules/names';
 import { playersOf } from '@scorer/core/session/state';
 import { useState } from 'react';
-import { act, currentState } from '../../stores/session.store';
+import { FIELDS_INVALID } from '../../stores/outcome';
+import { currentState } from '../../stores/session.store';
+import { editResult } from '../../stores/teacher.actions';
 import { readNumber } from '../../text/numbers';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
@@ -11,8 +13,7 @@ export function EditResultDialog({ result, onClose }) {
   const [texts, setTexts] = useState([String(result.scoreA), String(result.scoreB)]);
   const scores = texts.map((text) => readNumber(text, { min: 0, max: LIMITS.score }));
   const run = () =>
-    !scores.some(({ error }) => error) &&
-    act('matchEdited', { matchId: result.id, scoreA: scores[0].value, scoreB: scores[1].value });
+    scores.some(({ error }) => error) ? FIELDS_INVALID : editResult(result.id, scores[0].value, scores[1].value);
   return (
     <Dialog
       title="Edit the score"

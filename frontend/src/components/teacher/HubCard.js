@@ -1,10 +1,9 @@
 import { parseOrigin } from '@scorer/core/sync/origins';
 import { useState } from 'react';
 import { useDialog } from '../../hooks/useDialog';
-import { HOME_HUB } from '../../services/platform';
-import { useMemory } from '../../stores/memory.store';
-import { currentSession } from '../../stores/session.store';
-import { shareThrough } from '../../stores/teacher.actions';
+import { HOME_HUB } from '../../stores/device';
+import { refused } from '../../stores/outcome';
+import { shareThrough, useServer } from '../../stores/teacher.actions';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -14,7 +13,7 @@ import { Type } from '../ui/Type';
 function ServerDialog({ onClose }) {
   const [text, setText] = useState('');
   const run = () =>
-    parseOrigin(text) ? void shareThrough(parseOrigin(text)) : 'Enter an address such as 192.168.1.20:3000';
+    parseOrigin(text) ? shareThrough(parseOrigin(text)) : refused('Enter an address such as 192.168.1.20:3000');
   return (
     <Dialog
       title="Use a server"
@@ -40,12 +39,12 @@ function ServerDialog({ onClose }) {
 const BACK_QUESTION = {
   title: 'Share from this tablet?',
   message: 'Browsers cannot follow. They keep any queued results until you use the server again.',
-  confirm: { label: 'Share from here', run: () => void shareThrough(null) },
+  confirm: { label: 'Share from here', run: () => shareThrough(null) },
 };
 
 /** In the native app, chooses between the hub inside this tablet and a server. A browser has no such choice. */
 export function HubCard() {
-  const server = useMemory(({ routes }) => routes[currentSession().name]?.origin);
+  const server = useServer();
   const [dialog, open] = useDialog();
   if (HOME_HUB) return null;
   return (

@@ -1,11 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useLoaded } from '../../hooks/useLoaded';
 import { appLink, browserLink } from '../../navigation/links';
-import { serverFor } from '../../services/hostConnection';
-import { routeOf } from '../../stores/memory.store';
-import { currentSession, useView } from '../../stores/session.store';
+import { useView } from '../../stores/session.store';
+import { sharedOrigins, useServer } from '../../stores/teacher.actions';
 import { Banner } from '../ui/Banner';
 import { Dialog } from '../ui/Dialog';
 import { Segments } from '../ui/Segments';
@@ -23,12 +22,11 @@ const NO_ADDRESS = {
 const plain = (origin) => origin.replace('http://', '');
 
 export function InviteDialog({ onClose }) {
-  const { name, link } = currentSession();
   const code = useView((view) => view.code);
-  const origins = useLoaded(useCallback(() => link.origins(), [link]));
+  const origins = useLoaded(sharedOrigins, 'invite addresses');
   const [chosen, choose] = useState(null);
   const [opener, setOpener] = useState('browser');
-  const server = serverFor(routeOf(name));
+  const server = useServer();
   const unreachable = origins !== undefined && !origins?.length;
   const origin = chosen ?? (unreachable ? server : origins?.[0]);
   const url = origin && (server && opener === 'browser' ? browserLink : appLink)(origin, code);

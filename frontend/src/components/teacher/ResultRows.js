@@ -1,9 +1,11 @@
 import { REFUSALS } from '@scorer/core/session/refusals';
 import { resultOf } from '@scorer/core/session/state';
-import { act } from '../../stores/session.store';
+import { useAction } from '../../hooks/useAction';
+import { decideListedResult, deleteResult } from '../../stores/teacher.actions';
 import { dotted, duration, moment } from '../../text/format';
 import { courtLabel, matchLine, tabletName } from '../../text/labels';
 import { ResultLine } from '../board/ResultLine';
+import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
@@ -37,7 +39,7 @@ export function CountedResult({ state, result, open }) {
   const question = {
     title: 'Delete this result?',
     message: `${matchLine(state, result)}. All points are worked out again.`,
-    confirm: { label: 'Delete result', kind: 'danger', run: () => act('matchDeleted', { matchId: result.id }) },
+    confirm: { label: 'Delete result', kind: 'danger', run: () => deleteResult(result.id) },
   };
   return (
     <Card testID="counted-result">
@@ -53,10 +55,11 @@ export function CountedResult({ state, result, open }) {
   );
 }
 
-export function RefusedResult({ state, entry: { result, reason, strangers }, open, onProblem }) {
+export function RefusedResult({ state, entry: { result, reason, strangers }, open }) {
+  const { run, problem } = useAction();
   const line = matchLine(state, result, strangers);
   const standing = resultOf(state, result.id);
-  const decide = (counted) => act('refusalDecided', { ticket: result.ticket, counted });
+  const decide = (counted) => decideListedResult(result, counted);
   const question = {
     title: 'Dismiss this result?',
     message: `${line} will not count.`,
@@ -76,8 +79,9 @@ export function RefusedResult({ state, entry: { result, reason, strangers }, ope
           <Origin state={state} result={result} />
         </Stack>
         <Button label="Dismiss" onPress={() => open(Dialog, question)} />
-        <Button kind="primary" label="Count it" onPress={() => onProblem(decide(true))} />
+        <Button kind="primary" label="Count it" onPress={() => run(() => decide(true))} />
       </Row>
+      <Problem message={problem} />
     </Card>
   );
 }

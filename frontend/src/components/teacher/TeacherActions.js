@@ -1,14 +1,13 @@
 import { courtOf } from '@scorer/core/session/state';
+import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
-import { act, useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
-import { saveToFile } from '../../stores/teacher.actions';
+import { useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { saveToFile, setStatus } from '../../stores/teacher.actions';
 import { matchLine } from '../../text/labels';
-import { Banner } from '../ui/Banner';
+import { Banner, Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Stack';
-
-const setStatus = (status) => act('statusChanged', { status });
 
 function CloseDialog({ onClose }) {
   const state = useStateBetweenTaps();
@@ -49,7 +48,7 @@ const SAVE_QUESTION = {
   title: 'Save to a file',
   message:
     'Every change is already saved on this tablet. A file lets you carry on from another one. It holds the session’s key, so keep it from pupils.',
-  confirm: { label: 'Save file', run: async () => (await saveToFile()).problem },
+  confirm: { label: 'Save file', run: saveToFile },
 };
 
 const STATUS_SWITCH = {
@@ -60,18 +59,22 @@ const STATUS_SWITCH = {
 
 export function TeacherActions({ navigation }) {
   const [dialog, open] = useDialog();
+  const { run, problem } = useAction();
   const status = useSessionPart(({ session }) => session.status);
   const readOnly = useView(({ connection }) => connection === 'superseded');
   const [switchLabel, nextStatus] = STATUS_SWITCH[status];
   return (
-    <Row wrap gap={0.6}>
-      <Button grow label="Edit results" onPress={() => navigation.navigate('Results')} />
-      <Button grow label={switchLabel} disabled={readOnly} onPress={() => setStatus(nextStatus)} />
-      <Button grow label="Save" onPress={() => open(Dialog, SAVE_QUESTION)} />
-      <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
-      <Button grow label="Setup" onPress={() => navigation.navigate('Setup')} />
-      {status !== 'closed' && <Button grow label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
-      {dialog}
-    </Row>
+    <>
+      <Problem message={problem} />
+      <Row wrap gap={0.6}>
+        <Button grow label="Edit results" onPress={() => navigation.navigate('Results')} />
+        <Button grow label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
+        <Button grow label="Save" onPress={() => open(Dialog, SAVE_QUESTION)} />
+        <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
+        <Button grow label="Setup" onPress={() => navigation.navigate('Setup')} />
+        {status !== 'closed' && <Button grow label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
+        {dialog}
+      </Row>
+    </>
   );
 }

@@ -1,14 +1,17 @@
 import { undecidedResults } from '@scorer/core/session/state';
-import { currentTablet, useSessionPart, useView } from '../../stores/session.store';
+import { useAction } from '../../hooks/useAction';
+import { useSessionPart, useView } from '../../stores/session.store';
+import { answerJoinRequest } from '../../stores/teacher.actions';
 import { plural } from '../../text/format';
 import { requestTag } from '../../text/labels';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 export function JoinRequest({ deviceId, detail }) {
-  const answer = (letIn) => currentTablet().answerRequest(deviceId, letIn);
+  const { run, problem } = useAction();
+  const answer = (letIn) => run(() => answerJoinRequest(deviceId, letIn));
   return (
-    <Banner icon="tablet" title={`Tablet ${requestTag(deviceId)} asks to join`} detail={detail}>
+    <Banner icon="tablet" title={`Tablet ${requestTag(deviceId)} asks to join`} detail={problem ?? detail}>
       <Button label="Decline" onPress={() => answer(false)} />
       <Button kind="primary" label="Let in" onPress={() => answer(true)} />
     </Banner>

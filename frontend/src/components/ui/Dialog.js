@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAction } from '../../hooks/useAction';
 import { layout, themedStyles } from '../../styles/theme';
 import { READING_WIDTH } from '../../styles/tokens';
 import { Problem } from './Banner';
@@ -16,17 +16,18 @@ const useStyles = themedStyles(({ colors, gap }) => ({
 }));
 
 /**
- * A centred dialog, shown while it is mounted. `confirm` is `{label, kind, disabled, run}`. If `run` returns a
- * message, the dialog stays open and shows it; if it returns `false`, it just stays open.
+ * A centred dialog, shown while it is mounted. `confirm` is `{label, kind, disabled, run, onAccepted}`, where `run` is
+ * an action. If it is refused, the dialog stays open and says why. Otherwise it closes and calls `onAccepted(outcome)`.
  */
 export function Dialog({ title, message, confirm, closeLabel = 'Cancel', roomy, onClose, children }) {
   const styles = useStyles();
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
 
-  async function onConfirm() {
-    const outcome = await confirm.run();
-    if (outcome || outcome === false) setProblem(outcome);
-    else onClose();
+  function onConfirm() {
+    run(confirm.run, (outcome) => {
+      onClose();
+      confirm.onAccepted?.(outcome);
+    });
   }
 
   return (

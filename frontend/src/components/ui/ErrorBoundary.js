@@ -1,10 +1,13 @@
 import { Component } from 'react';
-import { reportCrash } from '../../services/crashReports';
+import { reportError } from '../../stores/device';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-/** Catches a failure to draw. It shows `fallback` if there is one, and otherwise offers `onLeave` as the way back. */
+/**
+ * Catches a failure to draw, and reports it under the label `where`. It shows `fallback` if there is one, and
+ * otherwise offers `onLeave` as the way back.
+ */
 export class ErrorBoundary extends Component {
   state = { failed: false };
 
@@ -13,7 +16,7 @@ export class ErrorBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    reportCrash(error);
+    reportError(error, this.props.where);
   }
 
   render() {

@@ -1,13 +1,14 @@
 import { LIMITS } from '@scorer/core/limits';
 import { tidyText } from '@scorer/core/rules/names';
 import { useState } from 'react';
+import { refused } from '../../stores/outcome';
 import { Dialog } from './Dialog';
 import { Field } from './Field';
 
-/** Asks for one name. `onSave(name)` may return a message. */
+/** Asks for one name. `onSave(name)` is an action. */
 export function NameDialog({ title, name, onSave, onClose }) {
   const [text, setText] = useState(name);
-  const run = () => (tidyText(text) ? onSave(tidyText(text)) : 'Enter a name');
+  const run = () => (tidyText(text) ? onSave(tidyText(text)) : refused('Enter a name'));
   return (
     <Dialog title={title} confirm={{ label: 'Rename', run }} onClose={onClose}>
       {(submit) => (

@@ -9,8 +9,10 @@ import { Dialog } from '../../components/ui/Dialog';
 import { Field } from '../../components/ui/Field';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Type } from '../../components/ui/Type';
+import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useSize } from '../../hooks/useSize';
+import { FIELDS_INVALID } from '../../stores/outcome';
 import { useSessionPart } from '../../stores/session.store';
 import { addCourt, placeCourt, removeCourt, renumberCourt } from '../../stores/setup.actions';
 import { layout, useTheme } from '../../styles/theme';
@@ -19,7 +21,7 @@ import { readNumber } from '../../text/numbers';
 function RenumberDialog({ court, onClose }) {
   const [text, setText] = useState(String(court.number));
   const { value, error } = readNumber(text, { min: 1, max: LIMITS.courts });
-  const run = () => !error && renumberCourt(court.id, value);
+  const run = () => (error ? FIELDS_INVALID : renumberCourt(court.id, value));
   return (
     <Dialog title={`Renumber court ${court.number}`} confirm={{ label: 'Set number', run }} onClose={onClose}>
       {(submit) => (
@@ -45,7 +47,7 @@ export function CourtsTab() {
   const [size, onLayout] = useSize();
   const [dialog, open] = useDialog();
   const [selectedId, select] = useState(null);
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   const court = courts.find(({ id }) => id === selectedId);
   const tool = { grow: phone, disabled: !court };
   return (
@@ -56,22 +58,16 @@ export function CourtsTab() {
           icon="add"
           label="Add court"
           disabled={courts.length >= LIMITS.courts}
-          onPress={() => setProblem(addCourt())}
+          onPress={() => run(addCourt)}
         />
         <Button
           {...tool}
           icon="rotate"
           label="Rotate"
-          onPress={() => setProblem(placeCourt(court.id, { rotation: 90 - court.rotation }))}
+          onPress={() => run(() => placeCourt(court.id, { rotation: 90 - court.rotation }))}
         />
         <Button {...tool} icon="edit" label="Renumber" onPress={() => open(RenumberDialog, { court })} />
-        <Button
-          {...tool}
-          kind="danger"
-          icon="remove"
-          label="Remove"
-          onPress={() => setProblem(removeCourt(court.id))}
-        />
+        <Button {...tool} kind="danger" icon="remove" label="Remove" onPress={() => run(() => removeCourt(court.id))} />
       </Row>
       <Type variant="small" color="muted">
         {courts.length === 0
@@ -85,7 +81,7 @@ export function CourtsTab() {
             cell={Math.floor(Math.min(size.width / HALL.width, size.height / HALL.height))}
             selectedId={selectedId}
             onSelect={select}
-            onDrop={(id, place) => setProblem(placeCourt(id, place))}
+            onDrop={(id, place) => run(() => placeCourt(id, place))}
           />
         )}
       </View>

@@ -1,6 +1,5 @@
 import { LIMITS } from '@scorer/core/limits';
 import { FIXED_OPTIONS } from '@scorer/core/rules/options';
-import { useState } from 'react';
 import { HubCard } from '../../components/teacher/HubCard';
 import { Banner, Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -10,16 +9,17 @@ import { Scroller } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Type } from '../../components/ui/Type';
+import { useAction } from '../../hooks/useAction';
 import {
   applyDrafts,
   chooseFormat,
-  clearDrafts,
+  chooseMode,
   draftsAreValid,
   readDraft,
   typeOption,
   useOptionDrafts,
 } from '../../stores/options.store';
-import { act, useSessionPart } from '../../stores/session.store';
+import { useSessionPart } from '../../stores/session.store';
 import { FORMAT_TEXT, MODE_TEXT, optionsOf } from '../../text/labels';
 
 const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 400 };
@@ -46,21 +46,15 @@ function Choice({ title, table, value, disabled, onChange }) {
 export function OptionsTab() {
   const session = useSessionPart((state) => state.session);
   const drafts = useOptionDrafts();
-  const [problem, setProblem] = useState(null);
+  const { run, problem } = useAction();
   const started = session.status !== 'setup';
 
   const bound = (name) => ({
     value: drafts[name] ?? String(session[name] ?? ''),
     error: name in drafts && readDraft(name, drafts[name], session).error,
     disabled: started && FIXED_OPTIONS.includes(name),
-    onChangeText: (text) => typeOption(name, text),
+    onChangeText: (text) => run(() => typeOption(name, text)),
   });
-
-  function apply() {
-    const refusal = applyDrafts();
-    setProblem(refusal);
-    if (!refusal) clearDrafts();
-  }
 
   return (
     <Stack grow>
@@ -80,14 +74,14 @@ export function OptionsTab() {
             table={MODE_TEXT}
             value={session.mode}
             disabled={started}
-            onChange={(mode) => act('settingsChanged', { mode })}
+            onChange={(mode) => run(() => chooseMode(mode))}
           />
           <Choice
             title="Format"
             table={FORMAT_TEXT}
             value={session.format}
             disabled={started}
-            onChange={chooseFormat}
+            onChange={(format) => run(() => chooseFormat(format))}
           />
         </Row>
         <Card title="Points and limits">
@@ -108,7 +102,7 @@ export function OptionsTab() {
       </Scroller>
       <Problem message={problem} />
       {started && Object.keys(drafts).length > 0 && (
-        <Button kind="primary" label="Apply changes" disabled={!draftsAreValid()} onPress={apply} />
+        <Button kind="primary" label="Apply changes" disabled={!draftsAreValid()} onPress={() => run(applyDrafts)} />
       )}
     </Stack>
   );

@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ImportDialog } from '../../components/setup/ImportDialog';
 import { PlayerDialog } from '../../components/setup/PlayerDialog';
-import { Banner } from '../../components/ui/Banner';
+import { Banner, Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListCard } from '../../components/ui/ListCard';
 import { Row, Stack } from '../../components/ui/Stack';
+import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { changePlayer, chooseClassList } from '../../stores/setup.actions';
@@ -40,22 +41,14 @@ export function PlayersTab() {
   const { wide, phone } = useTheme();
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
-  const [outcome, setOutcome] = useState(null);
+  const { run, problem } = useAction();
+  const [imported, setImported] = useState(null);
   const players = playersByName(state);
   const columns = phone ? 1 : wide ? 3 : 2;
 
-  function onImported({ players: added, skipped }) {
-    setOutcome({
-      tone: 'success',
-      title: `${plural(added.length, 'player')} imported`,
-      detail: skipped > 0 && `${plural(skipped, 'row')} skipped`,
-    });
-  }
-
-  async function importFile() {
-    const { value: table, problem } = await chooseClassList();
-    setOutcome(problem && { tone: 'danger', title: problem });
-    if (table) open(ImportDialog, { table, onImported });
+  function importFile() {
+    setImported(null);
+    run(chooseClassList, ({ value: table }) => table && open(ImportDialog, { table, onImported: setImported }));
   }
 
   return (
@@ -64,7 +57,14 @@ export function PlayersTab() {
         <Button grow={phone} icon="file" label="Import CSV" onPress={importFile} />
         <Button grow={phone} icon="add" label="Add player" onPress={() => open(PlayerDialog)} />
       </Row>
-      {outcome && <Banner {...outcome} />}
+      <Problem message={problem} />
+      {imported && (
+        <Banner
+          tone="success"
+          title={`${plural(imported.players.length, 'player')} imported`}
+          detail={imported.skipped > 0 && `${plural(imported.skipped, 'row')} skipped`}
+        />
+      )}
       <FlatList
         key={columns}
         numColumns={columns}

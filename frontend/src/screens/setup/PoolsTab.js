@@ -1,7 +1,7 @@
 import { LIMITS } from '@scorer/core/limits';
 import { fullName } from '@scorer/core/rules/names';
+import { GENERAL_POOL } from '@scorer/core/rules/pools';
 import { playersByName } from '@scorer/core/session/state';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { DraggedChip, usePoolDragging } from '../../components/setup/poolDragging';
 import { PoolCard } from '../../components/setup/PoolCard';
@@ -12,7 +12,9 @@ import { Dialog } from '../../components/ui/Dialog';
 import { Scroller } from '../../components/ui/Screen';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Type } from '../../components/ui/Type';
+import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
+import { done } from '../../stores/outcome';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { addPool, changePlayer } from '../../stores/setup.actions';
 import { layout } from '../../styles/theme';
@@ -34,10 +36,10 @@ function MovePlayerDialog({ player, pools, onMove, onClose }) {
 export function PoolsTab() {
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
-  const [problem, setProblem] = useState(null);
-  const move = (player, poolId) => setProblem(poolId === player.poolId ? null : changePlayer(player.id, { poolId }));
+  const { run, problem } = useAction();
+  const move = (player, poolId) => run(() => (poolId === player.poolId ? done() : changePlayer(player.id, { poolId })));
   const dragging = usePoolDragging(move);
-  const pools = [...state.pools, { id: null, name: 'General' }];
+  const pools = [...state.pools, GENERAL_POOL];
   const players = playersByName(state);
   return (
     <View ref={dragging.rootRef} collapsable={false} style={layout.fill}>
@@ -47,7 +49,7 @@ export function PoolsTab() {
             icon="add"
             label="Add pool"
             disabled={state.pools.length >= LIMITS.pools}
-            onPress={() => setProblem(addPool())}
+            onPress={() => run(addPool)}
           />
           <Type variant="small" color="muted" style={layout.grow}>
             Players meet only others in their pool. Drag a name sideways to move it, or tap it.

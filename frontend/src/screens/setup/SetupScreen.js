@@ -4,16 +4,18 @@ import { activePlayers } from '@scorer/core/session/state';
 import { useEffect, useState } from 'react';
 import { ConnectionBanners } from '../../components/session/ConnectionBanners';
 import { SetupTabBar } from '../../components/setup/SetupTabBar';
-import { Banner } from '../../components/ui/Banner';
+import { Banner, Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { Pill } from '../../components/ui/Pill';
 import { Screen } from '../../components/ui/Screen';
 import { Row } from '../../components/ui/Stack';
+import { useAction } from '../../hooks/useAction';
 import { TO_HOME, toBoard } from '../../navigation/moves';
 import { STACK_PROPS } from '../../navigation/stackOptions';
 import { clearDrafts, draftsAreValid, useOptionDrafts } from '../../stores/options.store';
-import { explain, useStateBetweenTaps } from '../../stores/session.store';
+import { explain } from '../../stores/outcome';
+import { useStateBetweenTaps } from '../../stores/session.store';
 import { startSession } from '../../stores/teacher.actions';
 import { plural } from '../../text/format';
 import { MODE_TEXT } from '../../text/labels';
@@ -28,7 +30,7 @@ export function SetupScreen({ navigation }) {
   const state = useStateBetweenTaps();
   const optionsValid = useOptionDrafts(draftsAreValid);
   const [tried, setTried] = useState(false);
-  const [starting, setStarting] = useState(false);
+  const { run, busy, problem } = useAction();
   useEffect(() => clearDrafts, []);
 
   const { session } = state;
@@ -38,12 +40,9 @@ export function SetupScreen({ navigation }) {
     ...(optionsValid ? [] : ['Correct the marked fields in Options']),
   ];
 
-  async function start() {
+  function start() {
     setTried(true);
-    if (missing.length > 0) return;
-    setStarting(true);
-    await startSession();
-    setStarting(false);
+    if (missing.length === 0) run(startSession);
   }
 
   const pills = [
@@ -63,11 +62,12 @@ export function SetupScreen({ navigation }) {
       >
         <Row style={{ flexGrow: 1 }}>
           <Button grow kind="onNavy" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
-          {!started && <Button grow kind="primary" label="Start session" disabled={starting} onPress={start} />}
+          {!started && <Button grow kind="primary" label="Start session" disabled={busy} onPress={start} />}
         </Row>
       </Header>
       <ConnectionBanners />
       {tried && missing.length > 0 && <Banner tone="warning" title="Not ready to start" detail={missing.join('\n')} />}
+      <Problem message={problem} />
       <Tabs.Navigator {...STACK_PROPS} backBehavior="none" tabBar={(props) => <SetupTabBar {...props} />}>
         <Tabs.Screen name="Players" component={PlayersTab} />
         <Tabs.Screen name="Pools" component={PoolsTab} />

@@ -10,6 +10,7 @@ const ROUTES = API_ROUTES.map((route) => ({
 function decoded(text) {
   try {
     return decodeURIComponent(text);
+    // eslint-disable-next-line no-restricted-syntax -- the caller is answered with badRequest
   } catch {
     return null;
   }
