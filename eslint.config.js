@@ -9,6 +9,36 @@ const size = (max) => ['error', { max, skipBlankLines: true, skipComments: true 
 const readonly = (...names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 const banImports = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
 
+/** An error that is caught without a name cannot have been reported. */
+const SWALLOWED_ERRORS = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'MemberExpression[object.name="Promise"][property.name="allSettled"]',
+].map((selector) => ({ selector, message: 'Hand the error to reportError, or throw it on.' }));
+
+const APP_VIEWS = ['screens', 'components', 'navigation', 'hooks'];
+
+/** The app's `folders` may not load any of the `banned` folders, whether by `import`, `import()` or `require`. */
+function appLayer(folders, banned, morePatterns = []) {
+  const message = `Imports run one way: ${APP_VIEWS.join(', ')} -> stores -> services.`;
+  const path = `/^\\..*\\b(${banned.join('|')})\\b/`;
+  const selector = `ImportExpression[source.value=${path}], CallExpression[callee.name="require"][arguments.0.value=${path}]`;
+  const patterns = [{ group: ['node:*'] }, { regex: `^\\..*/(${banned.join('|')})/`, message }, ...morePatterns];
+  return {
+    files: folders.map((folder) => `frontend/src/${folder}/**/*.js`),
+    rules: {
+      'no-restricted-imports': ['error', { patterns }],
+      'no-restricted-syntax': ['error', { selector, message }, ...SWALLOWED_ERRORS],
+    },
+  };
+}
+
+const TABLET_ITSELF = {
+  group: ['**/stores/session.store'],
+  importNames: ['act', 'currentSession', 'currentTablet'],
+  message: 'Call a named action of a store, which returns an outcome.',
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '**/.cache/'] },
   js.configs.recommended,
@@ -57,6 +87,12 @@ export default [
     },
   },
   { files: ['frontend/src/**/*.js'], rules: banImports('node:*') },
+  appLayer(APP_VIEWS, ['services'], [TABLET_ITSELF]),
+  appLayer(['stores'], APP_VIEWS),
+  appLayer(['services'], [...APP_VIEWS, 'stores']),
+  appLayer(['reports', 'styles', 'text'], [...APP_VIEWS, 'stores', 'services']),
+  // Everything else logs through reportError, which takes the names out.
+  { files: ['frontend/src/services/errorReports.js'], languageOptions: { globals: readonly('console') } },
 
   { files: ['frontend/tests/**/*.js', ...TESTS], languageOptions: { globals: globals.jest } },
   {
