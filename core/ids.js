@@ -1,9 +1,8 @@
 // Keys, ids and codes. An id is a hash of its key, so whoever is shown both can check them without storing anything.
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { sha256, bytesToHex, utf8ToBytes } from './libraries/noble.js';
 
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'; // No 0, 1, I, L or O.
-const TICKET_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+const SHORT_ID_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
 export const CODE_LENGTH = 6;
 export const CODE_PATTERN = new RegExp(`^[${CODE_LETTERS}]{${CODE_LENGTH}}$`);
@@ -28,7 +27,7 @@ function randomText(randomBytes, letters, length) {
 export const newKey = (randomBytes) => bytesToHex(randomBytes(16));
 export const newId = (randomBytes) => asUuid(newKey(randomBytes));
 export const newCode = (randomBytes) => randomText(randomBytes, CODE_LETTERS, CODE_LENGTH);
-export const newTicket = (randomBytes) => randomText(randomBytes, TICKET_LETTERS, 9);
+export const newShortId = (randomBytes) => randomText(randomBytes, SHORT_ID_LETTERS, 9);
 
 /** A code as typed, in any case and with any spacing. */
 export const normalizeCode = (text) => text.toUpperCase().replace(/[\s-]/g, '');
@@ -39,8 +38,10 @@ export const deviceIdOf = (key) => digest('device', key).slice(0, 24);
 /** The key that a tablet shows for one session. A hub that sees it learns nothing about the tablet's others. */
 export const guestKeyFor = (tabletKey, sessionId) => digest('guest', tabletKey, sessionId);
 
-/** Given to an admitted tablet. Any host with the session's key honours it, even one opened from an older file. */
-export const passFor = (sessionKey, deviceId) => digest('pass', sessionKey, deviceId);
+// The labels below are part of what released versions stored, and so never change.
+
+/** The secret that an admitted tablet shares with every host of the session, even one opened from an older file. */
+export const admissionTokenFor = (sessionKey, deviceId) => digest('pass', sessionKey, deviceId);
 
 /** Proves to an older host that an epoch came from a holder of the session's key, and not from a pupil. */
-export const sealFor = (sessionKey, epoch) => digest('epoch', sessionKey, epoch);
+export const epochProofFor = (sessionKey, epoch) => digest('epoch', sessionKey, epoch);

@@ -17,7 +17,7 @@ export const busyRefusal = (player) => (player.currentCourtId ? 'playerBusy' : n
 
 export function pairRefusal(a, b) {
   if (!a || !b || a.removed || b.removed) return 'playerGone';
-  if (a === b) return 'samePlayer';
+  if (a.id === b.id) return 'samePlayer';
   return a.poolId === b.poolId ? null : 'differentPools';
 }
 

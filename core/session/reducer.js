@@ -1,54 +1,91 @@
 // Applies the host's events. They are already validated, and host and guests run this same code.
+// Each reducer is given the state with the event's own revision, and stamps the entries that it adds or changes.
+import { LIMITS } from '../limits.js';
 import { pointValuesOf, samePointValues } from '../rules/options.js';
-import { replay } from './replay.js';
-import { isInKnownPool, liveMatchOf, playerOf, refusedOf, replayed, resultOf, seated, timeOf } from './state.js';
+import { withReading } from './calendar.js';
+import { WHOLE_PARTS } from './schemas.js';
+import { isInKnownPool, playerOf, replayed, timeOf, withHistory, withOccupancy } from './state.js';
 
 const ABANDONED_KEPT = 200;
 
+export const latestAbandoned = (abandoned) => abandoned.slice(-ABANDONED_KEPT);
+
+const stamp = ({ revision }, entry) => ({ ...entry, revision });
 const patch = (list, id, fields) => list.map((item) => (item.id === id ? { ...item, ...fields } : item));
-const changeLive = (state, id, fields) => ({ ...state, live: patch(state.live, id, fields) });
-const changeResult = (state, id, fields) => replayed({ ...state, history: patch(state.history, id, fields) });
-const offCourt = (state, id) => ({ ...state, live: state.live.filter((match) => match.id !== id) });
+const changeLive = (state, id, fields) => ({ ...state, live: patch(state.live, id, stamp(state, fields)) });
+const changeResult = (state, id, fields) => withHistory(state, patch(state.history, id, stamp(state, fields)));
+const offCourt = (state, ids) => ({ ...state, live: state.live.filter((match) => !ids.includes(match.id)) });
 
 /** Items replace those with the same id, and new ones go last. */
 const merged = (list, items) => [...new Map([...list, ...items].map((item) => [item.id, item])).values()];
 
-/** Puts entries that share one time after everything up to that time. Only an insertion needs a full replay. */
+/** Puts each entry into the history after everything up to its time. */
 function record(state, entries) {
-  const { history } = state;
-  let place = history.length;
-  while (place > 0 && entries.length > 0 && timeOf(history[place - 1]) > timeOf(entries[0])) place -= 1;
-  if (place < history.length) {
-    return replayed({ ...state, history: [...history.slice(0, place), ...entries, ...history.slice(place)] });
+  const history = state.history.slice();
+  for (const entry of entries) {
+    let place = history.length;
+    while (place > 0 && timeOf(history[place - 1]) > timeOf(entry)) place -= 1;
+    history.splice(place, 0, stamp(state, entry));
   }
-  const added = replay(state.players, entries, state.session);
-  return { ...state, players: added.players, history: history.concat(added.history) };
+  return withHistory(state, history);
 }
 
-/** A result never stands before the arrival of its own players, whatever the clocks said. */
-function recordResult(state, result) {
-  const arrival = (id) =>
-    state.roster.some((player) => player.id === id) ? 0 : state.history.find((entry) => entry.player?.id === id).at;
-  const endedAt = Math.max(result.endedAt, arrival(result.playerAId), arrival(result.playerBId));
-  return record(offCourt(state, result.id), [{ ...result, endedAt }]);
+/** A result never stands before the arrival of its own players. */
+function recordResults(state, results) {
+  const founders = new Set(state.roster.map(({ id }) => id));
+  const arrivalOf = (id) => (founders.has(id) ? 0 : state.history.find((entry) => entry.player?.id === id).at);
+  const entries = results.map((result) => ({
+    ...result,
+    endedAt: Math.max(result.endedAt, arrivalOf(result.playerAId), arrivalOf(result.playerBId)),
+  }));
+  const matchIds = results.map(({ id }) => id);
+  return record(offCourt(state, matchIds), entries);
+}
+
+/** Adds the players whom the session does not know, each as of their first result. */
+function addUnknownPlayers(state, listedResults) {
+  const arrivals = new Map();
+  for (const { unknownPlayers, endedAt } of listedResults) {
+    for (const player of unknownPlayers.filter(({ id }) => !playerOf(state, id))) {
+      const poolId = isInKnownPool(player, state.pools) ? player.poolId : null;
+      const at = Math.min(endedAt, arrivals.get(player.id)?.at ?? Infinity);
+      arrivals.set(player.id, { at, player: { ...player, poolId } });
+    }
+  }
+  return record(state, [...arrivals.values()]);
 }
 
 /** A match counts once: if it already has a result, the refused one replaces its score. */
-function countRefused(state, { result, strangers }) {
-  const { id, scoreA, scoreB, endedAt } = result;
-  if (resultOf(state, id)) return changeResult(state, id, { scoreA, scoreB, status: 'submitted' });
-  const arrivals = strangers
-    .filter((player) => !playerOf(state, player.id))
-    .map((player) => {
-      const poolId = isInKnownPool(player, state.pools) ? player.poolId : null;
-      return { at: endedAt, player: { ...player, poolId } };
-    });
-  return recordResult(record(state, arrivals), result);
+function countRefused(state, listedResults) {
+  const recorded = new Set(state.history.map(({ id }) => id));
+  const [firsts, replacements] = [[], []];
+  for (const listed of listedResults) {
+    (recorded.has(listed.id) ? replacements : firsts).push(listed);
+    recorded.add(listed.id);
+  }
+  const results = firsts.map(({ reason, unknownPlayers, ...result }) => result);
+  let next = recordResults(addUnknownPlayers(state, firsts), results);
+  for (const { id, scoreA, scoreB } of replacements) {
+    next = changeResult(next, id, { scoreA, scoreB, status: 'submitted' });
+  }
+  return withDecided(next, replacements);
+}
+
+/** A tablet can only be unsure of its latest results, so no more are remembered than it may have had listed. */
+function withDecided(state, listedResults) {
+  if (listedResults.length === 0) return state;
+  const added = listedResults.map(({ submissionId, deviceId, reason }) => ({ submissionId, deviceId, reason }));
+  const counts = new Map();
+  const newestFirst = [...state.decided, ...added].reverse().filter(({ deviceId }) => {
+    counts.set(deviceId, (counts.get(deviceId) ?? 0) + 1);
+    return counts.get(deviceId) <= LIMITS.undecidedResultsPerTablet;
+  });
+  return { ...state, decided: newestFirst.reverse() };
 }
 
 function abandon(state, ids) {
-  const live = state.live.filter((match) => !ids.includes(match.id));
-  return { ...state, live, abandoned: [...state.abandoned, ...ids].slice(-ABANDONED_KEPT) };
+  const entries = ids.map((id) => stamp(state, { id }));
+  return { ...offCourt(state, ids), abandoned: latestAbandoned([...state.abandoned, ...entries]) };
 }
 
 function changeSession(state, fields) {
@@ -58,33 +95,39 @@ function changeSession(state, fields) {
 }
 
 const REDUCERS = {
-  matchStarted: (state, { match }) => ({ ...state, live: [...state.live, match] }),
+  matchStarted: (state, { match }) => ({ ...state, live: [...state.live, stamp(state, match)] }),
   matchMoved: (state, { matchId, courtId }) => changeLive(state, matchId, { courtId }),
   matchHandedOver: (state, { matchId, deviceId }) => changeLive(state, matchId, { deviceId }),
   matchAbandoned: (state, { matchId }) => abandon(state, [matchId]),
-  matchSubmitted: (state, { result }) => recordResult(state, result),
+  matchSubmitted: (state, { result }) => recordResults(state, [result]),
   matchEdited: (state, { matchId, scoreA, scoreB }) => changeResult(state, matchId, { scoreA, scoreB }),
   matchDeleted: (state, { matchId }) => changeResult(state, matchId, { status: 'deleted' }),
   settingsChanged: changeSession,
   courtsChanged: (state, { courts }) => ({ ...state, plan: courts }),
+  dateNoted: (state, reading) => ({ ...state, calendar: withReading(state.calendar, reading) }),
 
-  resultRefused(state, entry) {
-    const { id, deviceId } = entry.result;
-    // Any tablet can offer a result in any other's name, so an offer frees no court.
-    const endedByItsScorer = entry.reason !== 'missingFromCopy' && liveMatchOf(state, id)?.deviceId === deviceId;
-    return { ...(endedByItsScorer ? offCourt(state, id) : state), refused: [...state.refused, entry] };
+  resultsRefused(state, { results }) {
+    const wasHandedIn = (match) => results.some(({ id, deviceId }) => id === match.id && deviceId === match.deviceId);
+    return {
+      ...state,
+      live: state.live.filter((match) => !wasHandedIn(match)),
+      refused: state.refused.concat(results.map((result) => stamp(state, result))),
+    };
   },
 
-  refusalDecided(state, { ticket, counted }) {
-    const entry = refusedOf(state, ticket);
-    const refused = state.refused.map((other) => (other === entry ? { ...entry, decided: true } : other));
-    return { ...(counted ? countRefused(state, entry) : state), refused };
+  refusalsDecided(state, { places, counted }) {
+    const chosen = new Set(places.map((place) => state.refused[place]));
+    return {
+      ...(counted ? countRefused : withDecided)(state, [...chosen]),
+      refused: state.refused.filter((listed) => !chosen.has(listed)),
+      changedAt: { ...state.changedAt, refusedRemoved: state.revision },
+    };
   },
 
   statusChanged(state, { status }) {
-    const term = state.session.term + (state.session.status === 'closed' ? 1 : 0);
+    const reopenCount = state.session.reopenCount + (state.session.status === 'closed' ? 1 : 0);
     const unfinished = status === 'closed' ? state.live.map((match) => match.id) : [];
-    return changeSession(abandon(state, unfinished), { status, term });
+    return changeSession(abandon(state, unfinished), { status, reopenCount });
   },
 
   rosterChanged(state, { pools = state.pools, players, at }) {
@@ -95,19 +138,24 @@ const REDUCERS = {
     return record({ ...state, pools }, entries);
   },
 
+  deviceAdmitted(state, { device, forgottenIds }) {
+    return { ...state, devices: [...state.devices.filter(({ id }) => !forgottenIds.includes(id)), device] };
+  },
+
   deviceChanged: (state, { device }) => ({
     ...changeSession(state, { needsApproval: state.session.needsApproval || device.removed }),
     devices: merged(state.devices, [device]),
   }),
 };
 
-/** The state one revision on. */
-export function applyEvent(state, { type, payload }) {
-  const revision = state.revision + 1;
-  if (type !== 'scoreChanged') return seated({ ...REDUCERS[type](state, payload), revision });
-  const { matchId, scoreA, scoreB } = payload;
-  return { ...state, revision, live: patch(state.live, matchId, { scoreA, scoreB }) };
+/** The state after an event. Its revision is the next, unless taps before it were left out. */
+export function applyEvent(state, { type, payload, revision = state.revision + 1 }) {
+  if (type === 'scoreChanged') {
+    const { matchId, scoreA, scoreB } = payload;
+    return { ...state, revision, live: patch(state.live, matchId, { scoreA, scoreB }) };
+  }
+  const next = REDUCERS[type]({ ...state, revision, structureRevision: revision }, payload);
+  const changedAt = { ...next.changedAt };
+  for (const part of WHOLE_PARTS) if (next[part] !== state[part]) changedAt[part] = revision;
+  return withOccupancy({ ...next, changedAt });
 }
-
-/** Whether only taps lie between two states. Every other event rebuilds `players`. */
-export const differsOnlyInScores = (a, b) => a.players === b.players && a.epoch === b.epoch;

@@ -1,6 +1,9 @@
 import { LIMITS } from '../limits.js';
 
-/** Why a command was refused: the code travels and is saved, and the text is what people read. */
+/**
+ * Why a command was refused: the code travels and is saved, and the text is what people read.
+ * Renaming or removing a code changes the save format.
+ */
 export const REFUSALS = Object.freeze({
   courtBusy: 'Court busy',
   courtGone: 'That court was removed',
@@ -17,6 +20,7 @@ export const REFUSALS = Object.freeze({
   matchEnded: 'This match had already been ended',
   notYourMatch: 'Another tablet is scoring this match',
   duplicate: 'Another tablet already recorded this match',
+  stillBeingPlayed: 'These two were playing on another tablet at the same time',
   tabletRemoved: 'Sent by a removed tablet',
   missingFromCopy: 'Missing from the save file that was opened',
   notStarted: 'The session has not started',
@@ -38,6 +42,6 @@ export const REFUSALS = Object.freeze({
   tooManyCourts: `A session holds at most ${LIMITS.courts} courts`,
   tooManyPlayers: `A session holds at most ${LIMITS.players} players`,
   tooManyResults: `A session holds at most ${LIMITS.results} results`,
-  tooManyUndecided: `${LIMITS.undecidedResults} refused results are waiting for the teacher`,
+  tooManyUndecided: 'Too many results from this tablet are waiting for the teacher',
   invalid: 'That is not a valid change',
 });

@@ -25,12 +25,13 @@ function changeRoster(ladder, player) {
   else ladder.add(newcomer(player));
 }
 
-function credit(ladder, row, delta, { challengerId }) {
+/** With a `sign` of -1 the result is taken back. */
+function credit(ladder, row, delta, { challengerId }, sign = 1) {
   const challenged = challengerId !== null && challengerId !== row.id;
   ladder.change(row, {
-    points: row.points + delta,
-    matchesPlayed: row.matchesPlayed + (challenged ? 0 : 1),
-    challengesUsed: row.challengesUsed + (challengerId === row.id ? 1 : 0),
+    points: row.points + sign * delta,
+    matchesPlayed: row.matchesPlayed + (challenged ? 0 : sign),
+    challengesUsed: row.challengesUsed + (challengerId === row.id ? sign : 0),
   });
 }
 
@@ -43,14 +44,22 @@ function count(ladder, result, session) {
   return deltas;
 }
 
+function takeBack(ladder, result) {
+  if (result.status !== 'submitted') return;
+  credit(ladder, ladder.get(result.playerAId), result.deltaA, result, -1);
+  credit(ladder, ladder.get(result.playerBId), result.deltaB, result, -1);
+}
+
 const NO_CHANGE = { deltaA: 0, deltaB: 0 };
 
 /**
  * The one fold behind all standings: plays `entries` (results and roster changes, in time order) on from `players`.
+ * `undone` are results that `players` already include, and that are taken back first.
  * Returns the ranked players, and the entries with each result's points change filled in.
  */
-export function replay(players, entries, session) {
+export function replay(players, entries, session, undone = []) {
   const ladder = createLadder(players);
+  for (const result of undone) takeBack(ladder, result);
   const history = entries.map((entry) => {
     if (entry.player) {
       changeRoster(ladder, entry.player);

@@ -1,5 +1,7 @@
 // The shape of everything that arrives from outside: a socket, a saved session or a form.
-import * as z from 'zod/mini';
+// Every time here is on the session's own timeline (see calendar.js), except a calendar's `date`.
+import * as z from '../libraries/zod.js';
+import { CODE_PATTERN, KEY_PATTERN } from '../ids.js';
 import { LIMITS } from '../limits.js';
 import { BONUSES, FORMATS, MODES, OPTION_RANGES, inRange } from '../rules/options.js';
 import { REFUSALS } from './refusals.js';
@@ -9,14 +11,16 @@ const LATEST_TIME = 8e15; // Beyond this a Date is invalid.
 const whole = (min, max) => z.int().check(z.gte(min), z.lte(max));
 const text = (min) => z.string().check(z.minLength(min), z.maxLength(LIMITS.nameLength));
 const option = (name) => z.number().check(z.refine((value) => inRange(value, OPTION_RANGES[name])));
-const extend = (schema, shape) => z.object({ ...schema.shape, ...shape });
 
+export const listOf = (item, most) => z.array(item).check(z.maxLength(most));
 export const id = z.string().check(z.regex(/^[A-Za-z0-9-]{1,36}$/));
 export const count = whole(0, Number.MAX_SAFE_INTEGER);
 export const time = whole(0, LATEST_TIME);
 export const score = whole(0, LIMITS.score);
 export const title = text(1);
 export const refusal = z.enum(Object.keys(REFUSALS));
+export const secret = z.string().check(z.regex(KEY_PATTERN));
+export const code = z.string().check(z.regex(CODE_PATTERN));
 
 const status = z.enum(['setup', 'live', 'paused', 'closed']);
 const courtNumber = whole(1, LIMITS.courts);
@@ -28,7 +32,7 @@ const pointValues = z.object({
   gapFactor: option('gapFactor'),
   bonusValue: option('bonusValue'),
 });
-const settings = extend(pointValues, {
+const settings = z.extend(pointValues, {
   name: title,
   mode: z.enum(MODES),
   format: z.enum(FORMATS),
@@ -39,7 +43,9 @@ const pool = z.object({ id, name: title });
 const player = z.object({ id, lastName: text(1), firstName: text(0), poolId: z.nullable(id), removed: z.boolean() });
 const court = z.object({ id, number: courtNumber, x: z.int(), y: z.int(), rotation: z.literal([0, 90]) });
 const device = z.object({ id, name: title, removed: z.boolean() });
+const dateReading = z.object({ at: time, date: time });
 
+/** A match as its tablet describes it. */
 const matchCard = z.object({
   id,
   courtId: id,
@@ -52,22 +58,26 @@ const matchCard = z.object({
   contractA: contract,
   contractB: contract,
   options: pointValues,
+  reopenCount: count,
 });
-const match = extend(matchCard, { challengerId: z.nullable(id), deviceId: id, startedAt: time });
-const liveMatch = extend(match, { status: z.literal('inProgress') });
-const result = extend(match, {
+const match = z.extend(matchCard, { challengerId: z.nullable(id), deviceId: id, startedAt: time });
+export const liveMatch = z.extend(match, { status: z.literal('inProgress') });
+
+/** A finished match. Sync, storage and save files all take its fields from this one list. */
+export const result = z.extend(match, {
   status: z.enum(['submitted', 'deleted']),
-  ticket: id,
+  submissionId: id,
   courtNumber: z.nullable(courtNumber),
   endedAt: time,
-  receivedAt: z.nullable(time),
+  receivedAt: z.nullable(time), // When it reached the host, if it had to wait.
 });
-const pair = z.array(player).check(z.maxLength(2));
-const refusedResult = z.object({ result, reason: refusal, strangers: pair, decided: z.boolean() });
-const matchScore = z.object({ matchId: id, scoreA: score, scoreB: score });
-const roster = z.object({ pools: z.optional(z.array(pool)), players: z.array(player) });
 
-export const strandedMatch = z.object({ match: liveMatch, reason: refusal });
+export const playerPair = listOf(player, 2);
+export const matchScore = z.object({ matchId: id, scoreA: score, scoreB: score });
+const refusedResult = z.extend(result, { reason: refusal, unknownPlayers: playerPair });
+/** `reason` is why the earlier host had not counted it, if it had not. */
+export const offeredResult = z.extend(result, { reason: z.nullable(refusal) });
+const roster = z.object({ pools: z.optional(z.array(pool)), players: z.array(player) });
 
 /** Commands whose event has the same payload. */
 const PASSED_ON = {
@@ -77,20 +87,27 @@ const PASSED_ON = {
   matchHandedOver: z.object({ matchId: id, deviceId: id }),
   matchEdited: matchScore,
   matchDeleted: z.object({ matchId: id }),
-  refusalDecided: z.object({ ticket: id, counted: z.boolean() }),
   settingsChanged: z.partial(settings),
   statusChanged: z.object({ status }),
   courtsChanged: z.object({ courts: z.array(court) }),
   deviceChanged: z.object({ device }),
+  dateNoted: dateReading,
 };
+
+export const MOST_OFFERED_AT_ONCE = 15;
 
 /** What a tablet may ask for, by type. */
 export const COMMANDS = {
   ...PASSED_ON,
   matchStarted: z.object({ match: matchCard }),
-  matchSubmitted: z.object({ match: matchCard, ticket: id, duration: time, term: count, players: pair }),
-  resultOffered: z.object({ result, players: pair }),
+  matchSubmitted: z.object({ match: matchCard, submissionId: id, duration: time, players: playerPair }),
+  resultsOffered: z.object({
+    results: listOf(offeredResult, MOST_OFFERED_AT_ONCE),
+    players: listOf(player, 2 * MOST_OFFERED_AT_ONCE),
+  }),
+  refusalsDecided: z.object({ submissionIds: z.array(id), counted: z.boolean() }),
   rosterChanged: roster,
+  deviceAdmitted: z.object({ deviceId: id, connectedIds: z.array(id) }),
 };
 
 /** What the host announces, by type. */
@@ -98,25 +115,65 @@ export const EVENTS = {
   ...PASSED_ON,
   matchStarted: z.object({ match: liveMatch }),
   matchSubmitted: z.object({ result }),
-  resultRefused: refusedResult,
-  rosterChanged: extend(roster, { at: time }),
+  resultsRefused: z.object({ results: z.array(refusedResult) }),
+  refusalsDecided: z.object({ places: z.array(count), counted: z.boolean() }), // Places in `refused`.
+  rosterChanged: z.extend(roster, { at: time }),
+  deviceAdmitted: z.object({ device, forgottenIds: z.array(id) }),
 };
 
-/** A session without what is derived from it. */
-export const sessionSource = z.object({
-  session: extend(settings, { id, createdAt: time, status, term: count, needsApproval: z.boolean() }),
-  epoch: count,
-  revision: count,
+/** The parts of a session that are small, and so are sent whole when they have changed. */
+export const wholeParts = z.object({
+  // The name, the status and the options.
+  session: z.extend(settings, { id, createdAt: time, status, reopenCount: count, needsApproval: z.boolean() }),
+  // The earlier epochs that this one carries on from, each with the last revision that it took.
+  ancestors: z.array(z.object({ epoch: count, revision: count })),
+  calendar: z.array(dateReading),
+  // Every set that has been in force.
   pointValues: z.array(pointValues),
-  pools: z.array(pool).check(z.maxLength(LIMITS.pools)),
-  roster: z.array(player).check(z.maxLength(LIMITS.players)),
+  pools: listOf(pool, LIMITS.pools),
+  // The players when the session started. Later changes are in `history`.
+  roster: listOf(player, LIMITS.players),
   plan: z.array(court),
   devices: z.array(device),
-  live: z.array(liveMatch),
-  history: z.array(z.union([result, z.object({ at: time, player })])),
-  refused: z.array(refusedResult),
-  abandoned: z.array(id),
+  // What is kept of refused results that the teacher has dealt with, so that a resent one is recognised.
+  decided: z.array(z.object({ submissionId: id, deviceId: id, reason: refusal })),
 });
+export const WHOLE_PARTS = Object.keys(wholeParts.shape);
+
+// An entry of a long list has the revision at which it last changed, which tells who lacks it.
+const stamp = { revision: count };
+const recordedResult = z.extend(result, stamp);
+const rosterChange = z.object({ at: time, player, ...stamp });
+const listedResult = z.extend(refusedResult, stamp);
+const stampedLiveMatch = z.extend(liveMatch, stamp);
+
+/** A session without what is derived from it. */
+export const sessionSource = z.extend(wholeParts, {
+  // Rises when a save file is opened. See epochs.js.
+  epoch: count,
+  revision: count,
+  // The last revision that was more than a tap.
+  structureRevision: count,
+  // The revision at which each whole part last changed, and at which an entry last left `refused`.
+  changedAt: z.object(Object.fromEntries([...WHOLE_PARTS, 'refusedRemoved'].map((part) => [part, count]))),
+  live: z.array(stampedLiveMatch),
+  // Results and roster changes, in time order.
+  history: z.array(z.union([recordedResult, rosterChange])),
+  // Finished results that the host did not count, and that wait for the teacher.
+  refused: z.array(listedResult),
+  // The latest abandoned matches.
+  abandoned: z.array(z.object({ id, ...stamp })),
+});
+
+export const fieldsOf = (...schemas) => [...new Set(schemas.flatMap(({ shape }) => Object.keys(shape)))];
+
+/** The fields of the entries of each list that is packed in columns. */
+export const LIST_FIELDS = {
+  roster: fieldsOf(player),
+  live: fieldsOf(stampedLiveMatch),
+  history: fieldsOf(recordedResult, rosterChange),
+  refused: fieldsOf(listedResult),
+};
 
 /** The value with unknown keys dropped, or null when it does not fit. */
 export function checked(schema, value) {

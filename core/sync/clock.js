@@ -1,5 +1,5 @@
 // Core is handed a clock: `{now, uptime, setTimeout, clearTimeout}`. `now` is the wall clock, which may be wrong and
-// may jump. `uptime` only measures intervals, and never jumps.
+// may jump. `uptime` only measures intervals. It never jumps, though it may stand still while the device sleeps.
 
 /** The clock of the platform whose global object is given. */
 export const clockOf = (platform) => ({
@@ -18,15 +18,4 @@ export function every(clock, ms, callback, firstMs = ms) {
   }
   timer = clock.setTimeout(tick, firstMs);
   return () => clock.clearTimeout(timer);
-}
-
-/** Wall time that carries on from `floor` and never runs backwards: a clock that is set back keeps its pace. */
-export function steadyTime(clock, floor) {
-  let latest = floor;
-  let correction = 0;
-  return () => {
-    correction = Math.max(correction, latest - clock.now());
-    latest = clock.now() + correction;
-    return latest;
-  };
 }

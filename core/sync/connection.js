@@ -1,86 +1,118 @@
-import { SILENCE_MS } from './protocol.js';
+// Keeps a SyncTransport connected. A SyncTransport has:
+//   connect(path), send(frame), close()   one socket at a time; after `close` it is silent
+//   onEvent(listener)                     `{type: 'open' | 'frame' | 'closed', frame}`, with frames as bytes
+//   probe(callback)                       tries the hub afresh, and later calls back 'answered', 'outdated' or 'failed';
+//                                         it returns a function that cancels it
+//
+// A dead socket often never closes, and a slow one looks just like it. So no socket is given up for silence alone,
+// but only once a probe that set out later has come back and the socket has still said nothing.
+import { probeUntilAnswered } from './probes.js';
+import { DENIALS, FRAME, SILENCE_MS } from './wire/envelope.js';
 
-const DIAL_TIMEOUT_MS = 3000;
+const DIAL_PATIENCE_MS = 2000;
 const FIRST_DELAY_MS = 100;
-const QUICK_DELAY_MS = 250;
-const QUICK_ATTEMPTS = 300; // About a minute. After that the hub is probably off, and the battery matters more.
-const SLOW_DELAY_MS = 2000;
-const LONGEST_PATIENCE_MS = 40_000;
+const LONGEST_DELAY_MS = 2000;
+const SHORTEST_GRACE_MS = 200;
+const LONGEST_GRACE_MS = 8000;
+
+/** The one thing that a connection is waiting for, be it a time or an answer to a probe. Each replaces the last. */
+function createWait({ transport, clock, onDenied }) {
+  let stopWaiting = () => {};
+  return {
+    stopWaiting: () => stopWaiting(),
+    after(ms, callback) {
+      stopWaiting();
+      const timer = clock.setTimeout(callback, ms);
+      stopWaiting = () => clock.clearTimeout(timer);
+    },
+    whenHubAnswers(callback) {
+      stopWaiting();
+      stopWaiting = probeUntilAnswered(transport, clock, ({ tookMs, isOutdated }) => {
+        callback(tookMs);
+        if (isOutdated) onDenied('outdated');
+      });
+    },
+  };
+}
 
 /**
- * Keeps a SyncTransport connected until `stop`. A SyncTransport has `connect()`, `send(frame)`, `close()` and
- * `onEvent(listener)`, and its events are `{type: 'open' | 'frame' | 'closed', frame}`. After `close()` it is silent.
- *
- * A dead socket often never closes, so one that stays silent is replaced. A large snapshot on a slow link is silent
- * too, so until the owner calls `established()`, each such timeout doubles the wait.
+ * `handlers` are `onFrame(frame)`, `onDown()` for the end of an open socket and `onDenied(reason)`. Two are optional:
+ * `onSilence()`, for when an open socket falls silent or speaks again, and `onFailed()`, for a dial that is not working.
  */
-export function keepConnected(transport, { clock, randomBytes }, { onOpen, onFrame, onDown }) {
+export function keepConnected({ transport, path, handlers }, { clock, randomBytes }) {
+  const { after, whenHubAnswers, stopWaiting } = createWait({ transport, clock, onDenied: handlers.onDenied });
+  /** 'waiting' to dial, 'dialling', 'open' or 'stopped'. */
   let phase = 'waiting';
-  let timer = null;
-  let heardAt = 0;
-  let attempts = 0;
-  let patience = SILENCE_MS;
-  let established = false;
+  let [heardAt, heardOnDate] = [0, 0];
+  let isSilent = false;
+  /** Sockets in a row that ended before the owner called `established`. */
+  let failures = 0;
 
-  function after(ms, callback) {
-    clock.clearTimeout(timer);
-    timer = clock.setTimeout(callback, ms);
-  }
+  /** The socket gets a last moment, which is longer on a slow link and after each mistake. */
+  const replaceIfDead = () =>
+    whenHubAnswers((tookMs) => {
+      after(Math.min(LONGEST_GRACE_MS, (SHORTEST_GRACE_MS + tookMs / 2) * 2 ** failures), () => redial(dial));
+    });
 
   function dial() {
     phase = 'dialling';
-    established = false;
-    after(DIAL_TIMEOUT_MS, redial);
-    transport.connect();
+    after(DIAL_PATIENCE_MS, () => {
+      replaceIfDead();
+      handlers.onFailed?.();
+    });
+    transport.connect(path);
   }
 
-  function redial() {
+  function redial(next = failures < 2 ? dial : () => whenHubAnswers(dial)) {
     if (phase === 'stopped') return;
     const wasOpen = phase === 'open';
-    const longest =
-      attempts < QUICK_ATTEMPTS ? Math.min(QUICK_DELAY_MS, FIRST_DELAY_MS * 2 ** attempts) : SLOW_DELAY_MS;
+    const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** Math.max(0, failures - 2));
     phase = 'waiting';
-    attempts += 1;
+    failures += 1;
     transport.close();
-    after(longest * (0.5 + randomBytes(1)[0] / 512), dial);
-    if (wasOpen) onDown();
+    after((delay * randomBytes(1)[0]) / 255, next);
+    if (wasOpen) handlers.onDown();
+    else handlers.onFailed?.();
   }
 
   function watch() {
     const silentFor = clock.uptime() - heardAt;
-    if (silentFor < patience) return after(Math.min(SILENCE_MS, patience - silentFor), watch);
-    if (!established) patience = Math.min(LONGEST_PATIENCE_MS, patience * 2);
-    redial();
+    if (silentFor < SILENCE_MS) after(SILENCE_MS - silentFor, watch);
+    else suspect();
   }
 
-  transport.onEvent((event) => {
-    if (event.type === 'closed') return redial();
-    heardAt = clock.uptime();
-    if (event.type === 'frame') return onFrame(event.frame);
-    phase = 'open';
-    watch();
-    onOpen();
+  function suspect() {
+    isSilent = true;
+    replaceIfDead();
+    handlers.onSilence?.();
+  }
+
+  transport.onEvent(({ type, frame }) => {
+    if (type === 'closed') return redial();
+    const wasSilent = isSilent;
+    [phase, heardAt, heardOnDate, isSilent] = ['open', clock.uptime(), clock.now(), false];
+    if (type === 'open' || wasSilent) watch();
+    if (type === 'open') return;
+    if (wasSilent) handlers.onSilence?.();
+    if (frame[0] === FRAME.denied && frame[1] in DENIALS) handlers.onDenied(DENIALS[frame[1]]);
+    else handlers.onFrame(frame);
   });
   dial();
 
   return {
-    send(frame) {
-      if (phase === 'open') transport.send(frame);
-    },
-    established() {
-      established = true;
-      attempts = 0;
-      patience = SILENCE_MS;
-    },
-    redial,
+    send: (frame) => phase === 'open' && transport.send(frame),
+    isHeard: () => phase === 'open' && !isSilent,
+    established: () => (failures = 0),
+    redial: () => redial(),
     /** The app is back in the foreground or on a network: skip the wait. */
     wake() {
-      attempts = 0;
       if (phase === 'waiting') dial();
+      // Uptime may have stood still in a sleep, which only the date shows.
+      else if (phase === 'open' && (isSilent || clock.now() - heardOnDate > SILENCE_MS)) suspect();
     },
     stop() {
       phase = 'stopped';
-      clock.clearTimeout(timer);
+      stopWaiting();
       transport.close();
     },
   };

@@ -1,39 +1,66 @@
-// A tablet is a host or a guest. Both offer:
-//   getView(), subscribe(listener)   what to show: `{role, deviceId, state, connection, away, storageFailing, ...}`
-//   act(type, payload)               tries a command; returns a refusal code, or null once it is on show
-//   saved()                          resolves to whether everything so far is in storage
-//   connect(transport), wake(), stop(), yieldToTwin(), now(), randomBytes(length)
-// The functions here build the commands of a match, for either.
-import { newId, newTicket } from '../ids.js';
+// A tablet is a host or a guest. It is handed an `env`:
+//   clock                      see clock.js
+//   randomBytes(length)        cryptographically random
+//   storage                    `{get, set, remove, keys}`, all async, of texts by key
+//   reportError(error, where)  for a fault of ours. Core's own messages hold no name, code or key.
+//   curve                      optional; see wire/noise.js
+//
+// Both offer:
+//   getView(), subscribe(listener)
+//   act(type, payload)   tries a command (see session/schemas.js), and returns an outcome
+//   saved()              resolves to whether everything so far is in storage
+//   now()                the time on the session's timeline
+//   connect(transport), wake(), stop(), yieldToOtherTab(), forgetLostChanges(), randomBytes(length)
+//
+// An outcome is `{status, refusal}`, where the refusal is a code or null, and the status is:
+//   'done'      it is in effect                      'queued'    a guest shows it, and the host has yet to confirm it
+//   'refused'   nothing has changed                  'listed'    a result is kept for the teacher, and not counted
+//
+// A view is immutable, and has:
+//   role, deviceId       'host' or 'guest', and this tablet's id in the session
+//   state                what to show; for a guest, null until it has first caught up
+//   connection           see connectionStates.js
+//   away                 the tablets that should be scoring a match and are not there
+//   saveFailure          see storage/autosave.js
+//   lostRecentChanges    whether the latest taps could not be read back from storage
+// A host's adds its `code`, and the tablets that are `online` and `waiting` to be let in. A guest's adds:
+//   confirmed            the state without this tablet's queue
+//   pending              how many commands, taps and missing results the host has yet to confirm
+//   queuedResults        how many of those are results
+//   resultIsLate         whether one of them has waited for more than a moment
+//   rolledBackMatches    see storage/records.js
+//   refusedMove          `{reason}` for the latest court move that the host refused, or null
+import { newId, newShortId } from '../ids.js';
 import { LIMITS } from '../limits.js';
 import { pointValuesOf } from '../rules/options.js';
 import { liveMatchOf, playersOf, rosterEntry } from '../session/state.js';
 
 const NO_BONUSES = { bonusA: null, bonusB: null, contractA: null, contractB: null };
 
-/** `choices` are the court, the players and any bonuses. Returns `{matchId, refusal}`. */
+export const refused = (refusal) => ({ status: 'refused', refusal });
+
+/** `choices` are the court, the players and any bonuses. Returns the outcome, with `matchId`. */
 export function startMatch(tablet, choices) {
-  const options = pointValuesOf(tablet.getView().state.session);
-  const match = { id: newId(tablet.randomBytes), scoreA: 0, scoreB: 0, options, ...NO_BONUSES, ...choices };
-  return { matchId: match.id, refusal: tablet.act('matchStarted', { match }) };
+  const { session } = tablet.getView().state;
+  const begun = { scoreA: 0, scoreB: 0, options: pointValuesOf(session), reopenCount: session.reopenCount };
+  const match = { id: newId(tablet.randomBytes), ...begun, ...NO_BONUSES, ...choices };
+  return { ...tablet.act('matchStarted', { match }), matchId: match.id };
 }
 
 /** Adds `step` points to side 'A' or 'B' of the score on show. */
 export function addPoints(tablet, matchId, side, step) {
   const match = liveMatchOf(tablet.getView().state, matchId);
-  if (!match) return 'matchEnded';
+  if (!match) return refused('matchEnded');
   const score = Math.min(LIMITS.score, Math.max(0, match[`score${side}`] + step));
   return tablet.act('scoreChanged', { matchId, scoreA: match.scoreA, scoreB: match.scoreB, [`score${side}`]: score });
 }
 
-/** Hands in a whole match, live or stranded. */
+/** Hands in a whole match, live or rolled back. Returns the outcome, with `submissionId`. */
 export function submitMatch(tablet, match) {
-  const { state } = tablet.getView();
-  return tablet.act('matchSubmitted', {
-    match,
-    ticket: newTicket(tablet.randomBytes),
-    duration: Math.max(0, tablet.now() - match.startedAt),
-    term: state.session.term,
-    players: playersOf(state, match).filter(Boolean).map(rosterEntry),
-  });
+  const { state, rolledBackMatches = [] } = tablet.getView();
+  const keptPlayers = rolledBackMatches.find((kept) => kept.match.id === match.id)?.players;
+  const submissionId = newShortId(tablet.randomBytes);
+  const duration = Math.max(0, tablet.now() - match.startedAt);
+  const players = playersOf(state, match, keptPlayers).filter(Boolean).map(rosterEntry);
+  return { ...tablet.act('matchSubmitted', { match, submissionId, duration, players }), submissionId };
 }

@@ -18,8 +18,12 @@ const enteredWhileOnItsWay = (late, other) =>
   other.endedAt >= late.startedAt &&
   (other.startedAt <= late.receivedAt || other.endedAt <= late.receivedAt + REENTRY_MS);
 
+/** Whether another tablet is scoring these two now, in a match that began before this result ended. */
+export const overlapsLiveMatch = (result, match) =>
+  match.deviceId !== result.deviceId && samePair(result, match) && match.startedAt < result.endedAt;
+
 /** Whether two results look like one match recorded on two tablets. An ordinary rematch does not. */
 export const looksLikeSameMatch = (a, b) =>
-  a.deviceId !== b.deviceId &&
   samePair(a, b) &&
+  a.deviceId !== b.deviceId &&
   (overlap(a, b) || (sameScore(a, b) && (enteredWhileOnItsWay(a, b) || enteredWhileOnItsWay(b, a))));

@@ -1,31 +1,43 @@
-import { TEACHER } from '../state.js';
+import { TEACHER, deviceOf } from '../state.js';
 import { matchAbandoned, matchHandedOver, matchMoved, matchStarted, scoreChanged } from './liveMatches.js';
-import { matchDeleted, matchEdited, matchSubmitted, refusalDecided, resultOffered } from './results.js';
-import { courtsChanged, deviceChanged, rosterChanged, settingsChanged, statusChanged } from './setup.js';
+import { matchDeleted, matchEdited, matchSubmitted, refusalsDecided, resultsOffered } from './results.js';
+import {
+  courtsChanged,
+  dateNoted,
+  deviceAdmitted,
+  deviceChanged,
+  rosterChanged,
+  settingsChanged,
+  statusChanged,
+} from './setup.js';
 
-const ANY_TABLET = { matchStarted, scoreChanged, matchMoved, matchAbandoned, matchSubmitted, resultOffered };
+/** Even a removed tablet hands in its results, which must never be dropped without a trace. */
+const ANY_TABLET = { matchSubmitted, resultsOffered };
+
+const ADMITTED_TABLETS = { matchStarted, scoreChanged, matchMoved, matchAbandoned };
 
 const TEACHER_ONLY = {
   matchHandedOver,
   matchEdited,
   matchDeleted,
-  refusalDecided,
+  refusalsDecided,
   settingsChanged,
   statusChanged,
   rosterChanged,
   courtsChanged,
+  deviceAdmitted,
   deviceChanged,
+  dateNoted,
 };
-
-/** Whether a command carries a finished result, which must never be dropped without a trace. */
-export const carriesResult = ({ type }) => type === 'matchSubmitted' || type === 'resultOffered';
 
 /**
  * Judges a well-formed command and returns a verdict (see verdicts.js). It changes nothing.
- * `context` is `{actor, at, receivedAt}`: the asking tablet, when it happened on the host's clock, and, for a command
- * that waited in a queue, when it arrived.
+ * `context` is `{actor, at, now, receivedAt}`: the asking tablet, when it happened, the present time, and, for a
+ * command that had to wait, when it arrived.
  */
 export function decide(state, { type, payload }, context) {
-  const judge = ANY_TABLET[type] ?? (context.actor === TEACHER ? TEACHER_ONLY[type] : null);
-  return judge ? judge(state, payload, context) : { refusal: 'teacherOnly' };
+  const { actor } = context;
+  if (type in TEACHER_ONLY && actor !== TEACHER) return { refusal: 'teacherOnly' };
+  if (type in ADMITTED_TABLETS && deviceOf(state, actor)?.removed) return { refusal: 'tabletGone' };
+  return (ANY_TABLET[type] ?? ADMITTED_TABLETS[type] ?? TEACHER_ONLY[type])(state, payload, context);
 }

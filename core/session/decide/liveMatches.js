@@ -1,14 +1,41 @@
 import { LIMITS } from '../../limits.js';
-import { busyRefusal, capRefusal, contractRefusal, pairRefusal } from '../../rules/eligibility.js';
+import { busyRefusal, contractRefusal, courtRefusal, matchupRefusal, pairRefusal } from '../../rules/eligibility.js';
 import { samePointValues } from '../../rules/options.js';
-import { TEACHER, countedResults, courtOf, deviceOf, liveMatchOf, playersOf, resultOf } from '../state.js';
+import {
+  TEACHER,
+  countedResults,
+  courtOf,
+  deviceOf,
+  liveMatchOf,
+  matchOnCourt,
+  playersOf,
+  resultOf,
+  wasAbandoned,
+} from '../state.js';
 import { ALREADY_DONE, unlessRefused } from './verdicts.js';
 
 export const statusRefusal = ({ status }) => ({ setup: 'notStarted', closed: 'closed' })[status] ?? null;
 
-export const endedRefusal = (state, id) => (state.abandoned.includes(id) || resultOf(state, id) ? 'matchEnded' : null);
+export const endedRefusal = (state, id) => (wasAbandoned(state, id) || resultOf(state, id) ? 'matchEnded' : null);
 
-export const fullRefusal = (state) => (countedResults(state).length >= LIMITS.results ? 'tooManyResults' : null);
+export function fullRefusal(state, added = 1) {
+  const isFull = (entries) => entries.length + added > LIMITS.results;
+  return isFull(state.history) && isFull(countedResults(state)) ? 'tooManyResults' : null;
+}
+
+/** A match that was begun before a close does not carry on after the reopening. */
+export const closedRefusal = ({ session }, match) => (match.reopenCount === session.reopenCount ? null : 'closed');
+
+export const optionsRefusal = (state, match) =>
+  state.pointValues.some((values) => samePointValues(values, match.options)) ? null : 'unknownOptions';
+
+/** A player who is on a court has that match still to come off their cap. */
+function withLiveMatch(state, player) {
+  const match = player?.currentCourtId && matchOnCourt(state, player.currentCourtId);
+  if (!match) return player;
+  const challengesUsed = player.challengesUsed + (match.challengerId === player.id ? 1 : 0);
+  return { ...player, matchesPlayed: player.matchesPlayed + 1, challengesUsed };
+}
 
 /** A match has one scoring tablet. Only that tablet or the teacher's may touch it. */
 export function scorerRefusal(match, actor) {
@@ -18,20 +45,8 @@ export function scorerRefusal(match, actor) {
 
 /** What stops two players from playing this match, wherever they and the court are at the moment. */
 export function entryRefusal(state, match) {
-  const [a, b] = playersOf(state, match);
-  return (
-    pairRefusal(a, b) ??
-    capRefusal(a, 'A', state.session) ??
-    capRefusal(b, 'B', state.session) ??
-    contractRefusal(match, state.session) ??
-    (state.pointValues.some((values) => samePointValues(values, match.options)) ? null : 'unknownOptions')
-  );
-}
-
-function courtRefusal(state, courtId) {
-  const court = courtOf(state, courtId);
-  if (!court) return 'courtGone';
-  return court.occupiedByMatchId ? 'courtBusy' : null;
+  const [a, b] = playersOf(state, match).map((player) => withLiveMatch(state, player));
+  return matchupRefusal(a, b, state.session) ?? contractRefusal(match, state.session) ?? optionsRefusal(state, match);
 }
 
 /** A match as a tablet describes it, with what only the host may say about it. */
@@ -49,12 +64,14 @@ export function matchStarted(state, { match }, { actor, at }) {
   const [a, b] = playersOf(state, match);
   const refusal =
     statusRefusal(state.session) ??
+    closedRefusal(state, match) ??
     endedRefusal(state, match.id) ??
     fullRefusal(state) ??
-    courtRefusal(state, match.courtId) ??
-    entryRefusal(state, match) ??
+    courtRefusal(courtOf(state, match.courtId)) ??
+    pairRefusal(a, b) ??
     busyRefusal(a) ??
-    busyRefusal(b);
+    busyRefusal(b) ??
+    entryRefusal(state, match);
   return unlessRefused(refusal, 'matchStarted', { match: stamped(match, state.session, actor, at) });
 }
 
@@ -64,7 +81,11 @@ export const scoreChanged = (state, payload, { actor }) =>
 export function matchMoved(state, payload, { actor }) {
   const match = liveMatchOf(state, payload.matchId);
   if (match?.courtId === payload.courtId) return ALREADY_DONE;
-  return unlessRefused(scorerRefusal(match, actor) ?? courtRefusal(state, payload.courtId), 'matchMoved', payload);
+  return unlessRefused(
+    scorerRefusal(match, actor) ?? courtRefusal(courtOf(state, payload.courtId)),
+    'matchMoved',
+    payload,
+  );
 }
 
 export function matchAbandoned(state, payload, { actor }) {

@@ -1,25 +1,28 @@
 import { LIMITS } from '../../limits.js';
 import { drawRefusal } from '../../rules/eligibility.js';
+import { stillMissing } from '../missingResults.js';
+import { TEACHER, courtOf, deviceOf, liveMatchOf, playerOf, playersOf, resultOf } from '../state.js';
+import { looksLikeSameMatch, overlapsLiveMatch } from './conflicts.js';
 import {
-  countedResults,
-  courtOf,
-  deviceOf,
-  liveMatchOf,
-  playerOf,
-  playersOf,
-  refusedOf,
-  resultOf,
-  undecidedResults,
-} from '../state.js';
-import { looksLikeSameMatch } from './conflicts.js';
-import { endedRefusal, entryRefusal, fullRefusal, scorerRefusal, stamped, statusRefusal } from './liveMatches.js';
+  closedRefusal,
+  endedRefusal,
+  entryRefusal,
+  fullRefusal,
+  scorerRefusal,
+  stamped,
+  statusRefusal,
+} from './liveMatches.js';
 import { ALREADY_DONE, unlessRefused } from './verdicts.js';
 
-/** Each submission has a ticket of its own, by which a resent one gets its first verdict again. */
-function earlierVerdict(state, ticket) {
-  const listed = refusedOf(state, ticket);
-  if (listed) return { refusal: listed.reason };
-  return state.history.some((entry) => entry.ticket === ticket) ? ALREADY_DONE : null;
+/** With this many results waiting for the teacher, each tablet may add only a few of its own. */
+const CROWDED_LIST = { from: 1000, perTablet: 5 };
+
+/** A resent submission gets its first verdict again. */
+function earlierVerdict(state, submissionId) {
+  const isIt = (entry) => entry.submissionId === submissionId;
+  const refused = state.refused.find(isIt) ?? state.decided.find(isIt);
+  if (refused) return { refusal: refused.reason };
+  return state.history.some(isIt) ? ALREADY_DONE : null;
 }
 
 /** What makes it no result at all, so that the teacher could not count it either. */
@@ -29,56 +32,95 @@ function formRefusal(state, result, players) {
   return !a || !b || a === b ? 'invalid' : drawRefusal(result);
 }
 
-function listForTeacher(state, result, players, reason) {
-  if (undecidedResults(state).length >= LIMITS.undecidedResults) return { refusal: 'tooManyUndecided' };
-  const strangers = playersOf(state, result, players).filter((player) => !playerOf(state, player.id));
-  return { refusal: reason, event: { type: 'resultRefused', payload: { result, reason, strangers, decided: false } } };
+const isMissing = ({ reason }) => reason === 'missingFromCopy';
+
+/** Each tablet has room of its own in the teacher's list. Only an opened file can lack more results than that. */
+function hasRoomInList(state, { deviceId, reason }) {
+  if (deviceId === TEACHER) return true;
+  const isWelcome = state.ancestors.length > 0 && !deviceOf(state, deviceId)?.removed;
+  if (isWelcome && isMissing({ reason })) {
+    return state.refused.filter((listed) => listed.deviceId === deviceId).length < LIMITS.results;
+  }
+  const others = state.ancestors.length > 0 ? state.refused.filter((listed) => !isMissing(listed)) : state.refused;
+  const own = (isWelcome ? others : state.refused).filter((listed) => listed.deviceId === deviceId);
+  return own.length < (others.length < CROWDED_LIST.from ? LIMITS.undecidedResultsPerTablet : CROWDED_LIST.perTablet);
 }
 
-function countingRefusal(state, result, live, term) {
+function asListed(state, result, players, reason) {
+  const unknownPlayers = playersOf(state, result, players).filter((player) => !playerOf(state, player.id));
+  return { ...result, reason, unknownPlayers };
+}
+
+function conflictRefusal(state, result) {
+  const isSameMatch = (other) => other.status === 'submitted' && looksLikeSameMatch(result, other);
+  if (state.history.some(isSameMatch)) return 'duplicate';
+  return state.live.some((match) => overlapsLiveMatch(result, match)) ? 'stillBeingPlayed' : null;
+}
+
+function countingRefusal(state, result, live) {
   if (deviceOf(state, result.deviceId)?.removed) return 'tabletRemoved';
-  if (term < state.session.term) return 'closed';
   return (
     statusRefusal(state.session) ??
-    (live ? scorerRefusal(live, result.deviceId) : (endedRefusal(state, result.id) ?? entryRefusal(state, result))) ??
-    fullRefusal(state) ??
-    (countedResults(state).some((other) => looksLikeSameMatch(result, other)) ? 'duplicate' : null)
+    closedRefusal(state, result) ??
+    (live ? scorerRefusal(live, result.deviceId) : endedRefusal(state, result.id)) ??
+    // A live match holds its place: its players cannot be in another, and its cap was checked at its start.
+    conflictRefusal(live ? { ...state, live: [] } : state, result) ??
+    (live ? null : entryRefusal(state, result)) ??
+    fullRefusal(state)
   );
 }
 
 /** Judged whole: the host need not have seen the match start, and its court and players need not be free now. */
-export function matchSubmitted(state, { match, ticket, duration, term, players }, { actor, at, receivedAt = null }) {
-  const earlier = earlierVerdict(state, ticket);
+export function matchSubmitted(state, { match, submissionId, duration, players }, { actor, at, receivedAt = null }) {
+  const earlier = earlierVerdict(state, submissionId);
   if (earlier) return earlier;
 
   const { courtId, scoreA, scoreB } = match;
   const live = liveMatchOf(state, match.id);
+  const { revision, ...begun } = live ?? stamped(match, state.session, actor, Math.max(0, at - duration));
   const result = {
-    ...(live ?? stamped(match, state.session, actor, Math.max(0, at - duration))),
+    ...begun,
     courtId,
     scoreA,
     scoreB,
     deviceId: actor,
     status: 'submitted',
-    ticket,
+    submissionId,
     courtNumber: courtOf(state, courtId)?.number ?? null,
-    endedAt: at,
+    endedAt: Math.max(at, begun.startedAt),
     receivedAt,
   };
   const malformed = formRefusal(state, result, players);
   if (malformed) return { refusal: malformed };
 
-  const reason = countingRefusal(state, result, live, term);
-  return reason ? listForTeacher(state, result, players, reason) : unlessRefused(null, 'matchSubmitted', { result });
+  const reason = countingRefusal(state, result, live);
+  if (!reason) return unlessRefused(null, 'matchSubmitted', { result });
+  const listed = asListed(state, result, players, reason);
+  if (hasRoomInList(state, listed)) {
+    return { refusal: reason, event: { type: 'resultsRefused', payload: { results: [listed] } } };
+  }
+  // It waits on its tablet until there is room, but must not hold its court meanwhile.
+  const freesCourt = live?.deviceId === actor && { event: { type: 'matchAbandoned', payload: { matchId: live.id } } };
+  return { refusal: 'tooManyUndecided', ...freesCourt };
 }
 
-/** A result that a tablet saw on an earlier host, and that this one lacks. */
-export function resultOffered(state, { result, players }, { at }) {
-  if (earlierVerdict(state, result.ticket)) return ALREADY_DONE;
-  const malformed = formRefusal(state, result, players);
-  if (malformed) return { refusal: malformed };
-  const offered = { ...result, status: 'submitted', endedAt: Math.min(result.endedAt, at) };
-  return listForTeacher(state, offered, players, 'missingFromCopy');
+/** Results that a tablet saw on an earlier host. Nothing in them is proven, so they are listed in that tablet's name. */
+export function resultsOffered(state, { results, players }, { actor, now }) {
+  if (state.session.status === 'setup') return { refusal: 'notStarted' };
+  const distinctResults = [...new Map(results.map((result) => [result.submissionId, result])).values()];
+  const listed = stillMissing(distinctResults, state)
+    .filter((result) => !formRefusal(state, result, players))
+    .map((result) => {
+      const endedAt = Math.min(result.endedAt, now);
+      const offered = stamped(result, state.session, actor, Math.min(result.startedAt, endedAt));
+      // If the pair have entered it again meanwhile, it must not be counted along with the rest.
+      const isRepeated = conflictRefusal({ ...state, live: [] }, { ...result, receivedAt: now });
+      const reason = isRepeated ?? result.reason ?? 'missingFromCopy';
+      return asListed(state, { ...offered, status: 'submitted', endedAt }, players, reason);
+    });
+  if (listed.length === 0) return ALREADY_DONE;
+  const hasRoom = listed.every((result) => hasRoomInList(state, result));
+  return unlessRefused(hasRoom ? null : 'tooManyUndecided', 'resultsRefused', { results: listed });
 }
 
 const goneRefusal = (state, id) => (resultOf(state, id)?.status === 'submitted' ? null : 'resultGone');
@@ -89,7 +131,9 @@ export const matchEdited = (state, payload) =>
 export const matchDeleted = (state, payload) =>
   unlessRefused(goneRefusal(state, payload.matchId), 'matchDeleted', payload);
 
-export function refusalDecided(state, payload) {
-  if (refusedOf(state, payload.ticket)?.decided !== false) return { refusal: 'resultGone' };
-  return unlessRefused(payload.counted ? fullRefusal(state) : null, 'refusalDecided', payload);
+export function refusalsDecided(state, { submissionIds, counted }) {
+  const wanted = new Set(submissionIds);
+  const places = state.refused.flatMap(({ submissionId }, place) => (wanted.has(submissionId) ? [place] : []));
+  if (places.length === 0) return { refusal: 'resultGone' };
+  return unlessRefused(counted ? fullRefusal(state, places.length) : null, 'refusalsDecided', { places, counted });
 }

@@ -1,8 +1,10 @@
 import { distinct } from '../../distinct.js';
 import { LIMITS } from '../../limits.js';
 import { FIXED_OPTIONS } from '../../rules/options.js';
+import { GENERAL_POOL } from '../../rules/pools.js';
+import { isNewReading } from '../calendar.js';
 import { planRefusal } from '../courtPlan.js';
-import { activePlayers, isInKnownPool, playerOf, rankings, rosterEntry } from '../state.js';
+import { activePlayers, deviceOf, hasPlayed, isInKnownPool, playerOf, rankings, rosterEntry } from '../state.js';
 import { ALREADY_DONE, unlessRefused } from './verdicts.js';
 
 export function settingsChanged({ session }, payload) {
@@ -33,7 +35,7 @@ export function statusChanged(state, payload) {
 function poolsRefusal(pools) {
   if (pools.length > LIMITS.pools) return 'tooManyPools';
   if (!distinct(pools.map((pool) => pool.id))) return 'invalid';
-  return distinct(['general', ...pools.map((pool) => pool.name.toLowerCase())]) ? null : 'poolNameTaken';
+  return distinct([GENERAL_POOL, ...pools].map((pool) => pool.name.toLowerCase())) ? null : 'poolNameTaken';
 }
 
 function playersRefusal(state, players, hasPool) {
@@ -50,12 +52,13 @@ function playersRefusal(state, players, hasPool) {
 }
 
 /** `players` are added or replaced. `pools`, if given, is the whole list; a dropped pool's players go to General. */
-export function rosterChanged(state, { pools = state.pools, players: named }, { at }) {
+export function rosterChanged(state, payload, { at }) {
+  const { pools = state.pools, players: named } = payload;
   const hasPool = (player) => isInKnownPool(player, pools);
   const displaced = activePlayers(state).filter((one) => !hasPool(one) && !named.some(({ id }) => id === one.id));
   const players = [...named, ...displaced.map((player) => ({ ...rosterEntry(player), poolId: null }))];
   const refusal = poolsRefusal(pools) ?? playersRefusal(state, players, hasPool);
-  return unlessRefused(refusal, 'rosterChanged', { pools, players, at });
+  return unlessRefused(refusal, 'rosterChanged', { ...payload, players, at });
 }
 
 export function courtsChanged(state, payload) {
@@ -65,3 +68,21 @@ export function courtsChanged(state, payload) {
 }
 
 export const deviceChanged = (_state, payload) => unlessRefused(null, 'deviceChanged', payload);
+
+/** Beyond a full class, tablets that are gone and left nothing behind make way, so the list cannot be swollen. */
+export function deviceAdmitted(state, { deviceId, connectedIds }) {
+  if (deviceOf(state, deviceId)) return ALREADY_DONE;
+  const surplus = Math.max(0, state.devices.length + 1 - LIMITS.connectedTablets);
+  const forgottenIds = state.devices
+    .filter(({ id, removed }) => surplus > 0 && !removed && !connectedIds.includes(id) && !hasPlayed(state, id))
+    .slice(-surplus)
+    .map(({ id }) => id);
+  const names = new Set(state.devices.filter(({ id }) => !forgottenIds.includes(id)).map(({ name }) => name));
+  let number = 1;
+  while (names.has(`Tablet ${number}`)) number += 1;
+  const device = { id: deviceId, name: `Tablet ${number}`, removed: false };
+  return unlessRefused(null, 'deviceAdmitted', { device, forgottenIds });
+}
+
+export const dateNoted = (state, reading) =>
+  isNewReading(state, reading) ? unlessRefused(null, 'dateNoted', reading) : ALREADY_DONE;

@@ -1,106 +1,127 @@
-// A court tablet. It shows its own commands at once, and keeps them in a saved queue until the host's verdict.
+// A court tablet. It shows its own commands at once, and keeps them in a saved queue until the host has confirmed them.
 // ../tablet.js describes the interface.
 import { deviceIdOf } from '../../ids.js';
-import { createAutosave } from '../../session/autosave.js';
-import { carriesResult } from '../../session/decide/index.js';
 import { COMMANDS, checkedMessage } from '../../session/schemas.js';
 import { every } from '../clock.js';
 import { createObservable } from '../observable.js';
-import { createContact } from './contact.js';
-import { createListener, sendable } from './listener.js';
-import { NO_RECORD } from './record.js';
-import { createReplica } from './replica.js';
+import { refused } from '../tablet.js';
+import { createGuestRecord } from './guestRecord.js';
+import { connectToHost } from './hostConnection.js';
+import { createHostMessages } from './hostMessages.js';
+import { isResult } from './queue.js';
+import { createStanding } from './standing.js';
 
 const TICK_MS = 500;
+const RETRY_PARKED_MS = 15_000;
+const LATE_RESULT_MS = 3000;
+const OWN_COMMANDS = ['matchStarted', 'scoreChanged', 'matchMoved', 'matchAbandoned', 'matchSubmitted'];
 
-/** What this tablet may not begin, although the session's rules would allow it. */
-function localRefusal(type, { standing }, state) {
-  if (standing === 'replaced') return 'superseded';
+/** What this tablet may not begin, although the session's rules might allow it. */
+function localRefusal(type, standing, state) {
+  if (standing.isStopped()) return 'superseded';
   if (!state) return 'notStarted';
+  if (!OWN_COMMANDS.includes(type)) return 'teacherOnly';
   if (type !== 'matchStarted') return null;
-  if (standing === 'removed') return 'tabletGone';
+  if (standing.isRemoved()) return 'tabletGone';
   return state.session.status === 'paused' ? 'paused' : null;
 }
 
-export function createGuest({ key, sessionId, code, record, slot, env }) {
-  const { clock } = env;
+/** The parts of the view that change as time passes. */
+function timedPartsOf({ own, standing, following }) {
+  const oldest = own.queue.commands().find(isResult);
+  const resultIsLate = oldest !== undefined && own.timeline.now() - oldest.at > LATE_RESULT_MS;
+  return { connection: standing.connection(following.stage(), own.timeline.hasGap()), resultIsLate };
+}
+
+function viewOf(parts, deviceId) {
+  const { replica, autosave, unsent, notices } = parts.own;
+  return {
+    role: 'guest',
+    deviceId,
+    state: replica.shown(),
+    confirmed: replica.confirmed(),
+    away: parts.following.away(),
+    saveFailure: autosave.failure(),
+    ...unsent(),
+    rolledBackMatches: replica.rolledBackMatches(),
+    ...notices(),
+    ...timedPartsOf(parts),
+  };
+}
+
+/** `record` is null for a tablet that has not joined before, which then needs the `code` or the teacher's approval. */
+export function createGuest({ key, sessionId, code, record, sessionStorage, env }) {
   const deviceId = deviceIdOf(key);
-  const { getView, subscribe, publish } = createObservable(computeView);
-  const replica = createReplica({ record: record ?? NO_RECORD, deviceId, clock });
-  const { queue } = replica;
-  const autosave = createAutosave({ write: () => slot.write(replica.toRecord()), onHealth: publish, clock });
-  const contact = createContact({
-    ...{ key, sessionId, code, env, replica },
-    onMessage: (message) => listen(message),
-    onChange: () => changed({ save: false }),
-    onReplaced: () => stop('replaced'),
-  });
-  const listen = createListener({ replica, contact, deviceId, clock, changed });
+  const { getView, subscribe, publish } = createObservable(() => viewOf({ own, standing, following }, deviceId));
+  const own = createGuestRecord({ record, sessionStorage, deviceId, onChange: publish }, env);
+  const standing = createStanding(env);
+  let connection = null;
+  const link = { send: (message) => connection.send(message), heard: () => connection.heard() };
+  const messages = createHostMessages({ sessionId, own, standing, link, onOtherTab: yieldToOtherTab }, env);
+  const { following } = messages;
 
-  function computeView() {
-    const { shown, confirmed, stranded } = replica;
-    const { away, notice } = contact;
-    return {
-      role: 'guest',
-      deviceId,
-      state: shown,
-      confirmed,
-      connection: contact.status(),
-      storageFailing: autosave.isFailing(),
-      pending: queue.entries().length,
-      queuedResults: queue.entries().filter(carriesResult).length,
-      away,
-      stranded,
-      notice,
-    };
-  }
-
-  function flush(now = clock.now()) {
-    if (queue.entries().length === 0 || !contact.maySend()) return;
-    const held = contact.standing === 'synced' && replica.confirmed.session.status === 'paused';
-    if (!held) queue.flush(contact.send, { now, offset: replica.offset }, sendable(contact.standing));
-  }
-
-  function changed({ save, saveSoon, now }) {
-    flush(now);
-    if (save) autosave.changed();
-    else if (saveSoon) autosave.changedSoon();
+  const thenCarryOn = (handle) => (argument) => {
+    handle(argument);
+    messages.sendWhatIsDue();
     publish();
-  }
+  };
+  const handlers = {
+    onReset: thenCarryOn(messages.onReset),
+    onMessage: thenCarryOn(messages.receive),
+    onBroadcast: thenCarryOn(following.onBroadcast),
+    onDenied: thenCarryOn((reason) => reason === 'otherTab' || standing.noteDenial(reason)),
+    onHeard: standing.noteHeard,
+    joinMessage: messages.joinMessage,
+    needsBeat: messages.needsBeat,
+  };
 
   function act(type, payload) {
-    const command = checkedMessage(COMMANDS, { type, payload });
-    const refusal = localRefusal(type, contact, replica.shown) ?? (command ? null : 'invalid');
-    if (refusal) return refusal;
-    const now = clock.now();
-    const verdict = replica.attempt(command, now);
-    changed({ save: true, now });
-    return verdict.queued ? null : (verdict.refusal ?? null);
+    const refusal = localRefusal(type, standing, own.replica.shown());
+    const command = !refusal && checkedMessage(COMMANDS, { type, payload });
+    if (!command) return refused(refusal ?? 'invalid');
+    const outcome = own.replica.attempt({ ...command, at: own.timeline.now() });
+    messages.sendWhatIsDue();
+    own.autosave.changed();
+    publish();
+    return outcome;
   }
 
-  const stopTicking = every(clock, TICK_MS, () => {
-    queue.resendIfOverdue();
-    flush();
-    if (contact.status() !== getView().connection) publish();
-  });
+  function tick() {
+    const wasBehind = own.replica.refreshIfBehind();
+    if (wasBehind) own.autosave.changed();
+    messages.sendWhatIsDue();
+    const [now, shown] = [timedPartsOf({ own, standing, following }), getView()];
+    if (wasBehind || now.connection !== shown.connection || now.resultIsLate !== shown.resultIsLate) publish();
+  }
+  const timers = [every(env.clock, TICK_MS, tick), every(env.clock, RETRY_PARKED_MS, own.queue.retryParked)];
 
-  function stop(standing = null) {
-    stopTicking();
-    autosave.stop();
-    contact.stop(standing);
+  function stop() {
+    timers.forEach((stopTimer) => stopTimer());
+    own.autosave.stop();
+    connection?.stop();
+    handlers.onReset();
+  }
+
+  function yieldToOtherTab() {
+    standing.noteDenial('otherTab');
+    stop();
   }
 
   return {
-    ...{ getView, subscribe, act, connect: contact.connect, wake: contact.wake },
-    stop: () => stop(),
-    yieldToTwin: () => stop('replaced'),
-    now: () => clock.now() + replica.offset,
+    ...{ getView, subscribe, act, stop, yieldToOtherTab },
+    now: own.timeline.now,
     randomBytes: env.randomBytes,
-    saved: autosave.settled,
-    /** Gives up a stranded match without telling the host anything. */
-    discard(matchId) {
-      replica.forget(matchId);
-      changed({ save: true });
+    saved: own.autosave.settled,
+    forgetLostChanges: own.forgetLostChanges,
+    wake: () => connection?.wake(),
+    /** Whether it can tell the session's host from a false one, and so may try any hub that claims the session. */
+    knowsItsHost: () => own.proofs().admissionToken !== null,
+    connect(transport) {
+      if (standing.isStopped()) return;
+      connection?.stop();
+      handlers.onReset();
+      const credentials = () => ({ deviceId, key, code, admissionToken: own.proofs().admissionToken });
+      connection = connectToHost({ transport, sessionId, credentials, handlers }, env);
     },
   };
 }

@@ -1,71 +1,101 @@
-import { carriesResult } from '../../session/decide/index.js';
-import { createAllowance } from '../allowance.js';
-import { GUEST_FRAME_RATE, encode } from '../protocol.js';
+import { COMMANDS_PER_MESSAGE } from '../wire/messages.js';
 
-const RESEND_MS = 3000;
-const PACE = { burst: GUEST_FRAME_RATE.burst / 2, perSecond: GUEST_FRAME_RATE.perSecond / 2 };
+const MOST_MESSAGES_OUT = 2;
 
-export const matchIdOf = ({ payload }) => payload.matchId ?? payload.match?.id;
-export const endsMatch = ({ type }) => type === 'matchSubmitted' || type === 'matchAbandoned';
+export const matchIdOf = ({ payload }) => payload.matchId ?? payload.match.id;
+export const isResult = ({ type }) => type === 'matchSubmitted';
+export const endsMatch = (command) => isResult(command) || command.type === 'matchAbandoned';
 
-/** A tap carries the whole score and a submission the whole match, so each makes earlier commands needless. */
-function outdates(command, earlier) {
-  if (carriesResult(earlier) || matchIdOf(earlier) !== matchIdOf(command)) return false;
-  return endsMatch(command) || (command.type === 'scoreChanged' && earlier.type === 'scoreChanged');
-}
+/** A submission carries the whole match, so like an abandonment it makes that match's earlier commands needless. */
+const outdates = (command, earlier) =>
+  endsMatch(command) && !isResult(earlier) && matchIdOf(earlier) === matchIdOf(command);
 
 /**
- * A guest's commands that await a verdict. A command gets its number when first sent, and names the one before it
- * in `after`, so that the host judges them in order even when a frame is lost.
+ * A guest's commands, `{type, payload, at}`, from the press until the confirmed state includes their outcome. Each is
+ * unsent, or has progress on the present channel:
+ *   {stage: 'sent'}
+ *   {stage: 'judged', revision, refusal}   it can go once the confirmed state reaches that revision
+ *   {stage: 'parked'}                      the teacher's list has no room for it, so it lets the rest go first
  */
-export function createQueue(saved, clock) {
-  const pace = createAllowance(PACE, clock);
-  const sentAt = new WeakMap();
-  let entries = saved.queue;
-  let seq = saved.seq;
+export function createQueue(saved) {
+  let commands = saved;
+  let progress = new Map();
+  /** The commands of each message that awaits its verdicts, oldest first. */
+  let messagesOut = [];
+  const retried = new WeakSet();
+  const stageOf = (command) => progress.get(command)?.stage;
 
-  const resendAll = () => entries.forEach((entry) => sentAt.delete(entry));
+  function unpark(count) {
+    for (const command of commands.filter((one) => stageOf(one) === 'parked').slice(0, count)) {
+      progress.delete(command);
+      retried.add(command);
+    }
+  }
+
+  function drop(isDone) {
+    const dropped = commands.filter(isDone).map((command) => ({ ...command, refusal: progress.get(command)?.refusal }));
+    if (dropped.length === 0) return dropped;
+    const kept = new Set(commands.filter((command) => !isDone(command)));
+    for (const command of progress.keys()) if (!kept.has(command)) progress.delete(command);
+    commands = [...kept];
+    return dropped;
+  }
 
   return {
-    entries: () => entries,
-    seq: () => seq,
+    commands: () => commands,
+    isParked: (command) => stageOf(command) === 'parked',
+    isAwaitingVerdicts: () => messagesOut.length > 0,
+    hasUnsentFor: (matchId) => commands.some((command) => !stageOf(command) && matchIdOf(command) === matchId),
 
-    add(command, at) {
-      const kept = command.type === 'resultOffered' ? entries : entries.filter((entry) => !outdates(command, entry));
-      entries = [...kept, { ...command, at, seq: null }];
+    add(command) {
+      drop((earlier) => outdates(command, earlier));
+      commands = [...commands, command];
     },
 
-    /** Drops the command that the host has judged, and returns it. */
-    settle(judgedSeq) {
-      const entry = entries.find((candidate) => candidate.seq === judgedSeq);
-      if (entry) entries = entries.filter((other) => other !== entry);
-      return entry;
-    },
-
-    /** The host is listening afresh, and has judged up to `judgedSeq`. */
-    restart(judgedSeq) {
-      seq = Math.max(seq, judgedSeq);
-      resendAll();
-    },
-
-    resendIfOverdue() {
-      if (entries.some((entry) => clock.uptime() - sentAt.get(entry) > RESEND_MS)) resendAll();
-    },
-
-    /** Sends the wanted commands that are not on their way, as far as the pace allows. */
-    flush(send, { now, offset }, wanted) {
-      let after = 0;
-      for (const entry of entries) {
-        if (!wanted(entry)) continue;
-        if (!sentAt.has(entry)) {
-          if (!pace.take()) return;
-          entry.seq ??= seq += 1;
-          sentAt.set(entry, clock.uptime());
-          const times = { ago: Math.max(0, now - entry.at), sent: Math.max(0, now + offset) };
-          send(encode(entry.type, { seq: entry.seq, after, ...times, payload: entry.payload }));
-        }
-        after = entry.seq;
+    /** The next wanted commands to send, or null if there are none or enough are on their way. */
+    takeMessage(isWanted) {
+      const message = [];
+      for (let place = 0; messagesOut.length < MOST_MESSAGES_OUT && place < commands.length; place += 1) {
+        if (!stageOf(commands[place]) && isWanted(commands[place])) message.push(commands[place]);
+        if (message.length === COMMANDS_PER_MESSAGE) break;
       }
+      if (message.length === 0) return null;
+      for (const command of message) progress.set(command, { stage: 'sent' });
+      messagesOut.push(message);
+      return message;
+    },
+
+    noteVerdicts({ revision, refusals }) {
+      for (const [place, command] of (messagesOut.shift() ?? []).entries()) {
+        const refusal = refusals[place];
+        const isParked = refusal === 'tooManyUndecided';
+        if (progress.has(command))
+          progress.set(command, isParked ? { stage: 'parked' } : { stage: 'judged', revision, refusal });
+        // There was room for one, so there may be for more.
+        if (retried.has(command) && !isParked) unpark(2);
+      }
+    },
+
+    /** Drops and returns, each with its `refusal`, the commands whose outcome a state at `revision` includes. */
+    dropJudged: (revision) =>
+      drop((command) => stageOf(command) === 'judged' && progress.get(command).revision <= revision),
+    retryParked: () => unpark(1),
+
+    /** The channel is gone. All is sent again on the next, and the host recognises what it has already done. */
+    forgetProgress() {
+      progress = new Map([...progress].filter(([, { stage }]) => stage === 'parked'));
+      messagesOut = [];
+    },
+
+    /** Call only when nothing is on its way. */
+    correctTimes(corrected) {
+      progress = new Map();
+      commands = commands.map(({ type, payload, at }) => {
+        const duration = isResult({ type }) && {
+          duration: Math.max(0, corrected(at) - corrected(at - payload.duration)),
+        };
+        return { type, payload: { ...payload, ...duration }, at: corrected(at) };
+      });
     },
   };
 }

@@ -1,102 +1,86 @@
-import { decide } from '../../session/decide/index.js';
-import { offersOfMissingResults } from '../../session/missingResults.js';
 import { applyEvent } from '../../session/reducer.js';
-import { liveMatchOf } from '../../session/state.js';
+import { COMMANDS, checkedMessage } from '../../session/schemas.js';
 import { sameOr } from '../observable.js';
-import { createQueue, endsMatch, matchIdOf } from './queue.js';
+import { commandsToResume, isScoredBy, judgeLocally, layOver, rolledBackAfter } from './overlay.js';
+import { endsMatch, isResult, matchIdOf } from './queue.js';
 
-/**
- * A guest's copy of the session: `confirmed` by the host, and `shown`, which has the queue laid on top.
- * Rolling a command back is dropping it from the queue. An unfinished match that vanishes from under its players
- * that way is kept in `stranded`, with its score and the reason.
- */
-export function createReplica({ record, deviceId, clock }) {
-  const queue = createQueue(record.extra, clock);
-  const { stranded, offset, pass, seal } = record.extra;
-  const replica = { queue, confirmed: record.state, shown: null, anyRefused: false, stranded, offset, pass, seal };
+/** A queue longer than this is laid over again only now and then, or draining it would take time in its square. */
+const LONG_QUEUE = 50;
 
-  const judge = (state, command, at) =>
-    decide(state, command, { actor: deviceId, at: Math.max(0, at + replica.offset) });
-  const isMine = (matchId) => liveMatchOf(replica.shown, matchId)?.deviceId === deviceId;
+/** Owns a guest's copy of the session: `confirmed` by the host, `shown` with its queue and taps, and what rolled back. */
+export function createReplica({ record, queue, taps, deviceId }) {
+  let confirmed = record.state;
+  let shown = confirmed;
+  let rolledBackMatches = record.localState.rolledBackMatches;
+  /** The host's refusals since the last lay-over, by match id, or null if `shown` is up to date. */
+  let unshownRefusals = null;
 
-  function wasHandedIn(matchId) {
-    const { history, refused } = replica.shown;
-    const isIt = (result) => result.id === matchId && result.deviceId === deviceId;
-    return history.some(isIt) || refused.some(({ result }) => isIt(result));
+  const hasQueuedStart = (matchId) =>
+    queue.commands().some((one) => one.type === 'matchStarted' && matchIdOf(one) === matchId);
+
+  function layOverNow() {
+    const [before, commands] = [shown, queue.commands()];
+    const laid = layOver({ confirmed, commands, scores: taps.scores(), deviceId });
+    const refusals = new Map([...laid.refusals, ...(unshownRefusals ?? [])]);
+    [shown, unshownRefusals] = [laid.shown, null];
+    if (before)
+      rolledBackMatches = rolledBackAfter({ kept: rolledBackMatches, before, shown, commands, refusals, deviceId });
+    taps.keepOnly((matchId) => isScoredBy(shown, matchId, deviceId) || hasQueuedStart(matchId));
   }
 
-  function overlay(reasons) {
-    let state = replica.confirmed;
-    for (const entry of queue.entries()) {
-      if (entry.type === 'resultOffered') continue;
-      const { event, refusal } = judge(state, entry, entry.at);
-      if (event) state = applyEvent(state, event);
-      if (refusal && !reasons.has(matchIdOf(entry))) reasons.set(matchIdOf(entry), refusal);
-    }
-    return state;
+  function enqueue(command) {
+    if (command.type === 'scoreChanged') return taps.set(command.payload);
+    queue.add(command);
+    if (endsMatch(command)) taps.keepOnly((other) => other !== matchIdOf(command));
   }
 
-  /** Lays the queue over the confirmed state again. `reasons` holds the host's own, by match id. */
-  function rebase(reasons = new Map()) {
-    const before = replica.shown?.live.filter((match) => match.deviceId === deviceId) ?? [];
-    replica.shown = overlay(reasons);
-    replica.anyRefused = reasons.size > 0;
-    const lost = before.filter(({ id }) => !isMine(id) && !wasHandedIn(id));
-    if (lost.length === 0 && replica.stranded.length === 0) return;
-    const reasonFor = ({ id }) => reasons.get(id) ?? (liveMatchOf(replica.shown, id) ? 'notYourMatch' : 'matchEnded');
-    const still = replica.stranded.filter(({ match }) => !isMine(match.id));
-    replica.stranded = sameOr(replica.stranded, [
-      ...still,
-      ...lost.map((match) => ({ match, reason: reasonFor(match) })),
-    ]);
-  }
+  if (confirmed) layOverNow();
+  return {
+    confirmed: () => confirmed,
+    shown: () => shown,
+    rolledBackMatches: () => rolledBackMatches,
 
-  function forget(matchId) {
-    replica.stranded = sameOr(
-      replica.stranded,
-      replica.stranded.filter(({ match }) => match.id !== matchId),
-    );
-  }
-
-  if (record.state) rebase();
-  return Object.assign(replica, {
-    rebase,
-    forget,
-
-    /** Shows and queues this tablet's own command, unless the last known state refuses it. Returns the verdict. */
-    attempt(command, at) {
-      const verdict = judge(replica.shown, command, at);
-      const queued = Boolean(verdict.event) || verdict.refusal === 'tooManyUndecided';
-      if (queued) queue.add(command, at);
-      if (verdict.event) replica.shown = applyEvent(replica.shown, verdict.event);
-      if (endsMatch(command) ? queued || !verdict.refusal : queued && command.type === 'matchStarted')
-        forget(matchIdOf(command));
-      return { ...verdict, queued };
-    },
-
-    /** Takes the host's next event, and the state that it gives. A long queue is laid over again only when it must be. */
-    confirm(state, event) {
-      const own = event.by === deviceId;
-      const wasOnShow = own && queue.settle(event.seq);
-      replica.confirmed = state;
-      const idle = queue.entries().length === 0;
-      if (event.type === 'scoreChanged' && !own) replica.shown = idle ? state : applyEvent(replica.shown, event);
-      else if (idle || !wasOnShow || replica.anyRefused) rebase();
-    },
-
-    /** Takes a snapshot, first queueing any result that the host has lost, for the teacher to count. */
-    adopt(state, proofs) {
-      const pending = new Set(queue.entries().map(({ payload }) => payload.ticket ?? payload.result?.ticket));
-      for (const offer of replica.confirmed ? offersOfMissingResults(replica.confirmed, state) : []) {
-        if (!pending.has(offer.payload.result.ticket)) queue.add(offer, clock.now());
+    /** Shows and queues this tablet's own command, unless the last known state refuses it. Returns the outcome. */
+    attempt(command) {
+      const { event, refusal = null } = judgeLocally(shown, command, deviceId);
+      const matchId = matchIdOf(command);
+      const givesUp = command.type === 'matchAbandoned' && rolledBackMatches.some(({ match }) => match.id === matchId);
+      // A rolled-back match whose start may yet be accepted must be abandoned at the host too.
+      const isQueued =
+        event || (isResult(command) && refusal === 'tooManyUndecided') || (givesUp && hasQueuedStart(matchId));
+      if (isQueued) enqueue(command);
+      if (event) shown = applyEvent(shown, event);
+      if (isQueued || givesUp) {
+        rolledBackMatches = sameOr(
+          rolledBackMatches,
+          rolledBackMatches.filter(({ match }) => match.id !== matchId),
+        );
       }
-      Object.assign(replica, proofs, { confirmed: state });
-      rebase();
+      if (isQueued) return { status: 'queued', refusal: givesUp ? null : refusal };
+      return refusal && !givesUp ? { status: 'refused', refusal } : { status: 'done', refusal: null };
     },
 
-    toRecord() {
-      const { confirmed, stranded, offset, pass, seal } = replica;
-      return { state: confirmed, extra: { queue: queue.entries(), seq: queue.seq(), stranded, offset, pass, seal } };
+    confirm: (state) => (confirmed = state),
+
+    /** Takes a state that may lack what this tablet had seen confirmed, and queues what the host needs to be told. */
+    confirmOlder(state, now) {
+      const commands = confirmed ? commandsToResume({ before: shown, confirmed: state, deviceId }) : [];
+      for (const { at = now, ...command } of commands) enqueue({ ...checkedMessage(COMMANDS, command), at });
+      confirmed = state;
     },
-  });
+
+    /** Call after any news from the host. `dropped` are the commands that have left the queue, with their refusals. */
+    refresh(dropped) {
+      unshownRefusals ??= new Map();
+      for (const command of dropped) if (command.refusal) unshownRefusals.set(matchIdOf(command), command.refusal);
+      if (queue.commands().length <= LONG_QUEUE) layOverNow();
+    },
+
+    /** Says whether `shown` was behind. */
+    refreshIfBehind() {
+      const wasBehind = unshownRefusals !== null;
+      if (wasBehind) layOverNow();
+      return wasBehind;
+    },
+  };
 }

@@ -1,90 +1,120 @@
 // The teacher's tablet. It offers screens the same interface as a guest (see ../tablet.js), and the teacher's powers.
 import { COMMANDS, checkedMessage } from '../../session/schemas.js';
 import { TEACHER } from '../../session/state.js';
+import { CONNECTION } from '../connectionStates.js';
 import { createObservable } from '../observable.js';
-import { createLedger } from './ledger.js';
-import { epochAfter } from './record.js';
-import { createSharing } from './sharing.js';
+import { refused } from '../tablet.js';
+import { createAuthority } from './authority.js';
+import { createGuestMessages } from './guestMessages.js';
+import { createPresence } from './presence.js';
+import { createRelayConnection } from './relayConnection.js';
+import { createSuccession } from './succession.js';
 
-export function createHost({ key, record, slot, env }) {
-  let replaced = false;
-  const { getView, subscribe, publish } = createObservable(computeView);
-  const ledger = createLedger({ record, slot, clock: env.clock, onChange: publish });
-  const { seen, uplink, desk, greet, lookAround, answerRequest } = createSharing({
-    key,
-    ledger,
+/** Joins the authority to the network. */
+function createParts({ key, record, sessionStorage, onChange, onOtherTab }, env) {
+  const onEvents = (events, state) => guests.onEvents(events, state);
+  const authority = createAuthority({ record, sessionStorage, onEvents, onChange }, env);
+  const presence = createPresence({ connections: () => guests.connections.all(), state: authority.state, onChange });
+  const handlers = {
+    ...{ onChange, onOtherTab },
+    onFrame: (frame) => guests.connections.receive(frame),
+    onDown: () => guests.connections.forgetAll(),
+    onHosting: () => succession.onHosting(),
+    onSuperseded: (epoch) => succession.onEpochAtRelay(epoch),
+    onPulse() {
+      if (authority.state().session.status === 'live') authority.noteDate();
+      guests.judgeHeldCommands();
+      presence.refresh();
+      guests.onPulse();
+    },
+  };
+  const relay = createRelayConnection({ key, authority, handlers }, env);
+  const succession = createSuccession({ authority, redial: relay.redial, disconnect: relay.disconnect }, env);
+  const guests = createGuestMessages(
+    { key, authority, send: relay.send, onPresence: presence.onWordFrom, onNewerEpoch: succession.onEpochFromGuest },
     env,
-    onChange: publish,
-    onReplaced: yieldToTwin,
-  });
+  );
+  return { authority, presence, relay, guests };
+}
 
-  function connection() {
-    if (replaced) return 'replaced';
-    if (ledger.supersededBy !== null) return 'superseded';
-    if (!uplink.isWanted()) return 'alone';
-    return seen.hosting ? 'live' : (seen.denial ?? 'offline');
-  }
+function outcomeOf({ event, refusal = null }) {
+  if (!refusal) return { status: 'done', refusal };
+  return event?.type === 'resultsRefused' ? { status: 'listed', refusal } : refused(refusal);
+}
+
+export function createHost({ key, record, sessionStorage, env }) {
+  let isInOtherTab = false;
+  const { getView, subscribe, publish } = createObservable(computeView);
+  const { authority, presence, relay, guests } = createParts(
+    { key, record, sessionStorage, onChange: publish, onOtherTab: yieldToOtherTab },
+    env,
+  );
+  const isReadOnly = () => isInOtherTab || authority.localState().supersededBy !== null;
+  // Guests may have been told of revisions that this copy has lost, and they must not be used again.
+  if (record.localState.lostRecentChanges && !isReadOnly()) authority.startEpochAbove(0, record.localState);
 
   function computeView() {
-    const { state, code, autosave } = ledger;
-    const { online, waiting, away } = seen;
-    const storageFailing = autosave.isFailing();
+    const { code, lostRecentChanges } = authority.localState();
+    const whyReadOnly = isInOtherTab ? CONNECTION.otherTab : CONNECTION.superseded;
     return {
       role: 'host',
       deviceId: TEACHER,
-      state,
-      connection: connection(),
-      storageFailing,
+      state: authority.state(),
+      connection: isReadOnly() ? whyReadOnly : relay.status(),
+      saveFailure: authority.autosave.failure(),
+      lostRecentChanges,
       code,
-      online,
-      waiting,
-      away,
+      ...presence.lists(),
     };
   }
 
   function stop() {
-    ledger.autosave.stop();
-    uplink.disconnect();
+    authority.autosave.stop();
+    guests.stop();
+    relay.disconnect();
   }
 
-  function yieldToTwin() {
-    replaced = true;
+  function yieldToOtherTab() {
+    isInOtherTab = true;
     stop();
-    publish();
   }
 
   function act(type, payload) {
-    if (replaced || ledger.supersededBy !== null) return 'superseded';
+    if (isReadOnly()) return refused('superseded');
     const command = checkedMessage(COMMANDS, { type, payload });
-    if (!command) return 'invalid';
-    const verdict = ledger.fromTeacher(command);
-    if (verdict.event) desk.commit(verdict);
-    if (type === 'settingsChanged') greet();
-    if (type === 'deviceChanged') desk.reconsider(payload.device.id);
-    if (type !== 'scoreChanged') lookAround();
-    return verdict.event ? null : (verdict.refusal ?? null);
+    if (!command) return refused('invalid');
+    if (type === 'scoreChanged') return outcomeOf(authority.judge([command], TEACHER)[0]);
+    authority.noteDate();
+    const [verdict] = authority.judge([command], TEACHER);
+    if (type === 'deviceChanged') guests.onDeviceChanged(command.payload.device);
+    guests.judgeHeldCommands();
+    relay.greet();
+    presence.refresh();
+    return outcomeOf(verdict);
   }
 
   return {
-    ...{ getView, subscribe, act, stop, yieldToTwin, answerRequest },
-    now: ledger.now,
+    ...{ getView, subscribe, act, stop, yieldToOtherTab },
+    now: authority.timeline.now,
     randomBytes: env.randomBytes,
-    saved: ledger.autosave.settled,
-    wake: uplink.wake,
-
-    connect(transport) {
-      if (!replaced && ledger.supersededBy === null) uplink.connect(transport);
-      publish();
-    },
-    disconnect() {
-      uplink.disconnect();
-      publish();
-    },
-    setCode(code) {
-      ledger.change({ code });
-      greet();
+    saved: authority.autosave.settled,
+    forgetLostChanges: authority.forgetLostChanges,
+    connect: (transport) => isReadOnly() || relay.connect(transport),
+    disconnect: relay.disconnect,
+    wake: relay.wake,
+    /** What a save file holds. */
+    toSaved: () => ({
+      key,
+      code: authority.localState().code,
+      clock: authority.timeline.reading(),
+      state: authority.state(),
+    }),
+    /** Lets in, or turns away, a tablet that has asked. */
+    answerRequest(deviceId, letIn) {
+      guests.answerRequest(deviceId, letIn);
+      presence.refresh();
     },
     /** Makes a superseded copy the newest again. Guests then offer it the results that it lacks. */
-    reclaim: () => ledger.startEpoch(epochAfter([ledger.state.epoch, ledger.supersededBy ?? 0], env.clock)),
+    reclaim: () => authority.startEpochAbove(authority.localState().supersededBy ?? 0, { isClaiming: true }),
   };
 }

@@ -1,8 +1,9 @@
 // The hub's HTTP routes, apart from any HTTP server. The Node backend and the native app both serve this table.
-import * as z from 'zod/mini';
+// They are for other programs. The app itself asks over an encrypted socket, which shows no code on the network.
+import * as z from '../../libraries/zod.js';
 import { newKey, normalizeCode, sessionIdOf } from '../../ids.js';
-import { checked } from '../../session/schemas.js';
-import { PROTOCOL, key } from '../protocol.js';
+import { PROTOCOL } from '../wire/envelope.js';
+import { sessionKey } from '../wire/hubMessages.js';
 import { plainAddress } from './addresses.js';
 
 export const REQUEST_BODY_BYTES = 1000;
@@ -14,7 +15,6 @@ const ERRORS = {
   tooLarge: [413, 'The request is too large'],
   tooManyTries: [429, 'Too many tries. Wait a minute, then try again.'],
   internal: [500, 'The server failed'],
-  full: [503, 'This server is full'],
 };
 
 /** The one error envelope. */
@@ -23,20 +23,22 @@ export function failure(code) {
   return { status, body: { error: { code, message } } };
 }
 
-const newSession = z.object({ key: z.optional(key) });
+const newSession = z.object({ key: z.optional(sessionKey) });
 
 /** A caller who brings no key is given one, for only a key's holder can host the session. */
 function createSession({ relay, randomBytes }, { body = {}, address }) {
-  const request = checked(newSession, body);
+  const request = newSession.safeParse(body).data;
   if (!request) return failure('badRequest');
   const made = request.key ? {} : { key: newKey(randomBytes) };
-  const { room, refusal } = relay.directory.reserve(sessionIdOf(request.key ?? made.key), address);
-  return refusal ? failure(refusal) : { status: 201, body: { id: room.id, code: room.code, ...made } };
+  const id = sessionIdOf(request.key ?? made.key);
+  const code = relay.directory.reserve(id, address);
+  return code ? { status: 201, body: { id, code, ...made } } : failure('tooManyTries');
 }
 
 function findSession({ relay }, { params, address }) {
-  const { room, refusal } = relay.directory.findByCode(normalizeCode(params.code), address);
-  return refusal ? failure(refusal) : { status: 200, body: { id: room.id, code: room.code, name: room.name } };
+  const code = normalizeCode(params.code);
+  const { room, refusal } = relay.directory.findByCode(code, address);
+  return refusal ? failure(refusal) : { status: 200, body: { id: room.id, code, name: room.name() } };
 }
 
 const listSessions = ({ relay }, { address }) => ({ status: 200, body: { sessions: relay.directory.nearby(address) } });

@@ -1,18 +1,34 @@
-import { SOCKET_PATHS } from '../protocol.js';
+import { OUTDATED_TEXT, PING_PATH, denialOf } from '../wire/envelope.js';
 
+/** Whoever listens hears of every failure as 'closed'. The error itself tells a page nothing more. */
 const ignore = () => {};
 
-/** A SyncTransport to the hub at `origin` (`http://host:port`), on the platform's WebSocket class. */
-export function createWebSocketTransport({ WebSocket, origin, role }) {
+/** A hub of an earlier version has no PING_PATH, and says so in the error envelope. */
+async function outcomeOf(response) {
+  if (response.ok) return 'answered';
+  return (await response.text()).includes('"noRoute"') ? 'outdated' : 'failed';
+}
+
+/**
+ * A SyncTransport (see ../connection.js) to the hub at `origin` (`http://host:port`).
+ * `platform` has the classes and function to use: `{WebSocket, AbortController, fetch}`.
+ */
+export function createWebSocketTransport(origin, platform) {
   let socket = null;
   let listener = ignore;
 
+  function onMessage({ data }) {
+    if (typeof data !== 'string') listener({ type: 'frame', frame: new Uint8Array(data) });
+    else listener(data === OUTDATED_TEXT ? { type: 'frame', frame: denialOf('outdated') } : { type: 'closed' });
+  }
+
   return {
     onEvent: (callback) => (listener = callback),
-    connect() {
-      socket = new WebSocket(origin.replace(/^http/, 'ws') + SOCKET_PATHS[role]);
+    connect(path) {
+      socket = new platform.WebSocket(origin.replace(/^http/, 'ws') + path);
+      socket.binaryType = 'arraybuffer';
       socket.onopen = () => listener({ type: 'open' });
-      socket.onmessage = ({ data }) => listener({ type: 'frame', frame: typeof data === 'string' ? data : '' });
+      socket.onmessage = onMessage;
       socket.onclose = () => listener({ type: 'closed' });
       socket.onerror = ignore;
     },
@@ -21,6 +37,17 @@ export function createWebSocketTransport({ WebSocket, origin, role }) {
       if (!socket) return;
       Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
       socket = null;
+    },
+    probe(callback) {
+      const controller = new platform.AbortController();
+      const { signal } = controller;
+      // A browser holds back a request for an address that it is already fetching, unless told not to cache it.
+      platform
+        .fetch(origin + PING_PATH, { signal, cache: 'no-store' })
+        .then(outcomeOf)
+        .catch(() => 'failed')
+        .then((outcome) => signal.aborted || callback(outcome));
+      return () => controller.abort();
     },
   };
 }

@@ -1,19 +1,47 @@
-// One simulated lesson: the real host, guests and relay under pupils, a teacher and faults, all drawn from one seed.
+// One simulated lesson: the real host, guests and relay under pupils, a teacher, rogues and faults, all from one seed.
+import assert from 'node:assert/strict';
 import { FORMATS, MODES } from '../../rules/options.js';
-import { createClassroom, player } from '../support/classroom.js';
+import { allAgree, createClassroom, player } from '../support/classroom.js';
+import { largeSession } from '../support/largeSession.js';
 import { createRandom } from '../support/random.js';
-import { createChecker, finalCounts } from './checks.js';
+import { START } from '../support/virtualClock.js';
+import { checkStandings, createChecker } from './checks.js';
+import { createDiary } from './diary.js';
 import { injectFault } from './faults.js';
 import { pupilActs } from './pupils.js';
-import { teacherActs } from './teacher.js';
+import { createRogues } from './rogues.js';
+import { answerDoor, teacherActs } from './teacher.js';
+import { checkLiveScores, checkResults, watchVerdicts } from './verdicts.js';
 
 const STEPS = 400;
-const SETTLE_MS = 60_000;
+const LINKS = [
+  {},
+  {},
+  { kbit: 1000, roundTripMs: 40 },
+  { kbit: 100, roundTripMs: 300 },
+  { kbit: 50, roundTripMs: 300 },
+];
 
-async function createWorld(seed) {
-  const random = createRandom(seed ^ 0x5eed);
+/** Once the faults stop, all must agree within this, plus the time that the link needs for the bytes allowed. */
+const SETTLING = {
+  ms: 80_000,
+  bytesPerTablet: 12_000,
+  bytesPerRecentResultPerTablet: 500,
+  bytesPerResultInSnapshot: 100,
+};
+
+function drawSetup(random) {
+  if (random.chance(0.15)) {
+    const saved = largeSession({
+      players: 36,
+      results: random.pick([200, 600]),
+      seed: random.between(1, 1e6),
+      now: START,
+    });
+    return { saved, options: saved.record.state.session };
+  }
   const format = random.pick(FORMATS);
-  const matchCap = format === 'challenger' || random.chance(0.3) ? random.between(2, 12) : null;
+  const matchCap = format === 'challenger' || random.chance(0.3) ? random.between(1, 12) : null;
   const pools = Array.from({ length: random.between(0, 3) }, (_, index) => ({
     id: `pool-${index}`,
     name: `P${index}`,
@@ -23,42 +51,90 @@ async function createWorld(seed) {
     player(`p${index}`, random.pick(poolIds)),
   );
   const options = { mode: random.pick(MODES), format, matchCap, winningScore: random.between(3, 21) };
-  const room = await createClassroom({ seed, options, pools, players, courts: random.between(1, 14) });
+  return { options, pools, players, courts: random.between(1, 14) };
+}
 
-  const world = { ...room, guests: [], ledger: [], touched: new Set(), file: null, openedFile: false };
+async function createWorld(seed) {
+  const random = createRandom(seed ^ 0x5eed);
+  const setup = drawSetup(random);
+  const room = await createClassroom({ seed, ...setup });
+  const shape = { kbit: Infinity, roundTripMs: 0, ...random.pick(LINKS) };
+  const world = { ...room, options: setup.options, shape, guests: [], hosts: [room.teacher], file: null };
+  Object.assign(world, {
+    diary: createDiary(room.clock),
+    isActing: false,
+    afterAct: new Set(),
+    longestDelayMs: room.link.longestDelayMs,
+  });
   const checker = createChecker(world);
-  checker.watchHost();
-  for (let count = random.between(1, 14); count > 0; count -= 1) world.guests.push(await room.addGuest());
+
+  function watch(device) {
+    checker.watchHost(device);
+    watchVerdicts(world, device);
+  }
   async function boot(device) {
     await device.boot();
-    if (device === world.teacher) checker.watchHost();
+    if (world.hosts.includes(device)) watch(device);
   }
-  return Object.assign(world, { boot, checkStep: checker.checkStep });
+  const takeOver = (spare) => watch((world.teacher = spare));
+  const addGuest = async () => world.guests.push(await room.addGuest({ address: `10.0.0.${world.guests.length + 1}` }));
+
+  watch(world.teacher);
+  for (let count = random.between(1, 12); count > 0; count -= 1) await addGuest();
+  Object.assign(room.link, shape);
+  return Object.assign(world, { boot, takeOver, addGuest, checkStep: checker.checkStep, rogues: createRogues(world) });
 }
 
-/** With every fault repaired, the teacher resumes and lets removed tablets back in. Nobody touches a guest. */
+function acting(world, act) {
+  world.isActing = true;
+  act();
+  world.isActing = false;
+  for (const look of world.afterAct) look();
+  world.afterAct.clear();
+}
+
+/** With every fault repaired, the teacher resumes and lets the class's tablets in. Nobody touches a guest. */
 async function settle(world) {
-  const { teacher, guests, clock } = world;
-  teacher.tablet.act('statusChanged', { status: 'live' });
-  for (const device of teacher.state().devices.filter(({ removed }) => removed)) {
-    teacher.tablet.act('deviceChanged', { device: { ...device, removed: false } });
-  }
-  const caughtUp = ({ connection, pending, state }) =>
-    connection === 'live' && pending === 0 && state.revision === teacher.state().revision;
-  await clock.advance(5000);
-  for (let waited = 0; waited < SETTLE_MS && !guests.every((guest) => caughtUp(guest.view())); waited += 1000) {
+  const { teacher, guests, hosts, clock, link, diary } = world;
+  const snapshots = guests.filter(({ view }) => view().confirmed?.epoch !== teacher.state().epoch).length;
+  const perTablet = SETTLING.bytesPerTablet + SETTLING.bytesPerRecentResultPerTablet * diary.submissions.length;
+  const mostBytes =
+    (guests.length + 1) * perTablet + snapshots * teacher.state().history.length * SETTLING.bytesPerResultInSnapshot;
+  const [mostMs, startedAt] = [SETTLING.ms + (mostBytes * 8) / link.kbit, clock.uptime()];
+  link.bytes = 0;
+
+  const isSettled = () =>
+    allAgree(teacher, guests) && hosts.every((host) => host === teacher || host.view().connection === 'superseded');
+  do {
+    answerDoor(world);
+    teacher.tablet.act('statusChanged', { status: 'live' });
+    for (const device of teacher.state().devices.filter(({ removed }) => removed)) {
+      teacher.tablet.act('deviceChanged', { device: { ...device, removed: false } });
+    }
     await clock.advance(1000);
     world.checkStep();
-  }
+  } while (!isSettled() && clock.uptime() - startedAt < mostMs);
+
+  assert(link.bytes <= mostBytes, `agreeing took ${Math.round(link.bytes)} bytes, of ${mostBytes} allowed`);
+  assert(
+    hosts.every((host) => host === teacher || host.view().connection === 'superseded'),
+    'two hosts run the class',
+  );
+  checkLiveScores(world);
+  return {
+    diverged: guests.filter((guest) => !allAgree(teacher, [guest])).length,
+    settledMs: clock.uptime() - startedAt,
+  };
 }
 
-/** Returns `{faults, results, lost, doubled, diverged}`. Throws if an invariant breaks on the way. */
+/** Returns `{faults, results, counted, lost, doubled, diverged, settledMs}`. Throws if anything else is wrong. */
 export async function simulateLesson(seed) {
   const world = await createWorld(seed);
-  const { random, clock, teacher, guests } = world;
-  const faultRate = random.pick([0.01, 0.03, 0.08]);
-  let repairs = [];
-  let faults = 0;
+  const { random, clock, guests, diary } = world;
+  const faultRate = random.pick([0.005, 0.01, 0.03, 0.08]);
+  // From a scramble of a minute to a lesson of a quarter of an hour. A slow link cannot carry a scramble's taps.
+  const longestStepMs = random.pick(world.shape.kbit < 1000 ? [2000, 8000] : [700, 700, 2000, 8000]);
+  let [repairs, faults] = [[], 0];
 
   async function repairUpTo(time) {
     const due = repairs.filter(({ at }) => at <= time);
@@ -68,19 +144,29 @@ export async function simulateLesson(seed) {
 
   for (let step = 0; step < STEPS; step += 1) {
     await repairUpTo(clock.uptime());
+    const { teacher } = world;
     const device = random.pick([teacher, ...guests]);
-    if (device.tablet) pupilActs(world, device);
-    if (teacher.tablet && random.chance(0.07)) teacherActs(world);
+    if (device.tablet && !device.isAsleep) acting(world, () => pupilActs(world, device));
+    if (teacher.tablet && !teacher.isAsleep && random.chance(0.07)) acting(world, () => teacherActs(world));
+    if (random.chance(0.03)) world.rogues.act();
+    if (random.chance(0.005) && guests.length < 14) await world.addGuest();
     // Most steps end while frames and writes are still under way, which is when a fault does the most harm.
-    await clock.advance(random.chance(0.6) ? random.between(0, 5) : random.between(5, 700));
+    await clock.advance(random.chance(0.6) ? random.between(0, 5) : random.between(5, longestStepMs));
     world.checkStep();
+    if (world.teacher.tablet) world.rogues.check(world.teacher.state());
     if (random.chance(faultRate)) {
       faults += 1;
-      repairs.push({ repair: injectFault(world), at: clock.uptime() + random.between(2000, 14_000) });
+      repairs.push({
+        repair: injectFault(world),
+        at: clock.uptime() + random.between(2000, random.pick([14_000, 60_000])),
+      });
     }
   }
+  world.rogues.stop();
   await clock.advance(2000);
   await repairUpTo(Infinity);
-  await settle(world);
-  return { faults, results: world.ledger.length, ...finalCounts(world) };
+  const settled = await settle(world);
+  checkStandings(world.teacher.state());
+  const counted = diary.submissions.filter(({ verdict }) => verdict?.reason === null).length;
+  return { faults, results: diary.submissions.length, counted, ...checkResults(world), ...settled };
 }

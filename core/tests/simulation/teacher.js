@@ -1,37 +1,40 @@
-// What the teacher does during a lesson.
+// What the teacher does during a lesson. Each deed that can get a result refused goes into the diary.
 import { newId } from '../../ids.js';
 import { nextCourt } from '../../session/courtPlan.js';
-import { writeSaveFile } from '../../session/saveFile.js';
-import { TEACHER, activePlayers, countedResults, rosterEntry, undecidedResults } from '../../session/state.js';
-import { player } from '../support/classroom.js';
+import { TEACHER, activePlayers, countedResults, rosterEntry } from '../../session/state.js';
+import { player, saveFileOf } from '../support/classroom.js';
 
-function correct({ random, touched }, state, act) {
+function correct({ random, diary }, state, act) {
   const result = random.pick(countedResults(state));
   if (!result) return;
-  touched.add(result.id);
+  diary.touched.add(result.id);
   if (random.chance(0.5)) act('matchDeleted', { matchId: result.id });
   else act('matchEdited', { matchId: result.id, scoreA: random.between(0, 21), scoreB: random.between(0, 21) });
 }
 
-function decideRefused({ random, touched }, state, act) {
-  const entry = random.pick(undecidedResults(state));
-  if (!entry) return;
-  touched.add(entry.result.id);
-  act('refusalDecided', { ticket: entry.result.ticket, counted: random.chance(0.6) });
+function decideRefused({ random, diary }, state, act) {
+  const chosen = state.refused.filter(() => random.chance(0.5));
+  for (const { id, submissionId } of chosen) {
+    diary.touched.add(id);
+    diary.decided.add(submissionId);
+    diary.noteDeed('ended', id);
+  }
+  act('refusalsDecided', {
+    submissionIds: chosen.map(({ submissionId }) => submissionId),
+    counted: random.chance(0.6),
+  });
 }
 
-function rescueCourt({ random }, state, act) {
+function rescueCourt({ random, diary }, state, act) {
   const match = random.pick(state.live);
   if (!match) return;
+  diary.noteDeed('ended', match.id);
+  const deviceId = random.pick([TEACHER, ...state.devices.map(({ id }) => id)]);
   if (random.chance(0.3)) act('matchAbandoned', { matchId: match.id });
-  else
-    act('matchHandedOver', {
-      matchId: match.id,
-      deviceId: random.pick([TEACHER, ...state.devices.map(({ id }) => id)]),
-    });
+  else act('matchHandedOver', { matchId: match.id, deviceId });
 }
 
-function changeRoster({ random }, state, act) {
+function changeRoster({ random, diary }, state, act) {
   const poolId = random.pick([null, ...state.pools.map(({ id }) => id)]);
   const newcomer = player(newId(random.bytes), poolId);
   const someone = rosterEntry(random.pick(activePlayers(state)) ?? newcomer);
@@ -41,7 +44,9 @@ function changeRoster({ random }, state, act) {
     { ...someone, lastName: `N${random.between(0, 99)}` },
     { ...someone, removed: true },
   ];
-  act('rosterChanged', { players: [random.pick(changes)] });
+  const change = random.pick(changes);
+  diary.noteDeed('player', change.id);
+  act('rosterChanged', { players: [change] });
 }
 
 function changeCourts({ random }, { plan }, act) {
@@ -53,37 +58,36 @@ function changeCourts({ random }, { plan }, act) {
 const changeValues = ({ random }, _state, act) =>
   act('settingsChanged', { basePoints: random.between(1, 30), gapFactor: random.between(0, 300) / 100 });
 
-const interrupt = ({ random }, _state, act) =>
-  act('statusChanged', { status: random.pick(['paused', 'paused', 'closed']) });
+function interrupt({ random, diary }, _state, act) {
+  const status = random.pick(['paused', 'paused', 'paused', 'closed']);
+  if (status === 'closed') diary.noteDeed('closed');
+  act('statusChanged', { status });
+}
 
-function removeTablet({ random }, state, act) {
+function removeTablet({ random, diary }, state, act) {
   const device = random.pick(state.devices);
-  if (device) act('deviceChanged', { device: { ...device, removed: !device.removed } });
+  if (!device || (!device.removed && random.chance(0.5))) return;
+  diary.noteDeed('tablet', device.id);
+  act('deviceChanged', { device: { ...device, removed: !device.removed } });
 }
 
-function save(world, state) {
-  world.file = writeSaveFile({ key: world.key, code: world.teacher.view().code, state });
-}
+const save = (world) => (world.file = saveFileOf(world.teacher));
 
 const DEEDS = [
-  correct,
-  correct,
-  decideRefused,
-  decideRefused,
-  rescueCourt,
-  rescueCourt,
-  changeRoster,
-  changeRoster,
-  changeCourts,
-  changeValues,
-  interrupt,
-  removeTablet,
-  save,
+  ...[correct, correct, decideRefused, decideRefused, rescueCourt, rescueCourt, changeRoster, changeRoster],
+  ...[changeCourts, changeValues, interrupt, removeTablet, save],
 ];
+
+/** The teacher lets in the class's own tablets, and no other. */
+export function answerDoor({ teacher, guests }) {
+  for (const id of teacher.view().waiting)
+    if (guests.some((guest) => guest.id === id)) teacher.tablet.answerRequest(id, true);
+}
 
 export function teacherActs(world) {
   const { tablet } = world.teacher;
   const { state } = tablet.getView();
+  answerDoor(world);
   if (state.session.status !== 'live' && world.random.chance(0.8)) tablet.act('statusChanged', { status: 'live' });
   else world.random.pick(DEEDS)(world, state, tablet.act);
 }

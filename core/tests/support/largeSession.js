@@ -1,7 +1,7 @@
-import { newId, newTicket } from '../../ids.js';
+import { newId, newShortId } from '../../ids.js';
 import { DEFAULT_OPTIONS, pointValuesOf } from '../../rules/options.js';
 import { TEACHER, fromSource } from '../../session/state.js';
-import { newHostRecord } from '../../sync/host/record.js';
+import { newHostRecord } from '../../sync/host/newRecords.js';
 import { courtPlan } from './classroom.js';
 import { createRandom } from './random.js';
 
@@ -27,7 +27,8 @@ export function largeSession({ players, results, seed = 1, now = Date.now() }) {
     const second = (first + random.between(1, players - 1)) % players;
     const began = startedAt + index * 20_000;
     return {
-      ...{ id: id(), ticket: newTicket(random.bytes), status: 'submitted', deviceId: TEACHER, options },
+      ...{ id: id(), submissionId: newShortId(random.bytes), status: 'submitted', deviceId: TEACHER, options },
+      ...{ reopenCount: 0, revision: index + 1 },
       ...{ courtId: court.id, courtNumber: court.number, playerAId: roster[first].id, playerBId: roster[second].id },
       ...{ challengerId: null, bonusA: null, bonusB: null, contractA: null, contractB: null },
       ...{ scoreA: 21, scoreB: random.between(0, 19), startedAt: began, endedAt: began + MATCH_MS, receivedAt: null },
@@ -36,6 +37,15 @@ export function largeSession({ players, results, seed = 1, now = Date.now() }) {
 
   const session = { ...record.state.session, status: 'live' };
   const history = Array.from({ length: results }, resultAt);
-  const state = fromSource({ ...record.state, session, pointValues: [options], plan, roster, history });
-  return { key, record: { state, extra: { ...record.extra, time: now } } };
+  const revisions = { revision: results + 1, structureRevision: results + 1 };
+  const state = fromSource({ ...record.state, ...revisions, session, pointValues: [options], plan, roster, history });
+  return { key, record: { ...record, state, tapState: { clock: { time: now, date: now } } } };
 }
+
+/** What a save file of that session holds. */
+export const savedOf = ({ key, record: { state, localState, tapState } }) => ({
+  key,
+  code: localState.code,
+  clock: tapState.clock,
+  state,
+});

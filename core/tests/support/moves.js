@@ -1,5 +1,5 @@
 // What pupils do, in the words of the scenarios: `play(tablet, 'E>B')` is E beating B.
-import { activePlayers, countedResults, liveMatchOf, undecidedResults } from '../../session/state.js';
+import { activePlayers, countedResults, liveMatchOf } from '../../session/state.js';
 import { startMatch, submitMatch } from '../../sync/tablet.js';
 
 const stateOf = ({ tablet }) => tablet.getView().state;
@@ -32,10 +32,14 @@ const line = (match) => `${match.playerAId} ${match.scoreA}-${match.scoreB} ${ma
 export const points = (device) =>
   Object.fromEntries(activePlayers(stateOf(device)).flatMap((p) => (p.points === 1000 ? [] : [[p.id, p.points]])));
 export const results = (device) => countedResults(stateOf(device)).map(line);
-export const listed = (device) =>
-  undecidedResults(stateOf(device)).map(({ result, reason }) => `${line(result)}: ${reason}`);
+export const listed = (device) => stateOf(device).refused.map((result) => `${line(result)}: ${result.reason}`);
 export const board = (device) => stateOf(device).live.map((match) => `${match.courtId}: ${line(match)}`);
 
 /** Counts or dismisses the first refused result that awaits the teacher. */
 export const decideListed = (teacher, counted) =>
-  teacher.tablet.act('refusalDecided', { ticket: undecidedResults(stateOf(teacher))[0].result.ticket, counted });
+  teacher.tablet.act('refusalsDecided', { submissionIds: [stateOf(teacher).refused[0].submissionId], counted });
+
+export function decideAllListed(teacher, counted) {
+  const submissionIds = stateOf(teacher).refused.map(({ submissionId }) => submissionId);
+  return teacher.tablet.act('refusalsDecided', { submissionIds, counted });
+}

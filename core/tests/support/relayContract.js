@@ -1,44 +1,43 @@
 // What every hub must do: the in-memory one, the Node backend and the one inside the native app.
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
-import { CODE_PATTERN, deviceIdOf, newKey, sessionIdOf } from '../../ids.js';
-import { PROTOCOL, encode } from '../../sync/protocol.js';
+import { CODE_PATTERN, sessionIdOf } from '../../ids.js';
 import { createWebSocketTransport } from '../../sync/transports/webSocket.js';
+import { FRAME, PULSE, denialOf, frameOf, socketPath } from '../../sync/wire/envelope.js';
 import { player, setUpSession } from './classroom.js';
 import { play, results } from './moves.js';
-import { realEnv, realGuest, realHost, until } from './realTimeClass.js';
+import { lookUpCode, realGuest, realHost, until } from './realTimeClass.js';
 
-const { randomBytes } = realEnv();
 const failed = (status, code) => ({ status, body: { error: { code, message: expect.any(String) } } });
 let hub, tablets, teacher;
 
 /** The contract's view of a hub that listens at `origin`. */
-export const overTheNetwork = (origin, { WebSocket, fetch }) => ({
-  transport: (role) => createWebSocketTransport({ WebSocket, origin, role }),
+export const overTheNetwork = (origin, platform) => ({
+  transport: () => createWebSocketTransport(origin, platform),
   async request(method, path, body) {
-    const response = await fetch(origin + path, { method, body });
+    const response = await platform.fetch(origin + path, { method, body });
     return { status: response.status, body: await response.json() };
   },
 });
 
 function join(overrides) {
-  const guest = realGuest({ ...teacher, ...overrides }, hub.transport('guest'));
+  const guest = realGuest({ ...teacher, ...overrides }, hub.transport());
   tablets.push(guest.tablet);
   return guest;
 }
 
-async function rawSocket(role, ...frames) {
-  const transport = hub.transport(role);
+/** Returns what it hears: the kinds of events, and of frames only denials. */
+async function rawSocket(path, frames) {
+  const transport = hub.transport();
   const heard = [];
-  transport.onEvent(({ type, frame = type }) => frame === '.' || heard.push(frame));
-  transport.connect();
+  transport.onEvent(
+    ({ type, frame }) => (!frame || frame[0] === FRAME.denied) && heard.push(frame ? [...frame] : type),
+  );
+  transport.connect(path);
   tablets.push({ stop: transport.close });
   await until(() => heard.includes('open'));
   frames.forEach(transport.send);
   return heard;
 }
-
-const greeting = (key, fields) =>
-  encode('join', { protocol: PROTOCOL, run: 'run', key, deviceId: deviceIdOf(key), code: teacher.code, ...fields });
 
 function routeTests() {
   test('a created session has an id and a code, and is found by that code in any case', async () => {
@@ -64,34 +63,35 @@ function routeTests() {
     expect(await hub.request('GET', '/health')).toMatchObject({ status: 200, body: { status: 'ok', sessions: 1 } });
   });
 
+  test('a probe is answered', async () => {
+    expect(await new Promise((resolve) => hub.transport().probe(resolve))).toBe('answered');
+  });
+
   test('wrong codes are limited over HTTP and sockets together, and the right one still works', async () => {
     for (let count = 0; count < 20; count += 1)
       expect(await hub.request('GET', '/sessions/AAAAAA')).toEqual(failed(404, 'notFound'));
-    const heard = await rawSocket('guest', greeting(newKey(randomBytes), { code: 'AAAAAA' }));
-    await until(() => heard.includes('closed'));
-    expect(heard[1]).toBe(encode('denied', { reason: 'tooManyTries' }));
+    for (let count = 0; count < 20; count += 1) await hub.request('GET', '/sessions/AAAAAA');
+    expect((await lookUpCode('AAAAAA', hub.transport())).refusal).toBe('tooManyTries');
+    expect((await lookUpCode(teacher.code, hub.transport())).sessionId).toBe(teacher.sessionId);
     expect((await hub.request('GET', `/sessions/${teacher.code}`)).status).toBe(200);
   });
 }
 
 function socketTests() {
+  const asGuest = () => socketPath('guest', teacher.sessionId);
   test.each([
-    ['nonsense', () => ['nonsense'], null],
-    ['a key that is not its own', (key) => [greeting(key, { deviceId: 'teacher' })], 'badKey'],
-    ['another version', (key) => [greeting(key, { protocol: PROTOCOL + 1 })], 'outdated'],
-    [
-      "a host's greeting",
-      (key) => [encode('host', { protocol: PROTOCOL, run: 'run', key, code: 'AAAAAA', name: 'X', epoch: 0 })],
-      null,
-    ],
-    ['a malformed command', (key) => [greeting(key), '{"type":"matchStarted"}'], null],
-    ['an oversized frame', (key) => [greeting(key), 'x'.repeat(16_001)], null],
-    ['a flood', (key) => [greeting(key), ...Array(1500).fill('.')], null],
-  ])('a guest that sends %s is closed, and the class plays on', async (_, framesOf, reason) => {
+    ['nonsense', asGuest, [frameOf(200)]],
+    ['a false handshake', asGuest, [frameOf(FRAME.handshake, new Uint8Array(80).fill(1))]],
+    ["a host's broadcast", asGuest, [frameOf(FRAME.broadcast, [1, 2, 3])]],
+    ['a broadcast without having greeted', () => socketPath('host'), [frameOf(FRAME.broadcast, [1, 2, 3])]],
+    ['an oversized frame', asGuest, [new Uint8Array(16_001)]],
+    ['an oversized frame as a host', () => socketPath('host'), [new Uint8Array(16_001)]],
+    ['a flood', asGuest, Array(2500).fill(PULSE)],
+  ])('a socket that sends %s is closed, and the class plays on', async (_, pathOf, frames) => {
     const guest = join();
-    const heard = await rawSocket('guest', ...framesOf(newKey(randomBytes)));
-    await until(() => heard.includes('closed') && guest.view().connection === 'live', 4000);
-    expect(heard).toEqual(['open', ...(reason ? [encode('denied', { reason })] : []), 'closed']);
+    const heard = await rawSocket(pathOf(), frames);
+    await until(() => heard.includes('closed') && guest.view().connection === 'live');
+    expect(heard).toEqual(['open', 'closed']);
     play(guest, ['p1', '>', 'p0']);
     await until(() => results(teacher).length === 1);
   });
@@ -115,7 +115,7 @@ function socketTests() {
   });
 }
 
-/** `start` resolves to `{transport(role), request(method, path, body), stop()}`. */
+/** `start` resolves to `{transport(), request(method, path, body), stop()}`. */
 export function relayContract(start) {
   beforeEach(async () => {
     hub = await start();
@@ -123,7 +123,7 @@ export function relayContract(start) {
     tablets = [teacher.tablet];
     const players = Array.from({ length: 30 }, (_, index) => ({ ...player(`p${index}`), firstName: 'Zoé 😀' }));
     setUpSession(teacher.tablet, { options: { name: 'Année 8' }, players, courts: 14 });
-    teacher.tablet.connect(hub.transport('host'));
+    teacher.tablet.connect(hub.transport());
     await until(() => teacher.view().connection === 'live');
   });
   afterEach(async () => {
@@ -136,6 +136,15 @@ export function relayContract(start) {
 
 /** What the two hubs that speak HTTP must also do. Call it beside `relayContract`. */
 export function httpContract() {
+  test.each(['/socket/guest', '/socket/3/host'])(
+    'an app of another version, at %s, is told to update',
+    async (path) => {
+      const heard = await rawSocket(path, []);
+      await until(() => heard.includes('closed'));
+      expect(heard).toEqual(['open', [...denialOf('outdated')], 'closed']);
+    },
+  );
+
   test.each([
     ['POST', '/sessions', '{"key":', 400, 'badRequest'],
     ['POST', '/sessions', '{"key":"short"}', 400, 'badRequest'],

@@ -1,5 +1,6 @@
 import { playerOf, rosterEntry } from '../../session/state.js';
 import { submitMatch } from '../../sync/tablet.js';
+import { FRAME } from '../../sync/wire/envelope.js';
 import { courtPlan, createClassroom } from '../support/classroom.js';
 import { board, decideListed, finish, listed, play, points, results, score, start } from '../support/moves.js';
 
@@ -10,7 +11,7 @@ beforeEach(async () => {
   [one, two] = [await room.addGuest(), await room.addGuest()];
 });
 
-const act = (type, payload) => teacher.tablet.act(type, payload);
+const act = (type, payload) => teacher.tablet.act(type, payload).refusal;
 const changePlayer = (id, fields) =>
   act('rosterChanged', { players: [{ ...rosterEntry(playerOf(teacher.state(), id)), ...fields }] });
 
@@ -30,7 +31,7 @@ test('a match handed to another tablet carries on at its last score, and the fir
     act('matchHandedOver', { matchId, deviceId: two.id });
     score(one, matchId, 14, 9);
   });
-  expect(one.view().stranded).toMatchObject([{ reason: 'notYourMatch', match: { scoreA: 14 } }]);
+  expect(one.view().rolledBackMatches).toMatchObject([{ reason: 'notYourMatch', match: { scoreA: 14 } }]);
   expect(board(two)).toEqual(['court-1: E 12-9 B']);
   finish(two, matchId);
   await pass();
@@ -55,12 +56,16 @@ test('a rolled-back match survives a restart, and can carry on elsewhere or be h
   });
   one.crash();
   await one.boot();
-  const [first, second] = one.view().stranded;
+  const [first, second] = one.view().rolledBackMatches;
   expect([first.reason, second.reason]).toEqual(['courtBusy', 'playerBusy']);
-  expect(one.tablet.act('matchStarted', { match: { ...first.match, courtId: 'court-4' } })).toBeNull();
-  expect(submitMatch(one.tablet, second.match)).toBeNull();
+  expect(one.tablet.act('matchStarted', { match: { ...first.match, courtId: 'court-4' } }).status).toBe('queued');
+  expect(submitMatch(one.tablet, second.match).status).toBe('queued');
   await pass();
-  expect([board(two).at(-1), results(two), one.view().stranded]).toEqual(['court-4: E 12-9 B', ['F 3-1 A'], []]);
+  expect([board(two).at(-1), listed(two), one.view().rolledBackMatches]).toEqual([
+    'court-4: E 12-9 B',
+    ['F 3-1 A: stillBeingPlayed'],
+    [],
+  ]);
 });
 
 test('a rematch on another tablet is no conflict, even with the same score', async () => {
@@ -164,10 +169,11 @@ test('what is saved does not grow with taps, and a tap rewrites only the live sc
   }
 });
 
-test('a long offline queue drains in order without tripping the rate limit', async () => {
+test('a long offline queue drains in order, and the tablet stays live meanwhile', async () => {
   await offline(one, () => Array.from({ length: 450 }, (_, count) => play(one, 'E>B', 1, 500, count)));
   const statuses = new Set();
   one.tablet.subscribe(() => statuses.add(one.view().connection));
+  one.tablet.act('matchAbandoned', { matchId: 'none' });
   await pass(10_000);
   expect(results(teacher)).toEqual(Array.from({ length: 450 }, (_, count) => `E 500-${count} B`));
   expect([...statuses]).toEqual(['live']);
@@ -188,11 +194,41 @@ test('a result that was held up on its way to the host is late too, so entering 
 });
 
 test("a guest that missed the news of the host's restart still gets back in", async () => {
-  one.transport.faults.tamper = (frame) => (/hostAway|hostHere/.test(frame) ? [] : [frame]);
+  one.transport.faults.tamper = (frame) => (frame[0] === FRAME.hostAway ? [] : [frame]);
   teacher.crash();
   await teacher.boot();
   await pass();
   play(one, 'E>B');
-  await pass(9000);
+  await pass(20_000);
   expect([one.view().connection, results(teacher)]).toEqual(['live', ['E 21-10 B']]);
+});
+
+test('a match that is abandoned during a pause does not come back, even if its start had not arrived', async () => {
+  one.transport.cut('reset');
+  const matchId = start(one, 'E-B', 1);
+  start(two, 'C-D', 1);
+  await pass();
+  act('statusChanged', { status: 'paused' });
+  one.transport.restore();
+  await pass(1000);
+  expect(one.view().rolledBackMatches).toMatchObject([{ reason: 'courtBusy' }]);
+  one.tablet.act('matchAbandoned', { matchId });
+  act('matchAbandoned', { matchId: teacher.state().live[0].id });
+  act('statusChanged', { status: 'live' });
+  await pass(1000);
+  expect([board(teacher), board(one), one.view().rolledBackMatches, one.view().pending]).toEqual([[], [], [], 0]);
+});
+
+test('an outcome tells done, queued, listed and refused apart', async () => {
+  expect(finish(teacher, start(teacher, 'E-B'))).toMatchObject({ status: 'done', refusal: null });
+  expect(finish(teacher, start(teacher, 'C-D'), 5, 5)).toMatchObject({ status: 'refused', refusal: 'draw' });
+  await pass();
+  const matchId = start(one, 'F-A', 2);
+  const match = one.state().live.at(-1);
+  expect(finish(one, matchId)).toMatchObject({ status: 'queued', refusal: null });
+  await pass();
+  expect(submitMatch(teacher.tablet, { ...match, scoreA: 1 })).toMatchObject({
+    status: 'listed',
+    refusal: 'matchEnded',
+  });
 });

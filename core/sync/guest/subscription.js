@@ -1,0 +1,81 @@
+import { LIMITS } from '../../limits.js';
+import { applyEvent } from '../../session/reducer.js';
+import { referencesAreValid } from '../../session/references.js';
+import { sameOr } from '../observable.js';
+import { hexToBytes } from '../wire/bytes.js';
+import { createChannel } from '../wire/channel.js';
+import { INCOMPLETE } from '../wire/fragments.js';
+import { BROADCASTS, idsOf, inFours } from '../wire/messages.js';
+import { createCipher } from '../wire/noise.js';
+
+/** The state after a broadcast, and the taps that it confirms, as `[matchId, number]`. Throws if it does not fit. */
+function afterBroadcast(before, message) {
+  const { numbers, events = [] } = message;
+  const [revision, taps] = numbers
+    ? [before.revision + numbers[0], numbers.slice(1)]
+    : [message.revision, message.taps];
+  const state = events.reduce(applyEvent, before);
+  const live = state.live.slice();
+  const confirmedTaps = inFours(taps).map(([place, scoreA, scoreB, number]) => {
+    if (!live[place] || Math.max(scoreA, scoreB) > LIMITS.score) throw new Error('A tap is for no match');
+    live[place] = { ...live[place], scoreA, scoreB };
+    return [live[place].id, number];
+  });
+  if (!(revision > before.revision) || (events.length > 0 && !referencesAreValid(state))) {
+    throw new Error('A broadcast does not fit the session');
+  }
+  return { state: { ...state, live, revision }, confirmedTaps };
+}
+
+/** A guest's reading of the host's broadcasts. `onLost()` is called when it can no longer follow them. */
+export function createSubscription({ confirmed, timeline, link, onState, onLost }, { reportError }) {
+  /** Null while not subscribed. */
+  let channel = null;
+  let away = [];
+
+  function noteAway(bits) {
+    const ids = confirmed().live.flatMap(({ deviceId }, place) =>
+      Math.floor(bits / 2 ** place) % 2 ? [deviceId] : [],
+    );
+    away = sameOr(away, [...new Set(ids)]);
+  }
+
+  function onBeat([time = 0, awayBits = 0]) {
+    timeline.hear(time);
+    noteAway(awayBits);
+    link.send({ type: 'beat', numbers: [time] });
+  }
+
+  function onNews(message) {
+    if (message.now) timeline.hear(message.now);
+    try {
+      onState(afterBroadcast(confirmed(), message));
+    } catch (error) {
+      reportError(error, 'following the host');
+      onLost();
+    }
+  }
+
+  return {
+    isOn: () => channel !== null,
+    away: () => away,
+    end: () => (channel = null),
+    /** Follows on from a `caughtUp`. */
+    begin({ groupKey, groupCount, away: awayBits }) {
+      channel = createChannel({
+        ciphers: { receiving: createCipher(hexToBytes(groupKey), groupCount) },
+        incoming: BROADCASTS,
+      });
+      noteAway(awayBits);
+    },
+    receive(fragment) {
+      if (!channel) return;
+      const message = channel.receive(fragment, () => idsOf(confirmed()));
+      if (!message) return onLost();
+      link.heard();
+      if (message === INCOMPLETE) return;
+      if (message.type === 'beat') onBeat(message.numbers);
+      else onNews(message);
+    },
+  };
+}

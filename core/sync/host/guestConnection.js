@@ -1,0 +1,51 @@
+import { createChannel } from '../wire/channel.js';
+import { FRAME, SILENCE_MS } from '../wire/envelope.js';
+import { FROM_GUEST } from '../wire/messages.js';
+
+/**
+ * The host's end of its channel with one guest. `toRelay(kind, bytes)` sends a frame about that guest's socket.
+ * Its `status` is 'new' until it has been answered, then one of ADMISSION_STATUSES, and at last 'closed'.
+ */
+export function createGuestConnection({ ciphers, address, toRelay }, { clock }) {
+  const channel = createChannel({ ciphers, incoming: FROM_GUEST, write: (bytes) => toRelay(FRAME.message, bytes) });
+  let status = 'new';
+  /** `{deviceId, instanceId, hasToken, hasCode}`, once it has sent `join`. */
+  let identity = null;
+  let isSubscribed = false;
+  let heardAt = clock.uptime();
+  let roundTrips = [];
+
+  return {
+    /** The relay's tag for the guest's address. */
+    address,
+    status: () => status,
+    identity: () => identity,
+    deviceId: () => identity?.deviceId,
+    isSubscribed: () => isSubscribed,
+    silentForMs: () => clock.uptime() - heardAt,
+    isOnline: () => status === 'admitted' && clock.uptime() - heardAt < SILENCE_MS,
+    /** The quicker of the last two, so that one stall does not count. Null until there are two. */
+    roundTripMs: () => (roundTrips.length < 2 ? null : Math.min(...roundTrips)),
+
+    identify: (who) => (identity = who),
+    noteRoundTrip: (ms) => (roundTrips = [...roundTrips.slice(-1), ms]),
+    send: (message) => status === 'closed' || channel.send(message),
+    receive(fragment) {
+      heardAt = clock.uptime();
+      return channel.receive(fragment);
+    },
+    setStatus(next) {
+      if (status === 'admitted' && next !== 'admitted') toRelay(FRAME.expel);
+      isSubscribed &&= next === 'admitted';
+      status = next;
+    },
+    /** Shields it from being crowded out at the relay while it downloads. */
+    protect: () => isSubscribed || toRelay(FRAME.admit),
+    subscribe() {
+      isSubscribed = true;
+      toRelay(FRAME.subscribe);
+    },
+    /** Ends the channel. The socket stays, as when the guest has gone or has opened a new channel on it. */
+    forget: () => ([status, isSubscribed] = ['closed', false]),
+  };
+}

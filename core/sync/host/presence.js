@@ -1,0 +1,32 @@
+import { TEACHER } from '../../session/state.js';
+import { sameOr } from '../observable.js';
+
+/**
+ * Who is there, as lists of tablets' ids that keep their identity while they do not change: `online`, `waiting` for
+ * the teacher, and `away`, the tablets that should be scoring a match and are not online.
+ */
+export function createPresence({ connections, state, onChange }) {
+  let lists = { online: [], waiting: [], away: [] };
+
+  function refresh() {
+    const idsWhere = (test) => connections().flatMap((connection) => (test(connection) ? [connection.deviceId()] : []));
+    const online = idsWhere((connection) => connection.isOnline());
+    const waiting = idsWhere((connection) => connection.status() === 'waiting');
+    const scorers = new Set(state().live.map(({ deviceId }) => deviceId));
+    const away = [...scorers].filter((id) => id !== TEACHER && !online.includes(id));
+    const before = lists;
+    lists = {
+      online: sameOr(before.online, online),
+      waiting: sameOr(before.waiting, waiting),
+      away: sameOr(before.away, away),
+    };
+    if (Object.keys(lists).some((name) => lists[name] !== before[name])) onChange();
+  }
+
+  return {
+    lists: () => lists,
+    refresh,
+    /** A word from a tablet that is already online changes nothing, and is by far the commonest case. */
+    onWordFrom: (connection) => (connection?.isOnline() && lists.online.includes(connection.deviceId())) || refresh(),
+  };
+}

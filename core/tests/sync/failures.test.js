@@ -1,0 +1,53 @@
+// A fault of ours is reported, and is never passed off as bad Wi-Fi or a full disk.
+import { createAutosave } from '../../storage/autosave.js';
+import { FRAME } from '../../sync/wire/envelope.js';
+import { createClassroom } from '../support/classroom.js';
+import { play, results } from '../support/moves.js';
+
+let room;
+beforeEach(async () => (room = await createClassroom()));
+
+test('a bug while saving is reported once, and is not called full storage', async () => {
+  const write = () => Promise.reject(new TypeError('x is undefined'));
+  const autosave = createAutosave({ write, onHealth() {} }, room.env);
+  autosave.changed();
+  await room.pass(5000);
+  expect([autosave.failure(), room.errors]).toEqual([
+    'bug',
+    [expect.stringContaining('saving: TypeError: x is undefined')],
+  ]);
+});
+
+test('full storage is shown, and is no fault to report', async () => {
+  room.teacher.full = true;
+  play(room.teacher, 'E>B');
+  await room.pass(5000);
+  expect([room.teacher.view().saveFailure, room.errors]).toEqual(['storage', []]);
+});
+
+test('a snapshot that cannot be read is fetched once, reported, and shown for what it is', async () => {
+  room.teacher.state().plan[0].number = 99;
+  const guest = await room.addGuest();
+  let bytes = 0;
+  guest.transport.faults.tamper = (frame, way) => (
+    (bytes += way === 'down' && frame[0] === FRAME.message ? frame.length : 0),
+    [frame]
+  );
+  await room.pass(120_000);
+  expect([guest.view().connection, room.errors]).toEqual([
+    'unreadable',
+    [expect.stringContaining('A snapshot could not be read')],
+  ]);
+  expect(bytes).toBeLessThan(60 * 20);
+});
+
+test("an event that breaks a guest's reducer is reported, and the guest then catches up", async () => {
+  const guest = await room.addGuest();
+  Object.defineProperty(guest.view().confirmed.history, 'slice', { value: () => undefined.slice() });
+  play(room.teacher, 'E>B');
+  await room.pass();
+  expect([results(guest), room.errors]).toEqual([
+    ['E 21-10 B'],
+    ['following the host', 'catching up'].map((where) => expect.stringContaining(`${where}: TypeError`)),
+  ]);
+});
