@@ -56,7 +56,7 @@ export default [
       '*.js',
       '{backend,bench,e2e,scripts}/**/*.js',
       '**/tests/**/*.js',
-      'frontend/*.config.js',
+      'frontend/{*.config,trimmingTransformer}.js',
       'frontend/plugins/*.js',
     ],
     languageOptions: { globals: globals.node },

@@ -1,7 +1,9 @@
 // Scenarios of docs/sync.md in real browsers, with real cut sockets and a real kill -9.
-import { once } from 'node:events';
 import WebSocket from 'ws';
-import { PROTOCOL, SOCKET_PATHS, encode } from '../core/sync/protocol.js';
+import { connectToHub } from '../core/sync/hubConnection.js';
+import { createWebSocketTransport } from '../core/sync/transports/webSocket.js';
+import { TO_HOST } from '../core/sync/wire/hubMessages.js';
+import { realEnv } from '../core/tests/support/realTimeClass.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
@@ -62,7 +64,7 @@ test('scenario 11: the relay is killed at 7-5 and restarts; 10-5 everywhere, wit
   await expectSoon(() => tile(two, 1), 'COURT 1 Eve E. 7 Ben B. 5');
   await gym.backend.kill('SIGKILL');
   await ui.tap(one, 3);
-  await expectSoon(() => tile(two, 1), 'COURT 1 · LAST SEEN Eve E. 7 Ben B. 5');
+  for (const page of [teacher, two]) await expectSoon(() => tile(page, 1), 'COURT 1 · LAST SEEN Eve E. 7 Ben B. 5');
   await gym.restartBackend();
   for (const page of [teacher, two, await gym.guest(code)])
     await expectSoon(() => tile(page, 1), 'COURT 1 Eve E. 10 Ben B. 5');
@@ -82,13 +84,13 @@ test.each([
   const { fall, rise } = await prepare();
   await ui.startMatch(one, 1, 'Eve', 'Ben');
   const zoneBefore = await byId(one, 'score-a').boundingBox();
-  const lastWordAfter = Date.now();
+  const lastWordAfter = performance.now();
   await ui.tap(one, 1);
   await expectSoon(() => tile(teacher, 1), 'COURT 1 Eve E. 1 Ben B. 0');
   await fall();
   await ui.tap(one, 2);
   await expectShown(text(one, 'Teacher tablet not reachable'));
-  expect(Date.now() - lastWordAfter).toBeGreaterThan(9000);
+  expect(performance.now() - lastWordAfter).toBeGreaterThan(9000);
   expect(await byId(one, 'score-a').boundingBox()).toEqual(zoneBefore);
   await ui.submit(one);
   await rise();
@@ -101,8 +103,10 @@ test('scenario 13: a pause holds a result until resume; a close names what is un
   await expectSoon(() => tile(teacher, 1), 'COURT 1 Eve E. 0 Ben B. 0');
   await press(teacher, 'Pause sharing');
   await expectShown(text(one, 'Sharing paused'));
+  await expectSoon(() => tile(teacher, 1), 'COURT 1 · LAST SEEN Eve E. 0 Ben B. 0');
   await ui.tap(one, 3);
   await ui.submit(one);
+  await expectShown(text(one, 'Result queued – not confirmed yet'));
   expect([await ui.button(one, 'New match').isDisabled(), await ui.feed(teacher)]).toEqual([true, []]);
   await press(teacher, 'Resume sharing');
   await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–0 Ben Baird −13']);
@@ -125,7 +129,7 @@ test('scenario 14: a guest reloads with no host, holding two results and a match
   await ui.startMatch(one, 1, 'Cleo', 'Dev');
   await ui.tap(one, 4, 2);
   await one.reload();
-  expect(await ui.zones(one)).toEqual([4, 2]);
+  await expectSoon(() => ui.zones(one), [4, 2]);
   teacher.wifi.restore();
   await expectSoon(() => ui.feed(teacher), ['Finn Farah +13 3–1 Ada Abbott −13', 'Eve Egan +13 3–1 Ben Baird −13']);
   await expectSoon(() => tile(teacher, 1), 'COURT 1 Cleo C. 4 Dev D. 2');
@@ -248,10 +252,17 @@ test("the newest tab carries on when an older tab's greeting reaches the relay l
       Object.entries(localStorage).find(([name]) => name.startsWith(prefix) && !name.endsWith('/taps'))[1];
     return [saved('key.'), JSON.parse(saved('host/')).session];
   });
-  const late = new WebSocket(gym.backend.origin + SOCKET_PATHS.host);
-  await once(late, 'open');
-  late.send(encode('host', { protocol: PROTOCOL, run: 'older-tab', key, code, name: 'Sample class', epoch }));
-  await expectSoon(() => late.readyState, WebSocket.CLOSED);
+  const greeting = { type: 'host', instanceId: 'older-tab', key, code, name: 'Sample class', epoch, isOpen: true };
+  const denial = await new Promise((onDenied) => {
+    const handlers = { onReady: () => late.tell(greeting), onDenied: (reason) => onDenied(late.stop() ?? reason) };
+    const quiet = { onMessage() {}, onFrame() {}, onDown() {} };
+    const transport = createWebSocketTransport(gym.backend.origin, { WebSocket, AbortController, fetch });
+    const late = connectToHub(
+      { transport, role: 'host', incoming: TO_HOST, handlers: { ...quiet, ...handlers } },
+      realEnv(),
+    );
+  });
+  expect(denial).toBe('otherTab');
   await ui.playMatch(one, 1, 'Eve', 'Ben');
   await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–1 Ben Baird −13']);
 });

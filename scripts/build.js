@@ -34,7 +34,9 @@ const bundleBackend = () =>
     format: 'esm',
     external: ['bufferutil', 'utf-8-validate'],
     // The bundled CommonJS libraries require Node's own modules.
-    banner: { js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);" },
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
   });
 
 // Expo writes every EXPO_PUBLIC_ setting into the app, from the environment and from frontend's .env files.
@@ -42,9 +44,17 @@ const publicSettings = Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
   .sort();
 const envFiles = readdirSync(inRoot('frontend')).filter((name) => name.startsWith('.env'));
-const app = ['src', 'assets', 'public', 'index.js', 'app.json', 'metro.config.js', 'babel.config.js', ...envFiles].map(
-  (path) => `frontend/${path}`,
-);
+const app = [
+  'src',
+  'assets',
+  'public',
+  'index.js',
+  'app.json',
+  'metro.config.js',
+  'trimmingTransformer.js',
+  'babel.config.js',
+  ...envFiles,
+].map((path) => `frontend/${path}`);
 
 mkdirSync(inRoot('dist'), { recursive: true });
 await whenChanged(inRoot('dist/.web'), { files: sources(...app), values: publicSettings }, buildWebApp);

@@ -6,6 +6,7 @@ import { clockOf } from '@scorer/core/sync/clock';
 import { createRelay } from '@scorer/core/sync/relay/relay';
 import pino from 'pino';
 import { createApp } from './app.js';
+import { withoutMessage } from './middleware/errors.middleware.js';
 import { announceHub } from './services/announcement.service.js';
 import { serveSockets } from './services/socket.service.js';
 
@@ -23,7 +24,8 @@ function explain(error, { host, port }) {
 
 /** Starts the backend, and resolves to `{port, stop}`. */
 export async function startServer(settings, { webRoot, logger = pino({ level: settings.logLevel, base: null }) } = {}) {
-  const relay = createRelay({ clock: clockOf(globalThis), randomBytes });
+  const reportError = (error, where) => logger.error({ where, ...withoutMessage(error) }, 'failed');
+  const relay = createRelay({ clock: clockOf(globalThis), randomBytes, reportError });
   const server = createServer(createApp({ hub: { relay, randomBytes }, settings, logger, webRoot }));
   serveSockets(server, relay, settings);
   try {

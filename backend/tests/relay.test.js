@@ -5,6 +5,6 @@ import { startServer } from '../src/server.js';
 
 relayContract(async () => {
   const { port, stop } = await startServer(readSettings({ HOST: '127.0.0.1', PORT: '0' }));
-  return { ...overTheNetwork(`http://127.0.0.1:${port}`, { WebSocket, fetch }), stop };
+  return { ...overTheNetwork(`http://127.0.0.1:${port}`, { WebSocket, AbortController, fetch }), stop };
 });
 httpContract();

@@ -2,8 +2,11 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { deviceIdOf, newKey } from '@scorer/core/ids';
-import { PROTOCOL, SOCKET_PATHS, encode } from '@scorer/core/sync/protocol';
+import { newKey, sessionIdOf } from '@scorer/core/ids';
+import { connectToHub } from '@scorer/core/sync/hubConnection';
+import { createWebSocketTransport } from '@scorer/core/sync/transports/webSocket';
+import { FRAME, frameAbout, frameOf, socketPath, splitFrameAbout } from '@scorer/core/sync/wire/envelope';
+import { TO_HOST } from '@scorer/core/sync/wire/hubMessages';
 import { realEnv, until } from '@scorer/core/tests/support/realTimeClass';
 import pino from 'pino';
 import request from 'supertest';
@@ -69,20 +72,42 @@ test('a log line has the id that the caller was given, the route and the status'
 });
 
 test('a guest that never reads is dropped before its backlog grows large', async () => {
-  const [hostKey, key] = [newKey(realEnv().randomBytes), newKey(realEnv().randomBytes)];
-  const [host, guest] = ['host', 'guest'].map((role) => new WebSocket(origin + SOCKET_PATHS[role]));
-  const heard = [];
-  host.on('message', (frame) => String(frame) === '.' || heard.push(JSON.parse(frame)));
-  await Promise.all([once(host, 'open'), once(guest, 'open')]);
-  host.send(encode('host', { protocol: PROTOCOL, run: 'run', key: hostKey, code: 'AAAAAA', name: 'Class', epoch: 0 }));
-  await until(() => heard.length === 1);
-  guest.send(encode('join', { protocol: PROTOCOL, run: 'run', key, deviceId: deviceIdOf(key), code: 'AAAAAA' }));
-  await until(() => heard.length === 2);
+  const env = realEnv();
+  const key = newKey(env.randomBytes);
+  const frames = [];
+  const greeting = { type: 'host', instanceId: 'one', key, code: 'AAAAAA', name: 'Class', epoch: 0, isOpen: true };
+  const handlers = {
+    onReady: () => host.tell(greeting),
+    onMessage() {},
+    onDown() {},
+    onFrame: (frame) => frames.push(frame),
+  };
+  const transport = createWebSocketTransport(origin, { WebSocket, AbortController, fetch });
+  const host = connectToHub({ transport, role: 'host', incoming: TO_HOST, handlers }, env);
+  const guest = new WebSocket(origin + socketPath('guest', sessionIdOf(key)));
+  await once(guest, 'open');
+  guest.send(frameOf(FRAME.handshake));
+  await until(() => frames.length === 1);
   guest.pause();
-  for (let count = 0; count < 60; count += 1) host.send(`+${heard[1].link}:${'x'.repeat(500_000)}`);
-  await until(() => heard.length === 3);
-  expect(heard[2].type).toBe('left');
+  const large = frameAbout(splitFrameAbout(frames[0]).socketId, FRAME.message, new Uint8Array(15_000));
+  for (let count = 0; count < 2000; count += 1) host.send(large);
+  await until(() => frames.length === 2);
+  expect(frames[1][0]).toBe(FRAME.left);
   guest.terminate();
+  host.stop();
+});
+
+test('a socket that announces a huge frame is closed before any of it is kept', async () => {
+  const socket = new WebSocket(origin + socketPath('host'));
+  await once(socket, 'open');
+  // The header of a masked binary frame of 9.9 MB, and nothing more.
+  socket._socket.write(Buffer.from('82ff0000000000970fe000000000', 'hex'));
+  expect((await once(socket, 'close'))[0]).toBe(1009);
+});
+
+test('a probe gets a short answer, from any origin', async () => {
+  const { headers } = await request(origin).get('/ping').expect(204).expect('Access-Control-Allow-Origin', '*');
+  expect(JSON.stringify(headers).length).toBeLessThan(200);
 });
 
 test('a busy port and a bad setting each get a clear message', async () => {

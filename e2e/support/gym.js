@@ -9,8 +9,10 @@ export async function openGym(backendOptions) {
   const wifis = [];
   const gym = { browser, backend: await startBackend(backendOptions), pageErrors: [] };
 
+  let sharedPort = null;
+
   async function openTablet(host, path, contextOptions) {
-    const wifi = await createWifi(gym.backend.port);
+    const wifi = await createWifi(sharedPort ?? gym.backend.port);
     wifis.push(wifi);
     const baseURL = `http://${host}:${wifi.port}`;
     const context = await browser.newContext({ baseURL, viewport: { width: 1024, height: 768 }, ...contextOptions });
@@ -22,6 +24,8 @@ export async function openGym(backendOptions) {
   }
 
   return Object.assign(gym, {
+    /** Later tablets reach the backend through this port, such as a shaped link's. */
+    connectThrough: (port) => (sharedPort = port),
     /** A tablet on Home, on this machine's own address. */
     teacher: (contextOptions) => openTablet('127.0.0.1', '/', contextOptions),
     /** A tablet on an insecure origin. */

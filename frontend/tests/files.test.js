@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readSaveFile } from '@scorer/core/session/saveFile';
+import { readSaveFile } from '@scorer/core/storage/saveFile';
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';

@@ -2,6 +2,7 @@ import { results } from '@scorer/core/tests/support/moves';
 import { screen } from '@testing-library/react-native';
 import { Linking, NativeModules } from 'react-native';
 import { appLink } from '../src/navigation/links';
+import { useLookups } from '../src/stores/lookups.store';
 import * as app from './support/app';
 import { listeningHub, otherTeacher, stopOtherTablets } from './support/otherTablets';
 
@@ -48,19 +49,19 @@ test('a session from the list needs the teacher’s approval', async () => {
 
 test('with several hubs the pupil picks one first, and the code goes to no other', async () => {
   const other = await otherTeacher('Year 9');
-  const requests = jest.fn(fetch);
-  Object.defineProperty(globalThis, 'fetch', { value: requests });
   await openJoin();
   await screen.findByRole('radio', { name: 'Year 9' });
   await type('Session code', other.code);
   await press('Join');
   await expectText(/Pick your class first/);
   await press('Year 9', 'radio');
+  const asked = new Set();
+  const noteAsked = ({ views }) => Object.keys(views).forEach((origin) => views[origin].search && asked.add(origin));
+  const unsubscribe = useLookups.subscribe(noteAsked);
   await press('Join');
   await expectText('Live');
-  expect(requests.mock.calls.map(([url]) => url).filter((url) => url.includes(other.code))).toEqual([
-    `${other.hub.origin}/sessions/${other.code}`,
-  ]);
+  unsubscribe();
+  expect([...asked]).toEqual([other.hub.origin]);
 });
 
 test('where discovery is blocked, Join says what to try, and a typed address works', async () => {
@@ -95,4 +96,17 @@ test('a restart comes back mid-match, and a result follows the teacher to a new 
   await press('End match');
   await press('Submit');
   await expectSoon(() => results(teacher), ['E 1-0 B']);
+});
+
+test('a queue for another session drains while the app is on Home, and the count there follows', async () => {
+  await joinWithCode();
+  teacher.tablet.disconnect();
+  await app.playMatch('Eson', 'Bson');
+  await press('Home');
+  await app.quit();
+  await app.launch();
+  await expectText(/1 result still to send/);
+  teacher.tablet.connect(teacher.hub.transport);
+  await expectSoon(() => results(teacher), ['E 3-1 B']);
+  await expectText(/6 players · 1 result/);
 });

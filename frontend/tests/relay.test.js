@@ -2,7 +2,7 @@ import { httpContract, overTheNetwork, relayContract } from '@scorer/core/tests/
 import { listeningHub, stopOtherTablets } from './support/otherTablets';
 
 relayContract(async () => ({
-  ...overTheNetwork((await listeningHub()).origin, { WebSocket, fetch }),
+  ...overTheNetwork((await listeningHub()).origin, { WebSocket, AbortController, fetch }),
   stop: stopOtherTablets,
 }));
 httpContract();

@@ -4,8 +4,9 @@ import { results } from '@scorer/core/tests/support/moves';
 import { screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { transportTo } from '../src/services/transports';
 import * as app from './support/app';
-import { listeningHub, otherGuest, socketTo, stopOtherTablets } from './support/otherTablets';
+import { listeningHub, otherGuest, stopOtherTablets } from './support/otherTablets';
 
 const { press, expectSoon, expectText } = app;
 const announced = () => [...NativeModules.RNZeroconf.services.values()];
@@ -73,7 +74,7 @@ test('a session moves to a server and back, with a queued result kept', async ()
   await press('Use this server');
   await expectSoon(() => guest.view().connection, 'offline');
   submit();
-  guest.tablet.connect(socketTo(server.origin));
+  guest.tablet.connect(transportTo(server.origin));
   await expectSoon(() => guest.view().pending, 0);
 
   await press('Share from this tablet');

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DISCOVERY_SERVICE, isLoopback } from '@scorer/core/sync/origins';
-import { PROTOCOL } from '@scorer/core/sync/protocol';
+import { PROTOCOL } from '@scorer/core/sync/wire/envelope';
 import { Bonjour } from 'bonjour-service';
 
 /** Announces the hub over mDNS, unless it listens on loopback. Returns a function that withdraws it. */

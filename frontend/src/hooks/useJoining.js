@@ -1,33 +1,33 @@
+import { CODE_PATTERN } from '@scorer/core/ids';
 import { useEffect, useState } from 'react';
 import { goToSession } from '../navigation/moves';
-import { UNEXPECTED, attempt } from '../stores/attempt';
-import { joinByCode } from '../stores/join.actions';
-import { isRefused } from '../stores/outcome';
+import { prepareToJoin } from '../stores/join.actions';
+import { findCode, useLookups } from '../stores/lookups.store';
+import { useAction } from './useAction';
 
-const RETRY_MS = 1500;
+/** Why a request has not succeeded so far, as a key of JOIN_PROBLEMS, or null if it is just under way. */
+function obstacleTo({ code }, view) {
+  if (!CODE_PATTERN.test(code)) return 'notFound';
+  if (!view || view.connection === 'connecting') return null;
+  if (view.connection !== 'live') return view.connection;
+  return view.search?.code === code ? view.search.refusal : null;
+}
 
-/** Looks a code up and goes to its session, trying again while the hub cannot be reached. `first` may be null. */
+/** Looks a code up and goes to its session, for as long as that takes. A request is `{origin, code}`, or null. */
 export function useJoining(first) {
   const [request, setRequest] = useState(first);
-  const [outcome, setOutcome] = useState({});
+  const { run, problem } = useAction();
+  const view = useLookups(({ views }) => views[request?.origin]);
+  const sessionId = request && view?.search?.code === request.code ? view.search.sessionId : null;
 
   useEffect(() => {
-    let wanted = request !== null;
-    let retry = null;
-    async function lookUp() {
-      const answer = await attempt('join', UNEXPECTED, () => joinByCode(request.origin, request.code));
-      if (!wanted) return;
-      if (!isRefused(answer)) return goToSession(answer.value);
-      setOutcome({ request, error: answer });
-      if (answer.refusal === 'unreachable') retry = setTimeout(lookUp, RETRY_MS);
-    }
-    if (wanted) lookUp();
-    return () => {
-      wanted = false;
-      clearTimeout(retry);
-    };
+    if (request && CODE_PATTERN.test(request.code)) findCode(request.origin, request.code);
   }, [request]);
+  useEffect(() => {
+    const prepare = () => prepareToJoin({ origin: request.origin, id: sessionId }, request.code);
+    if (sessionId) run(prepare, ({ value: place }) => goToSession(place));
+  }, [request, run, sessionId]);
 
-  const error = outcome.request === request ? outcome.error : null;
-  return { join: setRequest, error, busy: request !== null && !error };
+  const obstacle = request && obstacleTo(request, view);
+  return { join: setRequest, obstacle, problem, busy: request !== null && !obstacle && !problem };
 }

@@ -1,22 +1,22 @@
 import { useEffect, useState } from 'react';
-import { searchNearbyHubs } from '../stores/nearbyHubs';
+import { endLookups, searchNearbyHubs, useLookups } from '../stores/lookups.store';
+
+function sessionsAt(origin, { connection, sessions }) {
+  if (connection === 'connecting') return undefined;
+  return sessions && sessions.map((session) => ({ ...session, origin }));
+}
 
 /**
  * The hubs on this network, each `{origin, sessions}`, where `sessions` is undefined until it has answered and null
- * if it did not.
+ * if it does not.
  */
 export function useNearbySessions() {
-  const [origins, setOrigins] = useState([]);
-  const [answers, setAnswers] = useState({});
+  const { nearby, views } = useLookups();
   const [round, setRound] = useState(0);
-
-  useEffect(() => {
-    const onSessions = (origin, sessions) => setAnswers((before) => ({ ...before, [origin]: sessions }));
-    return searchNearbyHubs({ onOrigins: setOrigins, onSessions });
-  }, [round]);
-
+  useEffect(searchNearbyHubs, [round]);
+  useEffect(() => endLookups, []);
   return {
-    hubs: origins.map((origin) => ({ origin, sessions: answers[origin] })),
+    hubs: nearby.map((origin) => ({ origin, sessions: sessionsAt(origin, views[origin]) })),
     searchAgain: () => setRound(round + 1),
   };
 }

@@ -1,10 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useLoaded } from '../hooks/useLoaded';
 import { HomeScreen } from '../screens/HomeScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { TutorialScreen } from '../screens/TutorialScreen';
+import { onWake } from '../stores/device';
+import { sendWhatIsQueued } from '../stores/library.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
 import { linking } from './links';
@@ -26,6 +29,11 @@ async function lastScreen() {
 
 export function AppNavigator() {
   const { dark, colors } = useTheme();
+  // A tab that was seeing to a queue may have been closed meanwhile.
+  useEffect(() => {
+    sendWhatIsQueued();
+    return onWake(sendWhatIsQueued);
+  }, []);
   const initialState = useLoaded(lastScreen, 'last screen');
   if (initialState === undefined) return null;
   const base = dark ? DarkTheme : DefaultTheme;

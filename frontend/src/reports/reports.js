@@ -1,5 +1,6 @@
 // What an export says, apart from how it is drawn: `{title, subtitle, tables, plan}`. A table is
 // `{heading, columns, rows}`, and a column is `{label, width, numeric}`, with `width` in parts of the whole.
+import { dateOf } from '@scorer/core/session/calendar';
 import { matchesLeft } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { countedResults, playersOf, rankings } from '@scorer/core/session/state';
@@ -46,7 +47,7 @@ function resultTables(state) {
     const [a, b] = playersOf(state, result).map(fullName);
     return [
       index + 1,
-      moment(result.endedAt),
+      moment(dateOf(state, result.endedAt)),
       result.courtNumber ?? '',
       a,
       signed(result.deltaA),

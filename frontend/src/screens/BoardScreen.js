@@ -1,3 +1,4 @@
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { BoardHeader } from '../components/board/BoardHeader';
 import { CourtPlanCard } from '../components/board/CourtPlanCard';
 import { GuestAlerts } from '../components/board/GuestAlerts';
@@ -20,7 +21,7 @@ export function BoardScreen({ navigation }) {
   const { wide } = useTheme();
   const teacher = useIsTeacher();
   const canStart = useView(mayStartMatch);
-  const removed = useView(({ connection }) => connection === 'removed');
+  const removed = useView(({ connection }) => connection === CONNECTION.removed);
   const manyCourts = useSessionPart(({ plan }) => plan.length > 12);
 
   if (removed) {

@@ -19,8 +19,8 @@ import { sampleClassCommands } from '../stores/sampleClass';
 import { day } from '../text/format';
 
 const REPLACING = {
-  newer:
-    'This tablet holds a newer copy of this session. If you open the file, the results that it lacks are listed for you to count, and other changes since are lost.',
+  different:
+    'This tablet’s copy and the file have each changed in their own way. If you open the file, the results that it lacks are listed for you to count, and other changes since are lost.',
   damaged: 'This tablet holds a copy of this session that cannot be opened. The file will replace it.',
 };
 

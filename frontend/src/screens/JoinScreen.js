@@ -2,7 +2,7 @@ import { CODE_LENGTH, normalizeCode } from '@scorer/core/ids';
 import { parseOrigin } from '@scorer/core/sync/origins';
 import { useState } from 'react';
 import { NearbySessions } from '../components/join/NearbySessions';
-import { Banner } from '../components/ui/Banner';
+import { Banner, Problem } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Field } from '../components/ui/Field';
@@ -14,12 +14,9 @@ import { useJoining } from '../hooks/useJoining';
 import { useNearbySessions } from '../hooks/useNearbySessions';
 import { TO_HOME } from '../navigation/moves';
 import { HOME_HUB } from '../stores/device';
+import { JOIN_PROBLEMS } from '../text/connection';
 
 const CODE_STYLE = { fontSize: 32, fontWeight: '800', letterSpacing: 6, textAlign: 'center', minHeight: 64 };
-const ADVICE = {
-  notFound: 'Check the code on the teacher’s Live Board, and that the session has started.',
-  unreachable: 'Still trying. Check that this tablet is on the same Wi-Fi as the teacher.',
-};
 
 function connectionPill(hubs, busy) {
   if (busy) return { label: 'Connecting…' };
@@ -37,7 +34,7 @@ function JoinForm({ linkedCode = '', linkedHub = '' }) {
   const { hubs, searchAgain } = useNearbySessions();
   // A code goes to one hub only: the one that was typed or picked, or the only one there is.
   const origin = HOME_HUB ?? (address.trim() ? parseOrigin(address) : hubs.length === 1 ? hubs[0].origin : picked);
-  const { join, error, busy } = useJoining(code && origin ? { origin, code } : null);
+  const { join, obstacle, problem, busy } = useJoining(code && origin ? { origin, code } : null);
 
   function submit() {
     const noHub =
@@ -92,7 +89,8 @@ function JoinForm({ linkedCode = '', linkedHub = '' }) {
               onChangeText={setAddress}
             />
           )}
-          {error && <Banner tone="danger" title={error.message} detail={ADVICE[error.refusal]} />}
+          {obstacle && <Banner {...JOIN_PROBLEMS[obstacle]} />}
+          <Problem message={problem} />
           <Button kind="primary" large label="Join" onPress={submit} />
         </Card>
         <NearbySessions hubs={hubs} onSearchAgain={searchAgain} />

@@ -1,11 +1,15 @@
-import { countedResults, undecidedResults } from '@scorer/core/session/state';
+import { groupsOfListed } from '@scorer/core/session/listedResults';
+import { countedResults } from '@scorer/core/session/state';
+import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
+import { ListedGroup } from '../components/teacher/ListedGroup';
 import { CountedResult, RefusedResult } from '../components/teacher/ResultRows';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Pill } from '../components/ui/Pill';
 import { Screen, useScreenStyles } from '../components/ui/Screen';
+import { Stack } from '../components/ui/Stack';
 import { useDialog } from '../hooks/useDialog';
 import { toBoard } from '../navigation/moves';
 import { useStateBetweenTaps } from '../stores/session.store';
@@ -15,7 +19,8 @@ export function ResultsScreen({ navigation }) {
   const { scrolled } = useScreenStyles();
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
-  const [refused, counted] = [undecidedResults(state), countedResults(state)];
+  const [refused, counted] = [state.refused, countedResults(state)];
+  const groups = useMemo(() => groupsOfListed(state), [state]);
   const pills = (
     <>
       <Pill label={plural(counted.length, 'result')} />
@@ -28,13 +33,22 @@ export function ResultsScreen({ navigation }) {
       <ConnectionBanners />
       <FlatList
         data={[...refused, ...[...counted].reverse()]}
-        keyExtractor={(item) => (item.result ? `refused ${item.result.ticket}` : item.id)}
+        keyExtractor={(item) => (item.reason ? `refused ${item.submissionId}` : item.id)}
         contentContainerStyle={scrolled}
         renderItem={({ item }) =>
-          item.result ? (
-            <RefusedResult state={state} entry={item} open={open} />
+          item.reason ? (
+            <RefusedResult state={state} result={item} open={open} />
           ) : (
             <CountedResult state={state} result={item} open={open} />
+          )
+        }
+        ListHeaderComponent={
+          groups.length > 0 && (
+            <Stack>
+              {groups.map((group) => (
+                <ListedGroup key={group.key} state={state} group={group} open={open} />
+              ))}
+            </Stack>
           )
         }
         ListEmptyComponent={

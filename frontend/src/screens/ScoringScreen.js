@@ -25,7 +25,7 @@ export function ScoringScreen({ navigation, route }) {
   const { matchId } = route.params;
   const { width, height } = useWindowDimensions();
   const state = useStateBetweenTaps();
-  const { match, reason } = useView((view) => ownMatch(view, matchId) ?? {});
+  const { match, players: keptPlayers, reason } = useView((view) => ownMatch(view, matchId) ?? {});
   const [confirming, setConfirming] = useState(false);
   const { run, problem } = useAction();
   const onPoint = useCallback((side) => run(() => scorePoint(matchId, side)), [run, matchId]);
@@ -35,7 +35,7 @@ export function ScoringScreen({ navigation, route }) {
   if (!match) return <Screen />;
 
   const { winningScore } = state.session;
-  const players = playersOf(state, match);
+  const players = playersOf(state, match, keptPlayers);
   const Zones = width > height ? Row : Stack;
   return (
     <>
@@ -62,13 +62,13 @@ export function ScoringScreen({ navigation, route }) {
         </Zones>
         <ScoringControls
           matchId={matchId}
-          stranded={reason ? match : null}
+          rolledBack={reason ? match : null}
           navigation={navigation}
           onUndo={onUndo}
           onConfirming={setConfirming}
         />
       </Screen>
-      {confirming && <ResultSheet match={match} onClose={() => setConfirming(false)} />}
+      {confirming && <ResultSheet match={match} players={players} onClose={() => setConfirming(false)} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { DISCOVERY_SERVICE, originOf } from '@scorer/core/sync/origins';
-import { PROTOCOL } from '@scorer/core/sync/protocol';
+import { PROTOCOL } from '@scorer/core/sync/wire/envelope';
 import Zeroconf from 'react-native-zeroconf';
 import { uuid } from './environment';
 import { reportError } from './errorReports';

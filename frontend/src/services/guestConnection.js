@@ -1,59 +1,82 @@
-import { createWebSocketTransport } from '@scorer/core/sync/transports/webSocket';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { watchHubs } from './discovery';
-import { listSessions } from './hubApi';
 import { HOME_HUB } from './platform';
+import { transportTo } from './transports';
 
-/** Android's resolver misses announcements, so a search that finds nothing starts over. */
+/** How long each hub gets to bring the host's answer. It grows, so that a slow link gets its turn in the end. */
+const TURN_MS = { first: 4000, longest: 30_000 };
+/** Android's resolver misses announcements, so a search starts over now and then. */
 const SEARCH_MS = 15_000;
 
-/** Looks for the session on hubs other than `except`. Only a hub that says it has the session is ever dialled. */
-function search(sessionId, except, onFound) {
-  let searching = true;
-  const asked = new Set([except]);
-  async function consider({ origin, sessionId: announced }) {
-    if (asked.has(origin)) return;
-    asked.add(origin);
-    const hosted = announced ? [{ id: announced }] : await listSessions(origin);
-    if (searching && hosted?.some(({ id }) => id === sessionId)) onFound(origin);
-  }
-  // The watcher may report at once, before the caller has its stop function.
-  const stopWatching = watchHubs((hubs) => Promise.resolve().then(() => hubs.forEach(consider)));
+/** Looks for hubs that might have the session: those that announce it, and servers, which announce none. */
+function search(sessionId, onOrigins) {
+  const onHubs = (hubs) =>
+    onOrigins(hubs.filter((hub) => (hub.sessionId ?? sessionId) === sessionId).map(({ origin }) => origin));
+  let stopWatching = watchHubs(onHubs);
+  const again = setInterval(() => {
+    stopWatching();
+    stopWatching = watchHubs(onHubs);
+  }, SEARCH_MS);
   return () => {
-    searching = false;
+    clearInterval(again);
     stopWatching();
   };
 }
 
-/** Keeps a guest on its session's hub, and follows the session if the teacher's address changes. */
+/**
+ * Keeps a guest on its session's hub, and follows the session if the teacher's address changes. Anybody can announce
+ * a session, so while the host is not heard each such hub and the known one take turns, and a new one is remembered
+ * only once the host has answered through it. A tablet that could not yet tell a false host stays where it was sent.
+ */
 export function connectGuest(tablet, sessionId, getRoute, setOrigin) {
-  const origin = () => HOME_HUB ?? getRoute()?.origin;
-  let stopSearch = null;
-  let again = null;
+  const knownOrigin = () => HOME_HUB ?? getRoute()?.origin ?? null;
+  let current = null;
+  /** While the host is lost, `{stop, origins, timer, turnMs}`. */
+  let hunt = null;
 
-  function endSearch() {
-    clearTimeout(again);
-    stopSearch?.();
-    stopSearch = null;
+  function dial(origin) {
+    current = origin;
+    if (origin) tablet.connect(transportTo(origin));
   }
 
-  function reroute() {
-    endSearch();
-    if (origin()) tablet.connect(createWebSocketTransport({ WebSocket, origin: origin(), role: 'guest' }));
-    follow();
+  function takeNextTurn() {
+    const origins = [...new Set([knownOrigin(), ...hunt.origins])].filter(Boolean);
+    const next = origins[(origins.indexOf(current) + 1) % origins.length];
+    clearTimeout(hunt.timer);
+    hunt.timer = setTimeout(takeNextTurn, hunt.turnMs);
+    if (!next || next === current) return;
+    hunt.turnMs = Math.min(TURN_MS.longest, hunt.turnMs * 1.5);
+    dial(next);
+  }
+
+  function beginHunt() {
+    hunt = { stop: null, origins: [], timer: null, turnMs: TURN_MS.first };
+    hunt.stop = search(sessionId, (origins) => {
+      const isFirstFind =
+        hunt.origins.every((origin) => origin === current) && origins.some((origin) => origin !== current);
+      hunt.origins = origins;
+      if (isFirstFind) takeNextTurn();
+    });
+  }
+
+  function endHunt() {
+    clearTimeout(hunt?.timer);
+    hunt?.stop();
+    hunt = null;
   }
 
   function follow() {
-    const lost = ['offline', 'unreachable'].includes(tablet.getView().connection);
-    if (!lost) return endSearch();
-    if (stopSearch) return;
-    stopSearch = search(sessionId, origin(), (found) => {
-      setOrigin(found);
-      reroute();
-    });
-    again = setTimeout(() => {
-      endSearch();
-      follow();
-    }, SEARCH_MS);
+    const { connection } = tablet.getView();
+    if (connection === CONNECTION.live && current !== knownOrigin()) setOrigin(current);
+    const isFound = [CONNECTION.live, CONNECTION.catchingUp, CONNECTION.otherTab].includes(connection);
+    const isLost = [CONNECTION.offline, CONNECTION.unreachable].includes(connection) && tablet.knowsItsHost();
+    if (isFound) endHunt();
+    else if (isLost && !hunt && !HOME_HUB) beginHunt();
+  }
+
+  function reroute() {
+    endHunt();
+    dial(knownOrigin());
   }
 
   const unsubscribe = tablet.subscribe(follow);
@@ -62,7 +85,7 @@ export function connectGuest(tablet, sessionId, getRoute, setOrigin) {
     reroute,
     stop() {
       unsubscribe();
-      endSearch();
+      endHunt();
     },
   };
 }

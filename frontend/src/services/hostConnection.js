@@ -1,8 +1,9 @@
+import { isReadOnly } from '@scorer/core/sync/connectionStates';
 import { isLoopback } from '@scorer/core/sync/origins';
-import { createWebSocketTransport } from '@scorer/core/sync/transports/webSocket';
 import { hubConfig } from './hubApi';
 import { HOME_HUB } from './platform';
 import { startTabletHub } from './tabletHub';
+import { transportTo } from './transports';
 
 /** Long enough for guests to hear that the session is closed. */
 const CLOSING_MS = 1500;
@@ -10,7 +11,7 @@ const CLOSING_MS = 1500;
 function serverHub(origin) {
   const host = origin.replace(/^https?:\/\/|:\d+$/g, '');
   return {
-    transport: createWebSocketTransport({ WebSocket, origin, role: 'host' }),
+    transport: transportTo(origin),
     origins: async () => (isLoopback(host) ? ((await hubConfig(origin)).origins ?? []) : [origin]),
     stop() {},
   };
@@ -41,9 +42,9 @@ export function connectHost(tablet, sessionId, getRoute) {
   }
 
   function follow() {
-    const { state, connection, storageFailing } = tablet.getView();
+    const { state, connection, saveFailure } = tablet.getView();
     const running = state.session.status === 'live' || state.session.status === 'paused';
-    const next = (running || (wanted && storageFailing)) && connection !== 'superseded' && connection !== 'replaced';
+    const next = (running || (wanted && saveFailure !== null)) && !isReadOnly(connection);
     if (next === wanted) return;
     wanted = next;
     if (wanted) startHub();

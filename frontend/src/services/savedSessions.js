@@ -1,39 +1,41 @@
-// The sessions in this tablet's storage. One is named by its `role` here ('host' or 'guest') and its `sessionId`.
+// The sessions in this tablet's storage. One is named by its place: its `role` here ('host' or 'guest') and `sessionId`.
 import { InputError } from '@scorer/core/inputError';
+import { createSessionStorage } from '@scorer/core/storage/sessionStorage';
 import { createGuest } from '@scorer/core/sync/guest/guest';
-import { guestSlot } from '@scorer/core/sync/guest/record';
 import { createHost } from '@scorer/core/sync/host/host';
-import { hostSlot } from '@scorer/core/sync/host/record';
 import { env } from './environment';
 import { guestKey, sessionKeys } from './keys';
 import { claimSave } from './tabLock';
 
-const SLOTS = { host: hostSlot, guest: guestSlot };
+export { isOpenInOtherTab } from './tabLock';
 
 export const saveName = ({ role, sessionId }) => `${role}/${sessionId}`;
 
-/** `{state, extra}`, or null. Throws an InputError if it cannot be opened. */
-export const readSaved = ({ role, sessionId }) => SLOTS[role](sessionId, env).read();
+const storageAt = ({ role, sessionId }, storage = env.storage) =>
+  createSessionStorage(role, sessionId, { ...env, storage });
+
+/** Its record (see core/storage/records.js), or null. Throws an InputError if it cannot be opened. */
+export const readSaved = (place) => storageAt(place).read();
 
 export async function savedPlaces() {
   const names = (await env.storage.keys()).map((key) => /^(host|guest)\/([^/]+)$/.exec(key));
   return names.filter(Boolean).map(([, role, sessionId]) => ({ role, sessionId }));
 }
 
-/** Runs `work` on a slot, after making any other tab stop writing to it. */
-async function withSlot(place, work) {
+/** Runs `work` on a session's storage, after making any other tab stop writing to it. */
+async function asOnlyWriter(place, work) {
   const { storage, release } = claimSave(saveName(place), () => {});
-  await work(SLOTS[place.role](place.sessionId, { ...env, storage })).finally(release);
+  await work(storageAt(place, storage)).finally(release);
 }
 
 export async function saveHostRecord(key, record) {
   const sessionId = record.state.session.id;
   await sessionKeys.set(sessionId, key);
-  await withSlot({ role: 'host', sessionId }, (slot) => slot.write(record));
+  await asOnlyWriter({ role: 'host', sessionId }, (sessionStorage) => sessionStorage.write(record));
 }
 
 export async function eraseSaved(place) {
-  await withSlot(place, (slot) => slot.erase());
+  await asOnlyWriter(place, (sessionStorage) => sessionStorage.erase());
   if (place.role === 'host') await sessionKeys.remove(place.sessionId);
 }
 
@@ -41,15 +43,15 @@ export async function eraseSaved(place) {
 export async function openTablet(place, code) {
   const { role, sessionId } = place;
   let tablet = null;
-  const { storage, isNewestTab, release } = claimSave(saveName(place), () => tablet?.yieldToTwin());
+  const { storage, isNewestTab, release } = claimSave(saveName(place), () => tablet?.yieldToOtherTab());
   try {
-    const slot = SLOTS[role](sessionId, { ...env, storage });
-    const record = await slot.read();
+    const sessionStorage = storageAt(place, storage);
+    const record = await sessionStorage.read();
     const key = await (role === 'host' ? sessionKeys.get(sessionId) : guestKey(sessionId));
     if (role === 'host' && !record) throw new InputError('This session is not saved on this tablet.');
     if (!key) throw new InputError('This session’s key is missing from this tablet. Open its save file from Home.');
-    tablet = (role === 'host' ? createHost : createGuest)({ key, sessionId, code, record, slot, env });
-    return { tablet, key, isNewestTab, close: () => (tablet.stop(), release()) };
+    tablet = (role === 'host' ? createHost : createGuest)({ key, sessionId, code, record, sessionStorage, env });
+    return { tablet, isNewestTab, close: () => (tablet.stop(), release()) };
   } catch (error) {
     release();
     throw error;

@@ -1,4 +1,4 @@
 // What screens may use of the device directly. None of it touches a session.
 export { reportError } from '../services/errorReports';
-export { HOME_HUB, keepAwake } from '../services/platform';
+export { HOME_HUB, keepAwake, onWake } from '../services/platform';
 export { loadSkia } from '../services/skia';

@@ -1,8 +1,11 @@
-import { carriesResult } from '@scorer/core/session/decide/index';
-import { checkSaveFileSize, readSaveFile } from '@scorer/core/session/saveFile';
+import { includesVersion, versionOf } from '@scorer/core/session/epochs';
+import { dateOf } from '@scorer/core/session/calendar';
 import { activePlayers, countedResults } from '@scorer/core/session/state';
-import { isNewerThanFile, newHostRecord, recordFromFile } from '@scorer/core/sync/host/record';
+import { checkSaveFileSize, readSaveFile } from '@scorer/core/storage/saveFile';
+import { unsentIn } from '@scorer/core/sync/guest/guestRecord';
+import { includesFile, newHostRecord, recordFromFile } from '@scorer/core/sync/host/newRecords';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { hideNames } from '../services/crashScrubbing';
 import { env } from '../services/environment';
 import { pickFile } from '../services/files';
@@ -10,7 +13,7 @@ import { eraseSaved, openTablet, readSaved, saveHostRecord, saveName, savedPlace
 import { STORAGE_FAILED, attempt } from './attempt';
 import { setRoute } from './memory.store';
 import { done, isRefused, outcomeOf, refused } from './outcome';
-import { runningAt, whileStopped } from './running';
+import { onRunningChange, runUntilSent, runningAt, whileStopped } from './running';
 
 /** The saved sessions, newest first, for Home. Null until they have been read. */
 export const useLibrary = create(() => ({ entries: null, problem: null }));
@@ -19,30 +22,44 @@ export const useLibrary = create(() => ({ entries: null, problem: null }));
 const readRecord = (place) =>
   attempt('read a session', 'This saved session cannot be read.', async () => done(await readSaved(place)));
 
-async function summaryOf(place) {
-  await runningAt(place)?.tablet.saved();
+/** A list entry. `queuedResults` and `pending` are a guest's, as in its view. */
+function summaryOf(place, { state, queuedResults = 0, pending = 0 }) {
+  const { name, status, createdAt } = state.session;
+  const counts = { players: activePlayers(state).length, results: countedResults(state).length };
+  return { place, name, status, createdAt: dateOf(state, createdAt), queuedResults, pending, ...counts };
+}
+
+async function readSummary(place) {
+  const view = runningAt(place)?.tablet.getView();
+  if (view?.state) return summaryOf(place, view);
   const { value: record, message: problem } = await readRecord(place);
   if (!record) return { place, problem, createdAt: 0 };
-  const { state, extra } = record;
-  const { name, status, createdAt } = state.session;
-  hideNames(state.players);
-  const queued = extra.queue?.filter(carriesResult).length ?? 0;
-  return {
-    place,
-    name,
-    status,
-    createdAt,
-    queued,
-    players: activePlayers(state).length,
-    results: countedResults(state).length,
-  };
+  hideNames(record.state.players);
+  return summaryOf(place, { state: record.state, ...(place.role === 'guest' && unsentIn(record)) });
 }
+
+onRunningChange((place, view) => {
+  const { entries } = useLibrary.getState();
+  const listed = view.state && entries?.find((entry) => saveName(entry.place) === saveName(place));
+  const summary = listed && summaryOf(listed.place, view);
+  if (listed && !shallow(listed, summary)) {
+    useLibrary.setState({ entries: entries.map((entry) => (entry === listed ? summary : entry)) });
+  }
+});
+
+/** Sends whatever this tablet has queued for any session, whichever screen is open. */
+export const sendWhatIsQueued = () =>
+  attempt('send what is queued', STORAGE_FAILED, async () => {
+    const guests = (await savedPlaces()).filter((place) => place.role === 'guest' && !runningAt(place));
+    for (const place of guests) if ((await readSummary(place)).pending > 0) await runUntilSent(place);
+    return done();
+  });
 
 export async function refreshLibrary() {
   const { value: places, message: problem } = await attempt('list sessions', STORAGE_FAILED, async () =>
     done(await savedPlaces()),
   );
-  const entries = await Promise.all((places ?? []).map(summaryOf));
+  const entries = await Promise.all((places ?? []).map(readSummary));
   useLibrary.setState({ entries: entries.sort((a, b) => b.createdAt - a.createdAt), problem });
 }
 
@@ -88,12 +105,13 @@ export const deleteSession = (place) =>
     return done();
   });
 
-/** What opening a file would replace on this tablet: null, 'older', 'newer' or 'damaged'. */
+/** What opening a file would replace on this tablet: null for nothing, 'damaged', or 'different' changes. */
 async function replacedBy(file) {
   const held = await readRecord(hostPlace(file));
   if (isRefused(held)) return 'damaged';
-  if (!held.value) return null;
-  return isNewerThanFile(held.value, file) ? 'newer' : 'older';
+  const isCovered =
+    !held.value || includesFile(held.value, file) || includesVersion(file.state, versionOf(held.value.state));
+  return isCovered ? null : 'different';
 }
 
 /** Reads a save file that the user picks. The value is `{file, replaces}`, or null if they cancel. */

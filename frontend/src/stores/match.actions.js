@@ -1,13 +1,16 @@
+import { isReadOnly } from '@scorer/core/sync/connectionStates';
 import { liveMatchOf } from '@scorer/core/session/state';
 import { addPoints, startMatch, submitMatch } from '@scorer/core/sync/tablet';
 import { setTrail, trailOf } from './memory.store';
 import { done, isRefused, outcomeOf, refusedAs } from './outcome';
 import { act, currentTablet } from './session.store';
 
-/** A match that this tablet is scoring, or was until the host rolled it back: `{match, reason}`. Else undefined. */
-export function ownMatch({ state, deviceId, stranded = [] }, matchId) {
+/** A match that this tablet is scoring, or was until the host rolled it back: `{match, players, reason}`. Else undefined. */
+export function ownMatch({ state, deviceId, rolledBackMatches = [] }, matchId) {
   const match = liveMatchOf(state, matchId);
-  return match?.deviceId === deviceId ? { match, reason: null } : stranded.find((entry) => entry.match.id === matchId);
+  return match?.deviceId === deviceId
+    ? { match, reason: null }
+    : rolledBackMatches.find((entry) => entry.match.id === matchId);
 }
 
 /** The value is the match's id. */
@@ -40,14 +43,8 @@ export const abandonMatch = (matchId) => act('matchAbandoned', { matchId });
 /** Starts a match that the host no longer has again, at its score. */
 export const restartMatch = (match, courtId) => act('matchStarted', { match: { ...match, courtId } });
 
-/** Forgets a match that the host no longer has. */
-export function discardMatch(matchId) {
-  currentTablet().discard(matchId);
-  return done();
-}
-
 /** A pause stops guests from starting matches, and the teacher's tablet works on. */
 export function mayStartMatch({ role, state, connection }) {
   const { status } = state.session;
-  return role === 'host' ? status !== 'closed' && connection !== 'superseded' : status === 'live';
+  return role === 'host' ? status !== 'closed' && !isReadOnly(connection) : status === 'live';
 }

@@ -23,14 +23,7 @@ export const FIELDS_INVALID = refused(null, 'fieldsInvalid');
 
 export const isRefused = ({ status }) => status === 'refused';
 
-/** Core's answer as `{status, refusal, matchId}`. It may come as a bare refusal code or null, without a status. */
-function readCoreAnswer(answer) {
-  const { status, refusal, matchId } = answer === null || typeof answer === 'string' ? { refusal: answer } : answer;
-  return { status: status ?? (refusal ? 'refused' : 'done'), refusal, matchId };
-}
-
 /** The outcome of a tablet's command. The value is the id of the match that it started, if any. */
-export function outcomeOf(answer) {
-  const { status, refusal, matchId = null } = readCoreAnswer(answer);
+export function outcomeOf({ status, refusal, matchId = null }) {
   return { status, refusal, message: explain(refusal), value: status === 'refused' ? null : matchId };
 }

@@ -1,13 +1,19 @@
-// The host and the guest that are running, at most one of each. Going Home stops neither: the class plays on, and
-// a queue keeps draining.
+// The sessions that are running: at most one host, the guest that was last on screen, and any other guest for as long
+// as it has something to send. Going Home stops none of them, so the class plays on and every queue drains.
 import { InputError } from '@scorer/core/inputError';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { reportError } from '../services/errorReports';
 import { connectGuest } from '../services/guestConnection';
 import { connectHost } from '../services/hostConnection';
 import { onWake } from '../services/platform';
-import { openTablet, saveName } from '../services/savedSessions';
+import { isOpenInOtherTab, openTablet, saveName } from '../services/savedSessions';
 import { memoryLoaded, routeOf, setRoute } from './memory.store';
 
-const running = { host: null, guest: null };
+/** By save name, each `{name, place, tablet, link, isNewestTab, stop}`. */
+const running = new Map();
+/** For each role, the save name of the session that was last on screen. */
+const inFront = { host: null, guest: null };
+const listeners = new Set();
 let turn = Promise.resolve();
 
 /** Starting and stopping take turns, so that a double tap never makes two writers of one save. */
@@ -18,57 +24,78 @@ function inTurn(work) {
   return outcome;
 }
 
-function halt(role) {
-  running[role]?.stop();
-  running[role] = null;
+const isInOtherTab = ({ tablet }) => tablet.getView().connection === CONNECTION.otherTab;
+
+function halt(name) {
+  running.get(name)?.stop();
+  running.delete(name);
+}
+
+const isIdle = ({ name, place, tablet }) =>
+  place.role === 'guest' && inFront.guest !== name && tablet.getView().pending === 0;
+
+function haltIfIdle(session) {
+  if (!isIdle(session)) return;
+  inTurn(async () => {
+    const isSafe = running.get(session.name) === session && (await session.tablet.saved());
+    if (isSafe && isIdle(session)) halt(session.name);
+  }).catch((error) => reportError(error, 'stopping a session'));
 }
 
 async function start(place) {
-  const { role, sessionId } = place;
   const name = saveName(place);
+  halt(name);
   await memoryLoaded;
-  const { close, ...opened } = await openTablet(place, routeOf(name)?.code);
-  const { tablet } = opened;
-  const connect = role === 'host' ? connectHost : connectGuest;
-  const link = connect(
-    tablet,
-    sessionId,
-    () => routeOf(name),
-    (origin) => setRoute(name, { origin }),
-  );
+  const { close, tablet, isNewestTab } = await openTablet(place, routeOf(name)?.code);
+  const connect = place.role === 'host' ? connectHost : connectGuest;
+  const setOrigin = (origin) => setRoute(name, { origin });
+  const link = connect(tablet, place.sessionId, () => routeOf(name), setOrigin);
   const stopWaking = onWake(tablet.wake);
-  function stop() {
-    stopWaking();
-    link.stop();
-    close();
-  }
-  return { ...opened, name, link, stop };
+  const unsubscribe = tablet.subscribe(() => {
+    for (const listener of listeners) listener(place, tablet.getView());
+    haltIfIdle(session);
+  });
+  const stop = () => [unsubscribe, stopWaking, link.stop, close].forEach((step) => step());
+  const session = { name, place, tablet, link, isNewestTab, stop };
+  running.set(name, session);
+  return session;
 }
 
-/** `{name, tablet, key, link, isNewestTab}` if that session is running, and has not been taken over by another tab. */
+/** That session if it is running, and has not been taken over by another tab. Otherwise null. */
 export function runningAt(place) {
-  const current = running[place.role];
-  return current?.name === saveName(place) && current.tablet.getView().connection !== 'replaced' ? current : null;
+  const session = running.get(saveName(place));
+  return session && !isInOtherTab(session) ? session : null;
 }
 
-/** Runs a session, in place of any other of its role. */
+/** `listener(place, view)` hears of every change in every running session. */
+export const onRunningChange = (listener) => listeners.add(listener);
+
+/** Runs a session for the screen, in place of the last of its role. */
 export const run = (place) =>
   inTurn(async () => {
-    if (runningAt(place)) return runningAt(place);
-    const previous = running[place.role]?.tablet;
-    if (previous && previous.getView().connection !== 'replaced' && !(await previous.saved())) {
-      throw new InputError('The session that is open has changes that could not be saved. Free some space first.');
+    const name = saveName(place);
+    const previous = inFront[place.role] === name ? undefined : running.get(inFront[place.role]);
+    if (previous && place.role === 'host') {
+      if (!isInOtherTab(previous) && !(await previous.tablet.saved())) {
+        throw new InputError('The session that is open has changes that could not be saved. Free some space first.');
+      }
+      halt(previous.name);
     }
-    halt(place.role);
-    return (running[place.role] = await start(place));
+    inFront[place.role] = name;
+    if (previous) haltIfIdle(previous);
+    return runningAt(place) ?? start(place);
   });
+
+/** Runs a guest until it has sent all that it holds, unless another tab is seeing to that. */
+export async function runUntilSent(place) {
+  if (runningAt(place) || (await isOpenInOtherTab(saveName(place)))) return;
+  await inTurn(async () => runningAt(place) ?? haltIfIdle(await start(place)));
+}
 
 /** Stops a session if it is running, then does `work` on its save. */
 export const whileStopped = (place, work) =>
   inTurn(async () => {
-    if (running[place.role]?.name === saveName(place)) {
-      await running[place.role].tablet.saved();
-      halt(place.role);
-    }
+    await running.get(saveName(place))?.tablet.saved();
+    halt(saveName(place));
     return work();
   });

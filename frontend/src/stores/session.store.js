@@ -1,7 +1,10 @@
-import { differsOnlyInScores } from '@scorer/core/session/reducer';
+import { dateOf } from '@scorer/core/session/calendar';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { differsOnlyInScores } from '@scorer/core/session/state';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { hideNames } from '../services/crashScrubbing';
+import { env } from '../services/environment';
 import { saveName } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
 import { done, outcomeOf } from './outcome';
@@ -13,7 +16,7 @@ const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
 export const useSessionStore = create(() => NOTHING_SHOWN);
 
 const TAKE_BACK_MS = 10_000;
-let takenBackAt = 0;
+let takenBackAt = -Infinity;
 let unsubscribe = null;
 
 /** Whether the store's state is about the session at this place, open yet or not. */
@@ -41,8 +44,8 @@ function canWait({ role, state, deviceId }) {
  * newest starts again, though not so often that two copies of one browser profile could fight for good.
  */
 function mayTakeBack({ isNewestTab }) {
-  if (!isNewestTab() || Date.now() - takenBackAt < TAKE_BACK_MS) return false;
-  takenBackAt = Date.now();
+  if (!isNewestTab() || env.clock.uptime() - takenBackAt < TAKE_BACK_MS) return false;
+  takenBackAt = env.clock.uptime();
   return true;
 }
 
@@ -60,7 +63,7 @@ export async function showSession(place) {
   function mirror() {
     if (useSessionStore.getState().name !== name) return;
     const view = session.tablet.getView();
-    if (view.connection === 'replaced' && mayTakeBack(session)) return void showSession(place);
+    if (view.connection === CONNECTION.otherTab && mayTakeBack(session)) return void showSession(place);
     if (view.state) hideNames(view.state.players);
     useSessionStore.setState({ session, view });
   }
@@ -79,7 +82,7 @@ export const useSessionPart = (select) => useView((view) => select(view.state));
  * `state.live` may be behind.
  */
 export function useStateBetweenTaps() {
-  useSessionPart((state) => [state.players]);
+  useSessionPart(({ live, revision, ...unchangedByTaps }) => unchangedByTaps);
   return currentState();
 }
 
@@ -93,5 +96,10 @@ export const act = (type, payload) => outcomeOf(currentTablet().act(type, payloa
 export const currentView = () => currentTablet().getView();
 export const currentState = () => currentView().state;
 
-/** The time on the teacher's tablet. */
-export const sessionTime = () => currentTablet().now();
+/** How long ago a time on the session's timeline was. */
+export const timeSince = (time) => dateOf(currentState(), currentTablet().now()) - dateOf(currentState(), time);
+
+export function forgetLostChanges() {
+  currentTablet().forgetLostChanges();
+  return done();
+}

@@ -1,24 +1,15 @@
-import { CODE_PATTERN } from '@scorer/core/ids';
-import { writeSaveFile } from '@scorer/core/session/saveFile';
+import { writeSaveFile } from '@scorer/core/storage/saveFile';
 import { deliverFile } from '../services/files';
 import { serverFor } from '../services/hostConnection';
-import { reserveCode } from '../services/hubApi';
 import { fileName } from '../text/format';
 import { attempt } from './attempt';
-import { routeOf, setRoute, useMemory } from './memory.store';
-import { done, outcomeOf } from './outcome';
+import { setRoute, useMemory } from './memory.store';
+import { done } from './outcome';
 import { act, currentSession, currentTablet } from './session.store';
 
 export const setStatus = (status) => act('statusChanged', { status });
 
-/** A server hands out a code that is free there. Without one, the session keeps the code that it drew itself. */
-export async function startSession() {
-  const { name, key, tablet } = currentSession();
-  const server = serverFor(routeOf(name));
-  const { code } = server ? await reserveCode(server, key) : {};
-  if (CODE_PATTERN.test(code)) tablet.setCode(code);
-  return outcomeOf(tablet.act('statusChanged', { status: 'live' }));
-}
+export const startSession = () => setStatus('live');
 
 /** Makes this read-only copy the one that runs the session. */
 export function reclaimSession() {
@@ -39,8 +30,9 @@ export const editResult = (matchId, scoreA, scoreB) => act('matchEdited', { matc
 
 export const deleteResult = (matchId) => act('matchDeleted', { matchId });
 
-/** Counts or dismisses a result that was listed for the teacher. */
-export const decideListedResult = (result, counted) => act('refusalDecided', { ticket: result.ticket, counted });
+/** Counts or dismisses results that were listed for the teacher. */
+export const decideListedResults = (results, counted) =>
+  act('refusalsDecided', { submissionIds: results.map(({ submissionId }) => submissionId), counted });
 
 /** The server that the session shares through, or null for the hub inside this tablet. */
 export const useServer = () => useMemory(({ routes }) => serverFor(routes[currentSession().name]));
@@ -57,11 +49,10 @@ export function shareThrough(origin) {
 }
 
 export function saveToFile() {
-  const { key, tablet } = currentSession();
-  const { code, state } = tablet.getView();
-  const name = fileName(state.session.name, 'scorer.json');
+  const saved = currentTablet().toSaved();
+  const name = fileName(saved.state.session.name, 'scorer.json');
   return attempt('write a save file', 'The file could not be written.', async () => {
-    await deliverFile(name, 'application/json', writeSaveFile({ key, code, state }));
+    await deliverFile(name, 'application/json', writeSaveFile(saved));
     return done();
   });
 }

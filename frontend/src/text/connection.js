@@ -1,4 +1,5 @@
 // What a tablet says about its connection and its storage.
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 
 const notice = (tone, icon, title, detail) => ({ tone, icon, title, detail });
 
@@ -8,6 +9,31 @@ export const NOTICES = {
     'danger',
     'This tablet cannot save',
     'Its storage is full or failing. Keep the app open and free some space, or delete an old session on Home.',
+  ),
+  bug: notice(
+    'danger',
+    'danger',
+    'This tablet cannot save',
+    'The app has failed, not the storage. Keep it open. On the teacher’s tablet, try Save.',
+  ),
+  lostRecentChanges: notice(
+    'danger',
+    'danger',
+    'Part of this tablet’s save was damaged',
+    'Its latest points, and any results that it had not sent, may be missing. Check them with the teacher.',
+  ),
+  resultIsLate: notice(
+    'warning',
+    'offline',
+    'Result queued – not confirmed yet',
+    'Keep playing. It is safe on this tablet until the teacher’s has it.',
+  ),
+  catchingUp: notice('info', 'tablet', 'Catching up…', 'Keep playing. Other courts are shown as last seen.'),
+  unreadable: notice(
+    'danger',
+    'danger',
+    'This tablet cannot read the teacher’s session',
+    'Its results still go to the teacher. Update the app, or reload the page.',
   ),
   queued: notice(
     'warning',
@@ -64,22 +90,45 @@ export const NOTICES = {
   ),
 };
 
+/** Why Join has not got in so far: the lookup's connection, or its refusal of the code. */
+export const JOIN_PROBLEMS = {
+  notFound: notice(
+    'danger',
+    'danger',
+    'Session not found',
+    'Check the code on the teacher’s Live Board, and that the session has started.',
+  ),
+  tooManyTries: notice('danger', 'danger', 'Too many tries', 'Check the code. This tablet tries it again in a moment.'),
+  offline: notice(
+    'danger',
+    'danger',
+    'Cannot reach the teacher’s tablet or the server',
+    'Still trying. Check that this tablet is on the same Wi-Fi as the teacher.',
+  ),
+  full: NOTICES.full,
+  outdated: NOTICES.outdated,
+};
+
 function hostNotices({ connection }) {
-  if (connection === 'offline' || connection === 'full') return ['notSharing'];
-  return connection in NOTICES && connection !== 'connecting' ? [connection] : [];
+  if (connection === CONNECTION.offline || connection === CONNECTION.full) return ['notSharing'];
+  return connection in NOTICES ? [connection] : [];
 }
 
-function guestNotices({ connection, pending, state }) {
+function guestNotices({ connection, pending, resultIsLate, state }) {
   const status = state?.session.status;
-  if (connection === 'live') return status === 'live' ? [] : [status];
-  if (status === 'closed') return pending > 0 ? ['closed', 'queued'] : ['closed'];
-  if (connection === 'offline' || connection === 'connecting') return [pending > 0 ? 'queued' : connection];
-  if (connection === 'unreachable') return pending > 0 ? ['unreachable', 'queued'] : ['unreachable'];
-  return [connection in NOTICES ? connection : 'offline'];
+  const late = resultIsLate ? ['resultIsLate'] : [];
+  const queued = pending > 0 ? ['queued'] : [];
+  if (connection === CONNECTION.live) return status === 'live' ? late : [status, ...late];
+  if (connection === CONNECTION.otherTab) return [];
+  const isOutOfTouch = [CONNECTION.offline, CONNECTION.connecting, CONNECTION.unreachable].includes(connection);
+  if (!isOutOfTouch) return [connection, ...late];
+  if (status === 'closed') return ['closed', ...queued];
+  return connection === CONNECTION.unreachable || pending === 0 ? [connection, ...queued] : queued;
 }
 
 /** The keys of NOTICES that apply to a tablet's view, most urgent first. */
 export const noticesFor = (view) => [
-  ...(view.storageFailing ? ['storage'] : []),
+  ...(view.saveFailure ? [view.saveFailure] : []),
+  ...(view.lostRecentChanges ? ['lostRecentChanges'] : []),
   ...(view.role === 'host' ? hostNotices(view) : guestNotices(view)),
 ];

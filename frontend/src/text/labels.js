@@ -36,8 +36,8 @@ export const tabletName = (state, id) =>
 export const courtLabel = (number) => (number === null ? 'A removed court' : `Court ${number}`);
 
 /** "Ada Abbott 21–10 Ben Baird". */
-export function matchLine(state, match, strangers) {
-  const [a, b] = playersOf(state, match, strangers);
+export function matchLine(state, match, unknownPlayers = match.unknownPlayers) {
+  const [a, b] = playersOf(state, match, unknownPlayers);
   return `${fullName(a)} ${scoreLine(match)} ${fullName(b)}`;
 }
 

@@ -1,8 +1,8 @@
 // The rest of the class: real hosts and guests outside the app under test.
-import { createWebSocketTransport } from '@scorer/core/sync/transports/webSocket';
 import { setUpSession } from '@scorer/core/tests/support/classroom';
-import { realGuest, realHost, until } from '@scorer/core/tests/support/realTimeClass';
+import { lookUpCode, realGuest, realHost, until } from '@scorer/core/tests/support/realTimeClass';
 import { startTabletHub } from '../../src/services/tabletHub';
+import { transportTo } from '../../src/services/transports';
 
 const running = [];
 
@@ -30,10 +30,8 @@ export async function otherTeacher(name = 'Year 8') {
   return { ...teacher, hub };
 }
 
-export const socketTo = (origin) => createWebSocketTransport({ WebSocket, origin, role: 'guest' });
-
 export async function otherGuest(origin, code) {
-  const guest = realGuest({ code }, socketTo(origin));
+  const guest = realGuest(await lookUpCode(code, transportTo(origin)), transportTo(origin));
   running.push(guest.tablet.stop);
   await until(() => guest.view().connection === 'live');
   return guest;

@@ -1,3 +1,4 @@
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { countedResults } from '@scorer/core/session/state';
 import { useDialog } from '../../hooks/useDialog';
 import { TO_HOME } from '../../navigation/moves';
@@ -12,7 +13,7 @@ import { Row } from '../ui/Stack';
 function statusPill({ role, connection, state }) {
   const { status } = state.session;
   if (status !== 'live') return { label: STATUS_TEXT[status], tone: 'warning' };
-  if (connection === 'live') return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
+  if (connection === CONNECTION.live) return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
   return { label: role === 'host' ? 'Not sharing' : 'Not live', tone: 'warning' };
 }
 

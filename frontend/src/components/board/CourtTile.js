@@ -1,3 +1,4 @@
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { fullName } from '@scorer/core/rules/names';
 import { matchOnCourt, playersOf } from '@scorer/core/session/state';
 import { memo } from 'react';
@@ -34,7 +35,7 @@ function tileFacts(view, courtId) {
   if (!match) return { canStart: mayStartMatch(view) };
   const [a, b] = playersOf(state, match);
   const mine = match.deviceId === deviceId;
-  const unheard = role === 'guest' && (connection !== 'live' || status === 'paused');
+  const unheard = connection !== CONNECTION.live || status === 'paused';
   const warning = mine ? null : unheard ? 'last seen' : away.includes(match.deviceId) ? 'offline' : null;
   return {
     matchId: match.id,

@@ -1,7 +1,7 @@
 import { countedResults, resultOf } from '@scorer/core/session/state';
 import { useEffect, useReducer } from 'react';
 import { View } from 'react-native';
-import { currentView, sessionTime, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { currentView, timeSince, useStateBetweenTaps, useView } from '../../stores/session.store';
 import { layout, useTheme } from '../../styles/theme';
 import { age, dotted } from '../../text/format';
 import { courtLabel } from '../../text/labels';
@@ -25,7 +25,7 @@ export function ResultsFeed({ count }) {
 
   const latest = countedResults(state).slice(-count).reverse();
   const when = (result) =>
-    queued > 0 && !resultOf(currentView().confirmed, result.id) ? 'queued' : age(sessionTime() - result.endedAt);
+    queued > 0 && !resultOf(currentView().confirmed, result.id) ? 'queued' : age(timeSince(result.endedAt));
   return (
     <Card title="Latest results" gap={0.4}>
       {latest.length === 0 && <Type color="muted">No results yet. Tap a free court to play the first match.</Type>}

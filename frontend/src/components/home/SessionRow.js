@@ -10,7 +10,7 @@ import { NameDialog } from '../ui/NameDialog';
 const TONES = { setup: 'info', live: 'success', paused: 'warning', closed: 'info' };
 
 export function SessionRow({ entry, open }) {
-  const { place, problem, status, queued, name = 'Unreadable session' } = entry;
+  const { place, problem, status, queuedResults: queued, name = 'Unreadable session' } = entry;
   const own = place.role === 'host';
   const question = {
     title: `Delete ${name}?`,

@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import { drawRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { previewResult } from '@scorer/core/session/preview';
-import { playersOf } from '@scorer/core/session/state';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +44,7 @@ const Backdrop = (props) => (
 const Ground = () => <View style={useStyles().ground} />;
 
 /** The confirmation of a result. The points change follows the ranks for as long as it is open. */
-export function ResultSheet({ match, onClose }) {
+export function ResultSheet({ match, players: [a, b], onClose }) {
   const styles = useStyles();
   const { divided } = useCardStyles();
   const { bottom, top } = useSafeAreaInsets();
@@ -57,8 +56,7 @@ export function ResultSheet({ match, onClose }) {
     return () => clearTimeout(timer);
   }, []);
   const draw = explain(drawRefusal(match));
-  const { deltaA, deltaB } = draw ? {} : previewResult(state, match);
-  const [a, b] = playersOf(state, match);
+  const { deltaA, deltaB } = draw ? {} : previewResult(state, match, [a, b]);
   const { winningScore } = state.session;
   const sides = [
     { player: a, score: match.scoreA, delta: deltaA },

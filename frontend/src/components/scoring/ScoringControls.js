@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useDialog } from '../../hooks/useDialog';
-import { abandonMatch, discardMatch, moveMatch, restartMatch } from '../../stores/match.actions';
+import { abandonMatch, moveMatch, restartMatch } from '../../stores/match.actions';
 import { useTrails } from '../../stores/memory.store';
 import { useTheme } from '../../styles/theme';
 import { Button } from '../ui/Button';
@@ -8,11 +8,17 @@ import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Stack';
 import { MoveCourtDialog } from './MoveCourtDialog';
 
-/** `stranded` is the match, if the host no longer has it: moving starts it again at its score, and abandoning forgets it. */
-export const ScoringControls = memo(function ScoringControls({ matchId, stranded, navigation, onUndo, onConfirming }) {
+/** `rolledBack` is the match, if the host no longer has it: moving starts it again at its score. */
+export const ScoringControls = memo(function ScoringControls({
+  matchId,
+  rolledBack,
+  navigation,
+  onUndo,
+  onConfirming,
+}) {
   const { phone } = useTheme();
   const [dialog, open] = useDialog();
-  const canUndo = useTrails(({ trails }) => Boolean(trails[matchId])) && !stranded;
+  const canUndo = useTrails(({ trails }) => Boolean(trails[matchId])) && !rolledBack;
 
   const abandon = {
     title: 'Abandon this match?',
@@ -21,10 +27,10 @@ export const ScoringControls = memo(function ScoringControls({ matchId, stranded
     confirm: {
       label: 'Abandon match',
       kind: 'danger',
-      run: () => (stranded ? discardMatch(matchId) : abandonMatch(matchId)),
+      run: () => abandonMatch(matchId),
     },
   };
-  const move = (courtId) => (stranded ? restartMatch(stranded, courtId) : moveMatch(matchId, courtId));
+  const move = (courtId) => (rolledBack ? restartMatch(rolledBack, courtId) : moveMatch(matchId, courtId));
   return (
     <Row wrap justify="space-between">
       <Row align="stretch" style={phone && { flexGrow: 1 }}>

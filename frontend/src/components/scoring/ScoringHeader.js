@@ -26,7 +26,7 @@ const useStyles = themedStyles(({ phone }) => ({
 
 /** Why the host refused this tablet's latest court move, for a few seconds. */
 function useRefusedMove() {
-  const notice = useView((view) => [view.notice])[0];
+  const notice = useView((view) => [view.refusedMove])[0];
   const older = useRef(notice);
   const [shown, setShown] = useState(null);
   useEffect(() => {

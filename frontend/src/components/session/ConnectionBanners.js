@@ -1,4 +1,5 @@
-import { useView } from '../../stores/session.store';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { forgetLostChanges, useView } from '../../stores/session.store';
 import { reclaimSession } from '../../stores/teacher.actions';
 import { NOTICES, noticesFor } from '../../text/connection';
 import { useDialog } from '../../hooks/useDialog';
@@ -25,7 +26,8 @@ function Reclaim() {
 export function ConnectionBanners() {
   return useView(noticesFor).map((key, index) => (
     <Banner key={key} {...NOTICES[key]} detail={index === 0 && NOTICES[key].detail}>
-      {key === 'superseded' && <Reclaim />}
+      {key === CONNECTION.superseded && <Reclaim />}
+      {key === 'lostRecentChanges' && <Button label="OK" onPress={forgetLostChanges} />}
     </Banner>
   ));
 }

@@ -1,3 +1,4 @@
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { useEffect } from 'react';
 import { goHome } from '../../navigation/moves';
 import { keepAwake } from '../../stores/device';
@@ -8,14 +9,16 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
-/** 'ready', or why the session cannot be shown: 'opening', 'failed', 'replaced' or a key of NOTICES. */
+const BUSY_STAGES = [CONNECTION.connecting, CONNECTION.catchingUp, CONNECTION.waiting];
+
+/** 'ready', or why the session cannot be shown: 'opening', 'failed', or one of CONNECTION. */
 function stageOf(store, place) {
   const { problem, view } = store;
   if (!isAbout(store, place)) return 'opening';
   if (!view) return problem ? 'failed' : 'opening';
-  if (view.connection === 'replaced') return 'replaced';
+  if (view.connection === CONNECTION.otherTab) return view.connection;
   if (view.state) return 'ready';
-  return ['offline', 'live'].includes(view.connection) || !NOTICES[view.connection] ? 'connecting' : view.connection;
+  return view.connection === CONNECTION.offline ? CONNECTION.connecting : view.connection;
 }
 
 /** Opens a session, and shows its screens once there is a state to show. */
@@ -33,7 +36,12 @@ export function SessionGate({ role, sessionId, children }) {
   if (stage === 'opening') return <Screen />;
   const words = {
     failed: { icon: 'warning', title: 'This session cannot be opened', detail: problem },
-    replaced: {
+    catchingUp: {
+      ...NOTICES.catchingUp,
+      title: 'Fetching the session…',
+      detail: 'This can take a while on weak Wi-Fi.',
+    },
+    otherTab: {
       icon: 'tablet',
       title: 'This session is open in another tab',
       detail: 'This tab has stopped, so that nothing is saved twice.',
@@ -46,9 +54,9 @@ export function SessionGate({ role, sessionId, children }) {
   }[stage];
   return (
     <Screen narrow>
-      <EmptyState {...(words ?? NOTICES[stage])} busy={stage === 'connecting' || stage === 'waiting'}>
+      <EmptyState {...(words ?? NOTICES[stage])} busy={BUSY_STAGES.includes(stage)}>
         <Button label="Home" onPress={goHome} />
-        {stage === 'replaced' && (
+        {stage === CONNECTION.otherTab && (
           <Button kind="primary" label="Use it here" onPress={() => showSession({ role, sessionId })} />
         )}
       </EmptyState>

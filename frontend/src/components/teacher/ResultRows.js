@@ -1,8 +1,11 @@
+import { dateOf } from '@scorer/core/session/calendar';
+import { asCounted } from '@scorer/core/session/listedResults';
 import { REFUSALS } from '@scorer/core/session/refusals';
 import { resultOf } from '@scorer/core/session/state';
+import { useMemo } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { decideListedResult, deleteResult } from '../../stores/teacher.actions';
-import { dotted, duration, moment } from '../../text/format';
+import { decideListedResults, deleteResult } from '../../stores/teacher.actions';
+import { dotted, duration, moment, signed } from '../../text/format';
 import { courtLabel, matchLine, tabletName } from '../../text/labels';
 import { ResultLine } from '../board/ResultLine';
 import { Problem } from '../ui/Banner';
@@ -25,7 +28,7 @@ function Origin({ state, result }) {
       <Type variant="small" color="muted">
         {dotted(
           courtLabel(result.courtNumber),
-          moment(result.endedAt),
+          moment(dateOf(state, result.endedAt)),
           tabletName(state, result.deviceId),
           `took ${duration(took)}`,
         )}
@@ -55,11 +58,12 @@ export function CountedResult({ state, result, open }) {
   );
 }
 
-export function RefusedResult({ state, entry: { result, reason, strangers }, open }) {
+export function RefusedResult({ state, result, open }) {
   const { run, problem } = useAction();
-  const line = matchLine(state, result, strangers);
+  const line = matchLine(state, result);
+  const { deltaA, deltaB } = useMemo(() => asCounted(state, result), [state, result]);
   const standing = resultOf(state, result.id);
-  const decide = (counted) => decideListedResult(result, counted);
+  const decide = (counted) => decideListedResults([result], counted);
   const question = {
     title: 'Dismiss this result?',
     message: `${line} will not count.`,
@@ -71,7 +75,10 @@ export function RefusedResult({ state, entry: { result, reason, strangers }, ope
         <Stack gap={0.2} style={WORDS}>
           <Type variant="strong">{line}</Type>
           <Type variant="strong" color="warning">
-            {REFUSALS[reason]}
+            {REFUSALS[result.reason]}
+          </Type>
+          <Type variant="small">
+            Worth {signed(deltaA)} and {signed(deltaB)} if counted.
           </Type>
           {standing?.status === 'submitted' && (
             <Type variant="small">Counting it replaces {matchLine(state, standing)}.</Type>

@@ -1,3 +1,4 @@
+import { isReadOnly } from '@scorer/core/sync/connectionStates';
 import { courtOf } from '@scorer/core/session/state';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
@@ -61,7 +62,7 @@ export function TeacherActions({ navigation }) {
   const [dialog, open] = useDialog();
   const { run, problem } = useAction();
   const status = useSessionPart(({ session }) => session.status);
-  const readOnly = useView(({ connection }) => connection === 'superseded');
+  const readOnly = useView(({ connection }) => isReadOnly(connection));
   const [switchLabel, nextStatus] = STATUS_SWITCH[status];
   return (
     <>

@@ -1,4 +1,3 @@
-import { undecidedResults } from '@scorer/core/session/state';
 import { useAction } from '../../hooks/useAction';
 import { useSessionPart, useView } from '../../stores/session.store';
 import { answerJoinRequest } from '../../stores/teacher.actions';
@@ -21,7 +20,7 @@ export function JoinRequest({ deviceId, detail }) {
 /** What waits for the teacher: tablets at the door, and refused results. */
 export function TeacherAlerts({ navigation }) {
   const waiting = useView((view) => view.waiting);
-  const refused = useSessionPart((state) => undecidedResults(state).length);
+  const refused = useSessionPart((state) => state.refused.length);
   return (
     <>
       {waiting.length > 0 && (

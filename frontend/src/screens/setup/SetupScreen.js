@@ -30,7 +30,7 @@ export function SetupScreen({ navigation }) {
   const state = useStateBetweenTaps();
   const optionsValid = useOptionDrafts(draftsAreValid);
   const [tried, setTried] = useState(false);
-  const { run, busy, problem } = useAction();
+  const { run, problem } = useAction();
   useEffect(() => clearDrafts, []);
 
   const { session } = state;
@@ -62,7 +62,7 @@ export function SetupScreen({ navigation }) {
       >
         <Row style={{ flexGrow: 1 }}>
           <Button grow kind="onNavy" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
-          {!started && <Button grow kind="primary" label="Start session" disabled={busy} onPress={start} />}
+          {!started && <Button grow kind="primary" label="Start session" onPress={start} />}
         </Row>
       </Header>
       <ConnectionBanners />

@@ -1,5 +1,6 @@
+import { LIMITS } from '@scorer/core/limits';
 import { REQUEST_BODY_BYTES, failure } from '@scorer/core/sync/relay/api';
-import { socketEndpoint } from '@scorer/core/sync/relay/relay';
+import { endpointOf } from '@scorer/core/sync/wire/envelope';
 import { Buffer } from 'buffer';
 import { HTTPParser } from 'http-parser-js';
 import websocket from 'websocket-driver';
@@ -15,9 +16,9 @@ function requestOf({ method, url, headers: list, upgrade }) {
 
 /** Turns the connection into a WebSocket of the relay. Returns `{feed(bytes), end()}`, or null if it cannot be one. */
 function upgrade(relay, wire, request, address) {
-  const endpoint = socketEndpoint(request.url);
+  const endpoint = endpointOf(request.url);
   if (!endpoint || request.headers['sec-websocket-version'] !== '13' || !websocket.isWebSocket(request)) return null;
-  const driver = websocket.http(request, { maxLength: endpoint.frameBytes });
+  const driver = websocket.http(request, { maxLength: LIMITS.frameBytes });
   driver.io.on('data', wire.write);
   driver.on('error', wire.finish);
   driver.on('close', wire.finish);
@@ -28,9 +29,10 @@ function upgrade(relay, wire, request, address) {
     driver.close();
     wire.finish();
   }
-  const socket = { send: (frame) => driver.text(frame), close, backlog: wire.backlog };
-  const { receive, end } = relay.accept(socket, { role: endpoint.role, address });
-  driver.on('message', ({ data }) => (typeof data === 'string' ? receive(data) : end()));
+  const send = (frame) => (typeof frame === 'string' ? driver.text(frame) : driver.binary(Buffer.from(frame)));
+  const socket = { send, close, backlog: wire.backlog };
+  const { receive, end } = relay.accept(socket, { ...endpoint, address });
+  driver.on('message', ({ data }) => (typeof data === 'string' ? end() : receive(new Uint8Array(data))));
   wire.dropAfter(null);
   return { feed: (bytes) => driver.parse(bytes), end };
 }

@@ -1,5 +1,6 @@
 import { parseJson } from '@scorer/core/json';
 import { API_ROUTES, failure } from '@scorer/core/sync/relay/api';
+import { PING_PATH } from '@scorer/core/sync/wire/envelope';
 import { Buffer } from 'buffer';
 
 const ROUTES = API_ROUTES.map((route) => ({
@@ -18,6 +19,7 @@ function decoded(text) {
 
 /** `{status, body}` for a whole request, from core's routes. */
 export function answerRequest(hub, { method, url, text, address }) {
+  if (url.split('?')[0] === PING_PATH) return { status: 204 };
   const route = ROUTES.find((candidate) => candidate.method === method && candidate.pattern.test(url));
   if (!route) return failure('noRoute');
   const code = decoded(route.pattern.exec(url)[1] ?? '');
@@ -28,7 +30,7 @@ export function answerRequest(hub, { method, url, text, address }) {
 }
 
 export function responseBytes({ status, body }) {
-  const json = JSON.stringify(body);
+  const json = JSON.stringify(body) ?? '';
   const head = [
     `HTTP/1.1 ${status} ${status < 400 ? 'OK' : 'Error'}`,
     'Content-Type: application/json; charset=utf-8',

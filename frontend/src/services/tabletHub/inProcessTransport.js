@@ -13,13 +13,17 @@ export function createInProcessTransport(relay) {
         close: () => emit({ type: 'closed' }),
         backlog: () => 0,
       };
+      emit({ type: 'open' });
       const link = relay.accept(socket, { role: 'host', address: '127.0.0.1' });
       current = link;
-      emit({ type: 'open' });
     },
     send(frame) {
       const link = current;
       later(() => link.receive(frame));
+    },
+    probe(callback) {
+      const timer = setTimeout(() => callback('answered'));
+      return () => clearTimeout(timer);
     },
     close() {
       if (current) later(current.end);

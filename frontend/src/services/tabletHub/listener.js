@@ -1,5 +1,6 @@
 import { DEFAULT_PORT } from '@scorer/core/sync/origins';
 import TcpSocket from 'react-native-tcp-socket';
+import { reportError } from '../errorReports';
 
 const PORTS_TO_TRY = 10;
 const RETRY_MS = 1000;
@@ -28,9 +29,11 @@ export function createListener({ onConnection, onPort }) {
       setPort(preferred);
     });
     // The library closes a server that has failed.
-    own.on('error', () => {
+    own.on('error', (error) => {
       if (server !== own) return;
       const wasListening = port !== null;
+      // A busy port is ordinary, until none can be had.
+      if (wasListening || attempt === PORTS_TO_TRY) reportError(error, 'listening');
       setPort(null);
       if (!wasListening && attempt < PORTS_TO_TRY) listen(attempt + 1);
       else retry = setTimeout(() => listen(0), RETRY_MS);

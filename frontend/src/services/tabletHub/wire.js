@@ -28,6 +28,7 @@ export function createWire(socket, onGone) {
     if (ms !== null && !gone) deadline = setTimeout(drop, ms);
   }
 
+  // A guest that walks out of range ends this way, which is no fault.
   socket.on('error', drop);
   socket.on('close', forget);
 
