@@ -69,7 +69,11 @@ export const emptySession = ({ id, name, createdAt }) =>
 export const differsOnlyInScores = (a, b) => a.epoch === b.epoch && a.structureRevision === b.structureRevision;
 
 /** The score of each live match in turn, as one flat list. */
-export const liveScoresOf = (state) => state.live.flatMap(({ scoreA, scoreB }) => [scoreA, scoreB]);
+export function liveScoresOf({ live }) {
+  const scores = [];
+  for (const match of live) scores.push(match.scoreA, match.scoreB);
+  return scores;
+}
 
 export function withLiveScores(state, scores) {
   const live = state.live.map((match, place) => {

@@ -10,6 +10,8 @@ import { probeUntilAnswered } from './probes.js';
 import { DENIALS, FRAME, SILENCE_MS } from './wire/envelope.js';
 
 const DIAL_PATIENCE_MS = 2000;
+/** Most silences are stalls, which end by themselves. A whole class's probes would only slow the recovery. */
+const STALL_PATIENCE_MS = 4000;
 const FIRST_DELAY_MS = 100;
 const LONGEST_DELAY_MS = 2000;
 const SHORTEST_GRACE_MS = 200;
@@ -78,19 +80,22 @@ export function keepConnected({ transport, path, handlers }, { clock, randomByte
   function watch() {
     const silentFor = clock.uptime() - heardAt;
     if (silentFor < SILENCE_MS) after(SILENCE_MS - silentFor, watch);
-    else suspect();
+    else suspect(STALL_PATIENCE_MS);
   }
 
-  function suspect() {
+  function suspect(patienceMs) {
     isSilent = true;
-    replaceIfDead();
+    after(patienceMs, replaceIfDead);
     handlers.onSilence?.();
   }
 
   transport.onEvent(({ type, frame }) => {
     if (type === 'closed') return redial();
     const wasSilent = isSilent;
-    [phase, heardAt, heardOnDate, isSilent] = ['open', clock.uptime(), clock.now(), false];
+    phase = 'open';
+    isSilent = false;
+    heardAt = clock.uptime();
+    heardOnDate = clock.now();
     if (type === 'open' || wasSilent) watch();
     if (type === 'open') return;
     if (wasSilent) handlers.onSilence?.();
@@ -108,7 +113,7 @@ export function keepConnected({ transport, path, handlers }, { clock, randomByte
     wake() {
       if (phase === 'waiting') dial();
       // Uptime may have stood still in a sleep, which only the date shows.
-      else if (phase === 'open' && (isSilent || clock.now() - heardOnDate > SILENCE_MS)) suspect();
+      else if (phase === 'open' && (isSilent || clock.now() - heardOnDate > SILENCE_MS)) suspect(0);
     },
     stop() {
       phase = 'stopped';

@@ -35,17 +35,23 @@ function timedPartsOf({ own, standing, following }) {
 
 function viewOf(parts, deviceId) {
   const { replica, autosave, unsent, notices } = parts.own;
+  const { pending, queuedResults } = unsent();
+  const { lostRecentChanges, refusedMove } = notices();
+  const { connection, resultIsLate } = timedPartsOf(parts);
   return {
     role: 'guest',
     deviceId,
     state: replica.shown(),
     confirmed: replica.confirmed(),
+    connection,
     away: parts.following.away(),
     saveFailure: autosave.failure(),
-    ...unsent(),
+    lostRecentChanges,
+    pending,
+    queuedResults,
+    resultIsLate,
     rolledBackMatches: replica.rolledBackMatches(),
-    ...notices(),
-    ...timedPartsOf(parts),
+    refusedMove,
   };
 }
 

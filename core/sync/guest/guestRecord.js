@@ -19,11 +19,14 @@ const emptyRecord = ({ clock }) => ({
   tapState: { taps: [], clock: { time: 0, date: clock.now() }, heardAt: 0 },
 });
 
-/** How much of a guest's record the host has yet to confirm: `{pending, queuedResults}`. */
-export const unsentIn = ({ localState: { queue, missingResults }, tapState: { taps } }) => ({
-  pending: queue.length + taps.length + missingResults.length,
-  queuedResults: queue.filter(isResult).length + missingResults.length,
+const countUnsent = (commands, tapCount, missingResults) => ({
+  pending: commands.length + tapCount + missingResults.length,
+  queuedResults: commands.filter(isResult).length + missingResults.length,
 });
+
+/** How much of a guest's saved record the host has yet to confirm: `{pending, queuedResults}`. */
+export const unsentIn = ({ localState, tapState }) =>
+  countUnsent(localState.queue, tapState.taps.length, localState.missingResults);
 
 /** All that a guest saves (see storage/records.js), each part with its owner, and the changes that span them. */
 export function createGuestRecord({ record: saved, sessionStorage, deviceId, onChange }, env) {
@@ -60,29 +63,29 @@ export function createGuestRecord({ record: saved, sessionStorage, deviceId, onC
     if (dropped.length > 0 || replica.rolledBackMatches() !== rolledBack) autosave.changed();
   }
 
-  function confirm({ state, mayLackThings, epochProof: proof, confirmedTaps = [], confirmedUpTo = 0 }) {
-    const [before, tapCount] = [replica.confirmed(), taps.count()];
-    for (const [matchId, number] of confirmedTaps) taps.confirm(matchId, number);
-    taps.confirmUpTo(confirmedUpTo);
+  function confirm({ state, mayLackThings, epochProof: proof, confirmedTaps = [], confirmedUpTo }) {
+    const before = replica.confirmed();
+    const tapCount = taps.count();
+    const isMoreThanTaps = !before || mayLackThings || !differsOnlyInScores(before, state);
+    // Nearly everything that a guest hears is another court's tap. That is safe on the host, and not worth a write.
+    if (!isMoreThanTaps && replica.shown() === before && tapCount === 0 && queue.commands().length === 0)
+      return replica.confirmAndShow(state);
+
+    for (const { matchId, number } of confirmedTaps) taps.confirm(matchId, number);
+    if (confirmedUpTo) taps.confirmUpTo(confirmedUpTo);
     epochProof = proof ?? epochProof;
     if (mayLackThings && before) offers.collect(before, state);
     if (mayLackThings) replica.confirmOlder(state, timeline.now());
     else replica.confirm(state);
-    const isMoreThanTaps = !before || !differsOnlyInScores(before, state);
     if (isMoreThanTaps) offers.prune(state);
     settle();
-    // What other courts do is safe on the host. Their taps are not worth a write, and the rest can share one.
     if (mayLackThings) autosave.changed();
     else if (isMoreThanTaps || taps.count() !== tapCount) autosave.changedSoon();
   }
 
   return {
     ...{ timeline, queue, taps, offers, replica, autosave, settle, confirm },
-    unsent: () =>
-      unsentIn({
-        localState: { queue: queue.commands(), missingResults: offers.missingResults() },
-        tapState: { taps: taps.scores() },
-      }),
+    unsent: () => countUnsent(queue.commands(), taps.count(), offers.missingResults()),
     proofs: () => ({ admissionToken, epochProof }),
     notices: () => ({ lostRecentChanges, refusedMove }),
     keepAdmissionToken: (token) => (admissionToken = token ?? admissionToken),

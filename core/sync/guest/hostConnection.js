@@ -22,7 +22,7 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
   const { clock } = env;
   /** Null with no socket; then `{challenge}`, with a `handshake` under way, and at last a `channel` in its place. */
   let link = null;
-  let pulses = { lastAt: -Infinity, unanswered: 0, patience: PATIENCE.first, hasSentSince: false };
+  const pulses = { lastAt: -Infinity, unanswered: 0, patience: PATIENCE.first, hasSentSince: false };
 
   function send(frame) {
     pulses.hasSentSince = true;
@@ -51,7 +51,8 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
   }
 
   function heard() {
-    pulses = { ...pulses, unanswered: 0, patience: PATIENCE.first };
+    pulses.unanswered = 0;
+    pulses.patience = PATIENCE.first;
     socket.established();
     handlers.onHeard();
   }
@@ -71,11 +72,12 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
       shakeHands(link.challenge);
     } else if (link.channel && handlers.needsBeat()) link.channel.send({ type: 'beat', numbers: [] });
     else if (!pulses.hasSentSince) send(PULSE);
-    pulses = { ...pulses, lastAt: clock.uptime(), unanswered: pulses.unanswered + 1, hasSentSince: false };
+    Object.assign(pulses, { lastAt: clock.uptime(), unanswered: pulses.unanswered + 1, hasSentSince: false });
   }
 
   function onFrame(frame) {
-    const [kind, body] = [frame[0], frame.subarray(1)];
+    const kind = frame[0];
+    const body = frame.subarray(1);
     if (!link) return kind === FRAME.challenge ? shakeHands(body) : socket.redial();
     if (kind === FRAME.broadcast) handlers.onBroadcast(body);
     else if (kind === FRAME.message && link.channel) onFragment(body);

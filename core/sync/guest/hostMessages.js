@@ -19,6 +19,7 @@ export function createHostMessages({ sessionId, own, standing, link, onOtherTab 
 
   /** Results go up as soon as the host has answered, whatever is still to come down. A pause holds everything. */
   function sendWhatIsDue() {
+    if (queue.commands().length + taps.count() + offers.missingResults().length === 0) return;
     const admission = standing.admission();
     const isPaused = following.stage() === 'subscribed' && replica.confirmed().session.status === 'paused';
     if ((admission !== 'admitted' && admission !== 'removed') || isPaused) return;

@@ -61,6 +61,8 @@ export function createReplica({ record, queue, taps, deviceId }) {
     },
 
     confirm: (state) => (confirmed = state),
+    /** For when there is nothing to lay over it, and no match can have rolled back. */
+    confirmAndShow: (state) => (confirmed = shown = state),
 
     /** Takes a state that may lack what this tablet had seen confirmed, and queues what the host needs to be told. */
     confirmOlder(state, now) {

@@ -1,28 +1,26 @@
-import { LIMITS } from '../../limits.js';
 import { applyEvent } from '../../session/reducer.js';
 import { referencesAreValid } from '../../session/references.js';
 import { sameOr } from '../observable.js';
 import { hexToBytes } from '../wire/bytes.js';
 import { createChannel } from '../wire/channel.js';
 import { INCOMPLETE } from '../wire/fragments.js';
-import { BROADCASTS, idsOf, inFours } from '../wire/messages.js';
+import { BROADCASTS, idsOf, tapsIn } from '../wire/messages.js';
 import { createCipher } from '../wire/noise.js';
 
-/** The state after a broadcast, and the taps that it confirms, as `[matchId, number]`. Throws if it does not fit. */
+/** The state after a broadcast, and the taps that it confirms, as `{matchId, number}`. Throws if it does not fit. */
 function afterBroadcast(before, message) {
-  const { numbers, events = [] } = message;
-  const [revision, taps] = numbers
-    ? [before.revision + numbers[0], numbers.slice(1)]
-    : [message.revision, message.taps];
-  const state = events.reduce(applyEvent, before);
-  const live = state.live.slice();
-  const confirmedTaps = inFours(taps).map(([place, scoreA, scoreB, number]) => {
-    if (!live[place] || Math.max(scoreA, scoreB) > LIMITS.score) throw new Error('A tap is for no match');
-    live[place] = { ...live[place], scoreA, scoreB };
-    return [live[place].id, number];
-  });
-  if (!(revision > before.revision) || (events.length > 0 && !referencesAreValid(state))) {
+  const { numbers, events } = message;
+  const revision = numbers ? before.revision + numbers[0] : message.revision;
+  const state = numbers ? before : events.reduce(applyEvent, before);
+  if (!(revision > before.revision) || (!numbers && !referencesAreValid(state))) {
     throw new Error('A broadcast does not fit the session');
+  }
+  const live = state.live.slice();
+  const confirmedTaps = [];
+  for (const { match: place, scoreA, scoreB, number } of tapsIn(numbers ? numbers.slice(1) : message.taps)) {
+    if (!live[place]) throw new Error('A tap is for no match');
+    live[place] = { ...live[place], scoreA, scoreB };
+    confirmedTaps.push({ matchId: live[place].id, number });
   }
   return { state: { ...state, live, revision }, confirmedTaps };
 }

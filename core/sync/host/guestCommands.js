@@ -1,6 +1,5 @@
-import { LIMITS } from '../../limits.js';
 import { createAllowances } from '../allowance.js';
-import { inFours, tagOfMatch } from '../wire/messages.js';
+import { tapsIn, tagOfMatch } from '../wire/messages.js';
 
 /** For each tablet. A long offline queue goes through at once, and a flood does not go on. */
 const COMMAND_RATE = { burst: 3000, perSecond: 20 };
@@ -19,17 +18,17 @@ export function createGuestCommands({ authority, outbox, connections, offerTurns
 
   function taps(connection, { numbers }) {
     const actor = connection.deviceId();
-    const rows = inFours(numbers);
-    if (rows.length === 0) return;
-    const commands = rows.flatMap(([tag, scoreA, scoreB, tapNumber]) => {
+    const sent = tapsIn(numbers);
+    const commands = [];
+    for (const { match: tag, scoreA, scoreB, number } of sent) {
       const match = authority.state().live.find(({ id, deviceId }) => deviceId === actor && tagOfMatch(id) === tag);
-      const isSound = match && Math.max(scoreA, scoreB) <= LIMITS.score;
-      return isSound ? [{ type: 'scoreChanged', payload: { matchId: match.id, scoreA, scoreB }, tapNumber }] : [];
-    });
+      if (match)
+        commands.push({ type: 'scoreChanged', payload: { matchId: match.id, scoreA, scoreB }, tapNumber: number });
+    }
     const accepted = authority.judge(commands, actor).filter(({ event }) => event);
-    const tapNumber = Math.max(...rows.map((row) => row[3]));
+    const tapNumber = sent.at(-1)?.number ?? 0;
     outbox.afterBroadcast(() => tapNumbers.set(connection, tapNumber));
-    if (accepted.length < rows.length) answer(connection, { type: 'tapsJudged', tapNumber });
+    if (accepted.length < sent.length) answer(connection, { type: 'tapsJudged', tapNumber });
   }
 
   function judged(connection, list) {

@@ -18,7 +18,8 @@ export function createWebSocketTransport(origin, platform) {
   let listener = ignore;
 
   function onMessage({ data }) {
-    if (typeof data !== 'string') listener({ type: 'frame', frame: new Uint8Array(data) });
+    if (typeof data !== 'string')
+      listener({ type: 'frame', frame: ArrayBuffer.isView(data) ? data : new Uint8Array(data) });
     else listener(data === OUTDATED_TEXT ? { type: 'frame', frame: denialOf('outdated') } : { type: 'closed' });
   }
 
@@ -26,7 +27,7 @@ export function createWebSocketTransport(origin, platform) {
     onEvent: (callback) => (listener = callback),
     connect(path) {
       socket = new platform.WebSocket(origin.replace(/^http/, 'ws') + path);
-      socket.binaryType = 'arraybuffer';
+      if (socket.binaryType !== 'nodebuffer') socket.binaryType = 'arraybuffer';
       socket.onopen = () => listener({ type: 'open' });
       socket.onmessage = onMessage;
       socket.onclose = () => listener({ type: 'closed' });

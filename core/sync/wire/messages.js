@@ -127,10 +127,15 @@ export function tagOfMatch(matchId) {
   return tag;
 }
 
-export function inFours(list) {
-  const rows = [];
-  for (let from = 0; from + 4 <= list.length; from += 4) rows.push(list.slice(from, from + 4));
-  return rows;
+/** Each four numbers as `{match, scoreA, scoreB, number}`, where `match` is a tag going up and a place coming down. */
+export function tapsIn(list) {
+  const taps = [];
+  for (let from = 0; from + 4 <= list.length; from += 4) {
+    const scoreA = Math.min(LIMITS.score, list[from + 1]);
+    const scoreB = Math.min(LIMITS.score, list[from + 2]);
+    taps.push({ match: list[from], scoreA, scoreB, number: list[from + 3] });
+  }
+  return taps;
 }
 
 /** The ids that an event is likely to hold. Both ends know them, so in a broadcast each shrinks to a few bytes. */

@@ -46,13 +46,16 @@ function writeNumbers(numbers) {
 
 function readNumbers(bytes) {
   const numbers = [];
-  let [number, scale] = [0, 1];
-  for (const byte of bytes) {
+  let number = 0;
+  let scale = 1;
+  for (let place = 0; place < bytes.length; place += 1) {
+    const byte = bytes[place];
     number += (byte % 128) * scale;
     scale *= 128;
     if (byte >= 128) continue;
     numbers.push(number);
-    [number, scale] = [0, 1];
+    number = 0;
+    scale = 1;
   }
   return scale === 1 && numbers.every(Number.isSafeInteger) ? numbers : null;
 }
@@ -85,10 +88,12 @@ function inflated(body, mostBytes, sharedText) {
 
 /** `{type, ...}`, whose other fields have still to be checked, or null if the bytes are no message. */
 export function unpackMessage(bytes, mostBytes, sharedText) {
-  const [form, body] = [bytes[0], bytes.subarray(1)];
+  const form = bytes[0];
+  const body = bytes.subarray(1);
   if (form === PIECE) return { type: 'piece', bytes: body };
   if (form >= FIRST_NUMBER_TYPE) {
-    const [type, numbers] = [NUMBER_TYPES[form - FIRST_NUMBER_TYPE], readNumbers(body)];
+    const type = NUMBER_TYPES[form - FIRST_NUMBER_TYPE];
+    const numbers = readNumbers(body);
     return type && numbers ? { type, numbers } : null;
   }
   const json = form === JSON_TEXT ? body : inflated(body, mostBytes, sharedText);

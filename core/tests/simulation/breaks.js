@@ -35,7 +35,7 @@ export const BREAKS = {
     const history = state.history.map((entry) => ({ ...entry, submissionId: 'forgotten' }));
     return command.type === 'matchSubmitted' ? decide({ ...state, history }, command, context) : null;
   }),
-  datedOnArrival: inDecide(/not in the order/, ({ decide, state, command, context }) =>
+  datedOnArrival: inDecide(/not in the order|for no cause: duplicate/, ({ decide, state, command, context }) =>
     decide(state, command, { ...context, at: context.now }),
   ),
   anyTabletScores: inDecide(/another's match/, ({ command }) =>
@@ -44,7 +44,11 @@ export const BREAKS = {
   guestsAreTeachers: inDecide(/teacher's powers/, ({ decide, state, command, context }) =>
     command.type === 'settingsChanged' ? decide(state, command, { ...context, actor: 'teacher' }) : null,
   ),
-  noCap: { target: ['rules/eligibility.js', 'capRefusal'], wrap: () => () => null, complaint: /over the cap/ },
+  noCap: inDecide(/over the cap/, ({ decide, state, command, context }) =>
+    command.type.startsWith('match')
+      ? decide({ ...state, session: { ...state.session, matchCap: null } }, command, context)
+      : null,
+  ),
   scoresStuckAtOne: inDecide(/not what was tapped/, ({ decide, state, command, context }) => {
     if (command.type !== 'scoreChanged' || command.tapNumber === undefined) return null;
     const payload = {

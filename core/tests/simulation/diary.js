@@ -1,7 +1,8 @@
 // The simulation's own record of what people did, and when by the true clock. verdicts.js holds the host to it.
 
 /**
- * submissions  `{submissionId, match, device, tablet, endedAt, wasRolledBack, isSaved, isExcused, arrivedAt, verdict}`
+ * submissions  `{submissionId, match, device, tablet, endedAt, wasRolledBack, isSaved, isExcused, ...}`, and
+ *              once the host has judged one, `{arrivedAt, longestDelayMs, verdict}`
  * matches      every match that was begun, by id: `{pair, players, device, startedAt}`
  * deeds        what the teacher did that can get a result refused: `{kind, subject, at}`
  * touched      the ids of matches whose results the teacher corrected or decided on

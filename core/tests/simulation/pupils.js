@@ -41,10 +41,15 @@ function handIn({ diary, clock }, device, match, wasRolledBack = false) {
 
 /** A pair whose result is stuck on another tablet enter it again on this one. */
 function enterAgain(world, device) {
-  const isStuck = (entry) => entry.device !== device && !entry.arrivedAt && world.clock.uptime() - entry.endedAt > 3000;
+  const isFree = (id) => device.state().players.some((player) => player.id === id && !player.currentCourtId);
+  const isStuck = ({ device: other, arrivedAt, endedAt, match }) =>
+    other !== device &&
+    !arrivedAt &&
+    world.clock.uptime() - endedAt > 3000 &&
+    [match.playerAId, match.playerBId].every(isFree);
   const stuck = world.diary.submissions.findLast(isStuck);
   const matchId = stuck && begin(world, device, [stuck.match.playerAId, stuck.match.playerBId]);
-  if (!matchId) return;
+  if (!matchId) return beginAny(world, device);
   device.tablet.act('scoreChanged', { matchId, scoreA: stuck.match.scoreA, scoreB: stuck.match.scoreB });
   handIn(
     world,
@@ -79,7 +84,7 @@ export function pupilActs(world, device) {
   if (!state) return;
   if (rolledBackMatches.length > 0 && random.chance(0.5)) return rescue(world, device, rolledBackMatches[0]);
   const match = random.pick(state.live.filter((live) => live.deviceId === deviceId));
-  if (!match) return random.chance(0.15) ? enterAgain(world, device) : beginAny(world, device);
+  if (!match) return random.chance(0.5) ? enterAgain(world, device) : beginAny(world, device);
 
   const roll = random.between(1, 100);
   if (roll <= 70) tap(world, device, match, roll <= 65 ? 1 : -1);

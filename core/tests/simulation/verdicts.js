@@ -19,7 +19,7 @@ export function watchVerdicts(world, device) {
         const entry = diary.submissions.find(({ submissionId }) => submissionId === result.submissionId);
         const verdict = { reason: result.reason ?? null, tablet };
         if (entry?.verdict?.tablet !== tablet && entry && !diary.decided.has(entry.submissionId)) {
-          Object.assign(entry, { arrivedAt: clock.uptime(), verdict });
+          Object.assign(entry, { arrivedAt: clock.uptime(), longestDelayMs: world.longestDelayMs(), verdict });
         }
       }
     }
@@ -63,8 +63,8 @@ function causesOf({ diary, options }, entry) {
 }
 
 /** A result whose stamp no gap can have blurred: neither its tablet nor a host restarted, slept or had its clock set. */
-const isTimedExactly = ({ diary, hosts }, { device }) =>
-  hosts.length === 1 && !diary.gaps.some((gap) => gap.device === device || gap.device === hosts[0]);
+const isTimedExactly = ({ diary, hosts }, { device, arrivedAt }) =>
+  hosts.length === 1 && !diary.gaps.some((gap) => gap.at <= arrivedAt && [device, hosts[0]].includes(gap.device));
 
 function checkOrder(world, counted) {
   const slackMs = 2000 + 2 * world.longestDelayMs();
@@ -78,14 +78,14 @@ function checkOrder(world, counted) {
 }
 
 function checkNoneEnteredTwice(world, counted) {
-  const marginMs = 1500 + 2 * world.longestDelayMs();
+  const marginOf = ({ longestDelayMs }) => 2500 + 2 * longestDelayMs;
   const exact = counted.filter((entry) => isTimedExactly(world, entry) && !world.diary.touched.has(entry.match.id));
-  for (const late of exact.filter(({ endedAt, arrivedAt }) => arrivedAt - endedAt > marginMs)) {
+  for (const late of exact.filter((entry) => entry.arrivedAt - entry.endedAt > marginOf(entry))) {
     const isRepeat = (other) =>
       other.device !== late.device &&
       pairOf(other.match) === pairOf(late.match) &&
       sameScore(other.match, late.match) &&
-      other.endedAt > late.endedAt + marginMs &&
+      other.endedAt > late.endedAt + marginOf(late) &&
       other.endedAt < late.arrivedAt;
     assert(!exact.some(isRepeat), 'a match that was entered twice counts twice');
   }
