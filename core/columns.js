@@ -46,7 +46,7 @@ function unpackColumn(column, length) {
   return Array(length).fill(column.same);
 }
 
-const MOST_ITEMS = 100_000;
+const MOST_ITEMS = 40_000;
 const anyList = z.custom(Array.isArray);
 const column = z.union([
   anyList,

@@ -35,6 +35,11 @@ export const normalizeCode = (text) => text.toUpperCase().replace(/[\s-]/g, '');
 export const sessionIdOf = (key) => asUuid(digest('session', key));
 export const deviceIdOf = (key) => digest('device', key).slice(0, 24);
 
+/** No tablet can find a key whose id begins like this, so only a holder of the session's key can be a visitor. */
+const VISITOR_PREFIX = '0'.repeat(18);
+export const newVisitorId = (randomBytes) => VISITOR_PREFIX + bytesToHex(randomBytes(3));
+export const isVisitor = (deviceId) => deviceId.startsWith(VISITOR_PREFIX);
+
 /** The key that a tablet shows for one session. A hub that sees it learns nothing about the tablet's others. */
 export const guestKeyFor = (tabletKey, sessionId) => digest('guest', tabletKey, sessionId);
 

@@ -252,7 +252,7 @@ test("the newest tab carries on when an older tab's greeting reaches the relay l
       Object.entries(localStorage).find(([name]) => name.startsWith(prefix) && !name.endsWith('/taps'))[1];
     return [saved('key.'), JSON.parse(saved('host/')).session];
   });
-  const greeting = { type: 'host', instanceId: 'older-tab', key, code, name: 'Sample class', epoch, isOpen: true };
+  const greeting = { type: 'host', instanceId: 'older-tab', key, code, name: 'Sample class', epoch, sharing: 'open' };
   const denial = await new Promise((onDenied) => {
     const handlers = { onReady: () => late.tell(greeting), onDenied: (reason) => onDenied(late.stop() ?? reason) };
     const quiet = { onMessage() {}, onFrame() {}, onDown() {} };

@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { DISCOVERY_SERVICE } from '@scorer/core/sync/origins';
 import { Bonjour } from 'bonjour-service';
+import { temporaryFolder } from '../e2e/support/backend.js';
 import { inRoot } from './lib/run.js';
 
 const [HUB, TABLET] = ['hub', 'tablet'].map((name) => `scorer-${name}-${process.pid}`);
@@ -30,7 +31,7 @@ async function browse() {
 }
 
 async function foundWhenListeningOn(host) {
-  const env = { ...process.env, HOST: host, PORT: '3000' };
+  const env = { ...process.env, HOST: host, PORT: '3000', DATA_DIR: temporaryFolder() };
   const backend = spawn(...nodeIn(HUB, inRoot('dist/classroom-scorer.js')), {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],

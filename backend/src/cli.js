@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { InputError } from '@scorer/core/inputError';
 import { originOf } from '@scorer/core/sync/origins';
+import { renderUnicodeCompact } from 'uqr';
 import { SETTINGS, readSettings } from './config/settings.js';
 import { startServer } from './server.js';
 import { tabletOrigins } from './services/network.service.js';
@@ -15,20 +16,24 @@ const { version } = JSON.parse(readFileSync(beside('../package.json'), 'utf8'));
 const HELP = `Usage: classroom-scorer [--help] [--version]
 
 Serves the Classroom Scorer app and relays its live scores. Ctrl+C stops it.
-Sessions are saved on the tablets, so stopping loses nothing.
+It keeps a copy of every session, which the teacher's link that it prints gives back.
 
 Environment variables:
 ${Object.entries(SETTINGS)
   .map(([name, [fallback, , meaning]]) => `  ${name.padEnd(24)}${meaning}${fallback && ` (default ${fallback})`}`)
   .join('\n')}`;
 
-function printAddresses({ host }, port) {
+function printAddresses({ host, dataDir }, { port, linkSecret }) {
   const origins = tabletOrigins(host, port);
   const here = originOf(['0.0.0.0', '::'].includes(host) ? 'localhost' : host, port);
   console.log(`Classroom Scorer is running.\n  On this machine:  ${here}`);
   for (const origin of origins) console.log(`  On the tablets:   ${origin}`);
   if (origins.length === 0)
     console.log('  Tablets cannot reach it: HOST is loopback, or this machine is on no network.');
+  const link = `${origins[0] ?? here}/teacher#${linkSecret}`;
+  console.log(`\nA copy of every session is kept in ${dataDir}. This link opens them, so keep it from pupils.`);
+  console.log(`Teacher's link: ${link}`);
+  if (process.stdout.isTTY && origins.length > 0) console.log(renderUnicodeCompact(link));
 }
 
 function readArguments() {
@@ -45,10 +50,10 @@ async function main() {
   if (wanted.help) return console.log(HELP);
   if (wanted.version) return console.log(version);
   const settings = readSettings(process.env);
-  const { port, stop } = await startServer(settings, { webRoot: beside('web') });
+  const server = await startServer(settings, { webRoot: beside('web') });
   let stopping = null;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
-  printAddresses(settings, port);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= server.stop()));
+  printAddresses(settings, server);
 }
 
 try {

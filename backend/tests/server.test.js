@@ -16,7 +16,7 @@ import { startServer } from '../src/server.js';
 import { clientAddress, tabletOrigins } from '../src/services/network.service.js';
 
 const BUNDLE = `app-${'0'.repeat(32)}.js`;
-const onLoopback = (port) => readSettings({ HOST: '127.0.0.1', PORT: String(port) });
+const onLoopback = (port) => readSettings({ HOST: '127.0.0.1', PORT: String(port), DATA_DIR: join(webRoot, '.data') });
 let server, origin, log, webRoot;
 
 beforeEach(async () => {
@@ -75,7 +75,7 @@ test('a guest that never reads is dropped before its backlog grows large', async
   const env = realEnv();
   const key = newKey(env.randomBytes);
   const frames = [];
-  const greeting = { type: 'host', instanceId: 'one', key, code: 'AAAAAA', name: 'Class', epoch: 0, isOpen: true };
+  const greeting = { type: 'host', instanceId: 'one', key, code: 'AAAAAA', name: 'Class', epoch: 0, sharing: 'open' };
   const handlers = {
     onReady: () => host.tell(greeting),
     onMessage() {},

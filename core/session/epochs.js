@@ -27,3 +27,7 @@ export function commonRevision(state, version) {
 
 /** Whether `state` holds everything that a copy at `version` does. */
 export const includesVersion = (state, version) => commonRevision(state, version) === version.revision;
+
+/** The last revision that two copies have in common, or -1 if they no longer remember one. */
+export const lastSharedRevision = (a, b) =>
+  Math.max(...[versionOf(b), ...b.ancestors].map((version) => commonRevision(a, version) ?? -1));

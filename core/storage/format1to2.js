@@ -79,7 +79,7 @@ function upgradeGuest(source, { queue, stranded, offset, pass, seal }) {
 }
 
 const upgradeHost = (_source, { code, time, supersededBy }) => ({
-  localState: { code, supersededBy, isClaiming: false, lostRecentChanges: false },
+  localState: { code, supersededBy, isClaiming: false, origin: null, lostRecentChanges: false },
   tapState: { clock: { time, date: time } },
 });
 

@@ -26,6 +26,9 @@ export const RECORDS = {
       supersededBy: z.nullable(count),
       // Set from the opening of a file until a hub has accepted this copy, which meanwhile outranks any other.
       isClaiming: z.boolean(),
+      // What the teacher is to be told of where this copy came from: a 'file' of that date, than which nothing newer has
+      // been found, or two copies that had parted and were 'merged'.
+      origin: z.nullable(z.object({ kind: z.enum(['file', 'merged']), date: z.int() })),
       lostRecentChanges,
     }),
     tapState: z.object({ clock: clockReading }),

@@ -23,7 +23,11 @@
 //   away                 the tablets that should be scoring a match and are not there
 //   saveFailure          see storage/autosave.js
 //   lostRecentChanges    whether the latest taps could not be read back from storage
-// A host's adds its `code`, and the tablets that are `online` and `waiting` to be let in. A guest's adds:
+// A host's adds:
+//   code, origin         see storage/records.js
+//   online, waiting      the tablets that are there, and those that ask to be let in
+//   copyStatus           of the hub's copy; see host/copier.js
+// A guest's adds:
 //   confirmed            the state without this tablet's queue
 //   pending              how many commands, taps and missing results the host has yet to confirm
 //   queuedResults        how many of those are results

@@ -1,11 +1,30 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { inRoot } from '../../scripts/lib/run.js';
 
+/** A folder that is removed when this process ends. */
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'scorer-data-'));
+  folders.push(folder);
+  return folder;
+}
+const folders = [];
+export const removeTemporaryFolders = () =>
+  folders.splice(0).forEach((folder) => rmSync(folder, { recursive: true, force: true }));
+process.once('exit', removeTemporaryFolders);
+
 /** Runs the built command on loopback, as its own process. */
-export async function startBackend({ port = 0, env, command = inRoot('dist/classroom-scorer.js') } = {}) {
+export async function startBackend({
+  port = 0,
+  dataDir = temporaryFolder(),
+  env,
+  command = inRoot('dist/classroom-scorer.js'),
+} = {}) {
   const child = spawn(process.execPath, [command], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), ...env },
+    env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), DATA_DIR: dataDir, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const killChild = () => child.kill('SIGKILL');
@@ -26,5 +45,5 @@ export async function startBackend({ port = 0, env, command = inRoot('dist/class
     child.kill(signal);
     return (await exited)[0];
   }
-  return { port: ownPort, origin: `http://127.0.0.1:${ownPort}`, pid: child.pid, output: () => output, kill };
+  return { dataDir, port: ownPort, origin: `http://127.0.0.1:${ownPort}`, pid: child.pid, output: () => output, kill };
 }

@@ -1,5 +1,6 @@
 import { InputError } from '@scorer/core/inputError';
 import { DEFAULT_PORT } from '@scorer/core/sync/origins';
+import envPaths from 'env-paths';
 import * as z from 'zod/mini';
 
 const whole = (min, max) => z.pipe(z.coerce.number(), z.int().check(z.gte(min), z.lte(max)));
@@ -8,6 +9,7 @@ const whole = (min, max) => z.pipe(z.coerce.number(), z.int().check(z.gte(min), 
 export const SETTINGS = {
   PORT: [String(DEFAULT_PORT), whole(0, 65_535), 'the port to listen on, from 0 to 65535'],
   HOST: ['0.0.0.0', z.string(), 'the address to listen on'],
+  DATA_DIR: [envPaths('classroom-scorer', { suffix: '' }).data, z.string(), 'the folder for the copies of sessions'],
   TRUST_PROXY: ['0', whole(0, 10), 'how many proxies stand in front, from 0 to 10'],
   CORS_ORIGINS: ['', z.string(), 'other origins that may call the API, separated by commas'],
   EXPO_PUBLIC_SENTRY_DSN: [
@@ -29,6 +31,7 @@ export function readSettings(environment) {
   return {
     port: read('PORT'),
     host: read('HOST'),
+    dataDir: read('DATA_DIR'),
     trustedProxies: read('TRUST_PROXY'),
     corsOrigins: read('CORS_ORIGINS')
       .split(/\s*,\s*/)

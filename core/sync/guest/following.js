@@ -2,7 +2,7 @@ import { applyChanges } from '../../session/changes.js';
 import { versionOf } from '../../session/epochs.js';
 import { DOWNLOADS, unpackChanges } from '../wire/messages.js';
 import { checkedAgainst, unpackMessage } from '../wire/packing.js';
-import { createDownload } from './download.js';
+import { createDownload } from '../wire/download.js';
 import { createSubscription } from './subscription.js';
 
 /** The state that a message's changes bring, or null if they do not fit. */

@@ -56,8 +56,7 @@ function viewOf(parts, deviceId) {
 }
 
 /** `record` is null for a tablet that has not joined before, which then needs the `code` or the teacher's approval. */
-export function createGuest({ key, sessionId, code, record, sessionStorage, env }) {
-  const deviceId = deviceIdOf(key);
+export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, record, sessionStorage, env }) {
   const { getView, subscribe, publish } = createObservable(() => viewOf({ own, standing, following }, deviceId));
   const own = createGuestRecord({ record, sessionStorage, deviceId, onChange: publish }, env);
   const standing = createStanding(env);

@@ -6,7 +6,7 @@ import { createQueue, isResult } from './queue.js';
 import { createReplica } from './replica.js';
 import { createTaps } from './taps.js';
 
-const emptyRecord = ({ clock }) => ({
+export const emptyGuestRecord = ({ clock }) => ({
   state: null,
   localState: {
     queue: [],
@@ -30,7 +30,7 @@ export const unsentIn = ({ localState, tapState }) =>
 
 /** All that a guest saves (see storage/records.js), each part with its owner, and the changes that span them. */
 export function createGuestRecord({ record: saved, sessionStorage, deviceId, onChange }, env) {
-  const record = saved ?? emptyRecord(env);
+  const record = saved ?? emptyGuestRecord(env);
   const timeline = createGuestTimeline(record.tapState, env.clock);
   const queue = createQueue(record.localState.queue);
   const taps = createTaps(record.tapState.taps);

@@ -1,3 +1,4 @@
+import { isVisitor } from '../../ids.js';
 import { LIMITS } from '../../limits.js';
 import { deviceOf, hasPlayed } from '../../session/state.js';
 import { WRONG_CODES, createAllowances } from '../allowance.js';
@@ -44,6 +45,7 @@ export function createAdmission({ clock }) {
     /** Returns `{status, displaced}`: the connection's status, and any of the `admitted` that must make way for it. */
     judge(state, connection, admitted) {
       const identity = connection.identity();
+      if (isVisitor(identity.deviceId)) return { status: 'admitted' };
       const known = deviceOf(state, identity.deviceId);
       if (known?.removed) return { status: 'removed' };
       if (!mayEnter(state, identity)) return { status: answers.has(identity.deviceId) ? 'declined' : 'waiting' };

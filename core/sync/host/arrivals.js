@@ -1,4 +1,4 @@
-import { admissionTokenFor, deviceIdOf } from '../../ids.js';
+import { admissionTokenFor, deviceIdOf, isVisitor } from '../../ids.js';
 import { TEACHER } from '../../session/state.js';
 import { createAdmission } from './admission.js';
 
@@ -28,7 +28,7 @@ export function createArrivals({ key, authority, outbox, connections, onAnswered
     const { status, displaced } = admission.judge(authority.state(), connection, admitted());
     if (status === before) return;
     if (displaced) tell(displaced, 'full');
-    if (status === 'admitted') {
+    if (status === 'admitted' && !isVisitor(connection.deviceId())) {
       const connectedIds = admitted().map((other) => other.deviceId());
       authority.judge(
         [{ type: 'deviceAdmitted', payload: { deviceId: connection.deviceId(), connectedIds } }],

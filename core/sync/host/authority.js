@@ -4,6 +4,7 @@ import { applyEvent } from '../../session/reducer.js';
 import { TEACHER } from '../../session/state.js';
 import { createAutosave } from '../../storage/autosave.js';
 import { createHostTimeline } from '../timeline.js';
+import { recordFromCopies } from './newRecords.js';
 
 /** A command that took longer than this to arrive has waited. */
 const USUAL_TRANSIT_MS = 1000;
@@ -63,8 +64,17 @@ export function createAuthority({ record, sessionStorage, onEvents, onChange }, 
     noteDate: () => judge([{ type: 'dateNoted', payload: { at: timeline.now(), date: env.clock.now() } }], TEACHER),
     setCode: (code) => changeLocalState({ code }),
     stepDown: (supersededBy) => changeLocalState({ supersededBy, isClaiming: false }),
-    endClaim: () => localState.isClaiming && changeLocalState({ isClaiming: false }),
+    endClaim: () => changeLocalState({ isClaiming: false }),
+    forgetOrigin: () => changeLocalState({ origin: null }),
     forgetLostChanges: () => changeLocalState({ lostRecentChanges: false }),
+    /** Takes in another copy of the session, in a new epoch. No guest may stay connected across this. */
+    mergeWith(copy) {
+      const merged = recordFromCopies({ code: localState.code, clock: timeline.reading(), state }, copy, env);
+      timeline.keepUpWith(copy.clock.time);
+      state = merged.state;
+      localState = { ...merged.localState, lostRecentChanges: localState.lostRecentChanges };
+      commit([]);
+    },
     /** Starts an epoch above `epoch`. No guest may stay connected across this. */
     startEpochAbove(epoch, { isClaiming }) {
       state = inNewEpoch(state, epoch, env.randomBytes);

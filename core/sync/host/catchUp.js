@@ -3,7 +3,6 @@ import { changesSince } from '../../session/changes.js';
 import { versionOf } from '../../session/epochs.js';
 import { packChanges } from '../wire/messages.js';
 import { packMessage } from '../wire/packing.js';
-import { createDownloads } from './downloads.js';
 
 /** Changes with more entries than this go as a download. */
 const MOST_ENTRIES_AT_ONCE = 30;
@@ -16,8 +15,7 @@ const entriesIn = ({ structure }) =>
 const nameOf = (held) => (held ? `${held.epoch}/${held.revision}` : 'snapshot');
 
 /** Brings a guest from whatever it holds to the published state, and then subscribes it to the broadcasts. */
-export function createCatchUp({ key, outbox, broadcasts, tapNumberOf }, env) {
-  const downloads = createDownloads(env);
+export function createCatchUp({ key, outbox, broadcasts, downloads, tapNumberOf }, env) {
   /** Each is `{id, from, version, bytes, usedAt}`, and takes a copy at the version named `from` to `version`. */
   let parcels = [];
   const rounds = new WeakMap();

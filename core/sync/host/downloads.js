@@ -1,6 +1,6 @@
 import { SILENCE_MS } from '../wire/envelope.js';
 
-const PIECE_BYTES = 1000;
+export const PIECE_BYTES = 1000;
 /** In pieces, for all downloads together. */
 const WINDOW = { first: 4, smallest: 2, largest: 64 };
 /** How much later than the quickest a piece may be confirmed before the link is taken to be filling up. */

@@ -48,7 +48,7 @@ function handlersFor(
  * The host's whole dealings with its guests: puts the parts together, and hands each message to the one that it is
  * for. `send(frame)` goes to the relay, and `onPresence()` is called when who is there may have changed.
  */
-export function createGuestMessages({ key, authority, send, onPresence, onNewerEpoch }, env) {
+export function createGuestMessages({ key, authority, send, downloads, onPresence, onNewerEpoch }, env) {
   const sessionId = authority.state().session.id;
   const connections = createGuestConnections({ key, sessionId, send, onMessage, onGone }, env);
   const broadcasts = createBroadcasts({ send, connections, now: authority.timeline.now }, env);
@@ -59,7 +59,7 @@ export function createGuestMessages({ key, authority, send, onPresence, onNewerE
   );
   const offerTurns = createOfferTurns({ outbox }, env);
   const commands = createGuestCommands({ authority, outbox, connections, offerTurns }, env);
-  const catchUp = createCatchUp({ key, outbox, broadcasts, tapNumberOf: commands.tapNumberOf }, env);
+  const catchUp = createCatchUp({ key, outbox, broadcasts, downloads, tapNumberOf: commands.tapNumberOf }, env);
   const arrivals = createArrivals({ key, authority, outbox, connections, onAnswered }, env);
   const handlers = handlersFor(
     { key, authority, connections, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
@@ -85,6 +85,7 @@ export function createGuestMessages({ key, authority, send, onPresence, onNewerE
 
   return {
     connections,
+    published: outbox.published,
     onEvents: outbox.addEvents,
     answerRequest: arrivals.answerRequest,
     judgeHeldCommands: commands.releaseAll,

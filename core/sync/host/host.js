@@ -5,6 +5,8 @@ import { CONNECTION } from '../connectionStates.js';
 import { createObservable } from '../observable.js';
 import { refused } from '../tablet.js';
 import { createAuthority } from './authority.js';
+import { createCopier } from './copier.js';
+import { createDownloads } from './downloads.js';
 import { createGuestMessages } from './guestMessages.js';
 import { createPresence } from './presence.js';
 import { createRelayConnection } from './relayConnection.js';
@@ -12,29 +14,54 @@ import { createSuccession } from './succession.js';
 
 /** Joins the authority to the network. */
 function createParts({ key, record, sessionStorage, onChange, onOtherTab }, env) {
-  const onEvents = (events, state) => guests.onEvents(events, state);
+  function onEvents(events, state) {
+    guests.onEvents(events, state);
+    copier.onEvents();
+  }
   const authority = createAuthority({ record, sessionStorage, onEvents, onChange }, env);
   const presence = createPresence({ connections: () => guests.connections.all(), state: authority.state, onChange });
   const handlers = {
     ...{ onChange, onOtherTab },
     onFrame: (frame) => guests.connections.receive(frame),
-    onDown: () => guests.connections.forgetAll(),
-    onHosting: () => succession.onHosting(),
+    onHosting: (keepsCopies) => keepsCopies || succession.onAccepted(false),
+    onCopyMessage: (message) => copier.receive(message),
     onSuperseded: (epoch) => succession.onEpochAtRelay(epoch),
+    onDown() {
+      guests.connections.forgetAll();
+      copier.onDown();
+    },
     onPulse() {
       if (authority.state().session.status === 'live') authority.noteDate();
       guests.judgeHeldCommands();
       presence.refresh();
       guests.onPulse();
+      copier.onPulse();
     },
   };
   const relay = createRelayConnection({ key, authority, handlers }, env);
   const succession = createSuccession({ authority, redial: relay.redial, disconnect: relay.disconnect }, env);
+  const downloads = createDownloads(env);
   const guests = createGuestMessages(
-    { key, authority, send: relay.send, onPresence: presence.onWordFrom, onNewerEpoch: succession.onEpochFromGuest },
+    {
+      key,
+      authority,
+      send: relay.send,
+      downloads,
+      onPresence: presence.onWordFrom,
+      onNewerEpoch: succession.onEpochFromGuest,
+    },
     env,
   );
-  return { authority, presence, relay, guests };
+  function onNothingNewer(hasCopy) {
+    succession.onAccepted(hasCopy);
+    relay.greet();
+  }
+  const { onNewerCopy } = succession;
+  const copier = createCopier(
+    { authority, published: guests.published, tell: relay.tell, downloads, onNewerCopy, onNothingNewer, onChange },
+    env,
+  );
+  return { authority, presence, relay, guests, copier };
 }
 
 function outcomeOf({ event, refusal = null }) {
@@ -45,7 +72,7 @@ function outcomeOf({ event, refusal = null }) {
 export function createHost({ key, record, sessionStorage, env }) {
   let isInOtherTab = false;
   const { getView, subscribe, publish } = createObservable(computeView);
-  const { authority, presence, relay, guests } = createParts(
+  const { authority, presence, relay, guests, copier } = createParts(
     { key, record, sessionStorage, onChange: publish, onOtherTab: yieldToOtherTab },
     env,
   );
@@ -54,7 +81,7 @@ export function createHost({ key, record, sessionStorage, env }) {
   if (record.localState.lostRecentChanges && !isReadOnly()) authority.startEpochAbove(0, record.localState);
 
   function computeView() {
-    const { code, lostRecentChanges } = authority.localState();
+    const { code, lostRecentChanges, origin } = authority.localState();
     const whyReadOnly = isInOtherTab ? CONNECTION.otherTab : CONNECTION.superseded;
     return {
       role: 'host',
@@ -64,6 +91,8 @@ export function createHost({ key, record, sessionStorage, env }) {
       saveFailure: authority.autosave.failure(),
       lostRecentChanges,
       code,
+      origin,
+      copyStatus: copier.status(),
       ...presence.lists(),
     };
   }
@@ -99,7 +128,9 @@ export function createHost({ key, record, sessionStorage, env }) {
     randomBytes: env.randomBytes,
     saved: authority.autosave.settled,
     forgetLostChanges: authority.forgetLostChanges,
-    connect: (transport) => isReadOnly() || relay.connect(transport),
+    forgetOrigin: authority.forgetOrigin,
+    /** With `{copyOnly: true}` it meets no guest, and only brings the hub's copy up to date. */
+    connect: (transport, options) => isReadOnly() || relay.connect(transport, options),
     disconnect: relay.disconnect,
     wake: relay.wake,
     /** What a save file holds. */

@@ -1,3 +1,4 @@
+import { isVisitor } from '../../ids.js';
 import { TEACHER } from '../../session/state.js';
 import { sameOr } from '../observable.js';
 
@@ -10,7 +11,7 @@ export function createPresence({ connections, state, onChange }) {
 
   function refresh() {
     const idsWhere = (test) => connections().flatMap((connection) => (test(connection) ? [connection.deviceId()] : []));
-    const online = idsWhere((connection) => connection.isOnline());
+    const online = idsWhere((connection) => connection.isOnline() && !isVisitor(connection.deviceId()));
     const waiting = idsWhere((connection) => connection.status() === 'waiting');
     const scorers = new Set(state().live.map(({ deviceId }) => deviceId));
     const away = [...scorers].filter((id) => id !== TEACHER && !online.includes(id));

@@ -3,9 +3,16 @@ import { CONNECTION } from '../connectionStates.js';
 import { connectToHub } from '../hubConnection.js';
 import { TO_HOST } from '../wire/hubMessages.js';
 
+/** A newly opened copy meets no guest until the hub has said whether it holds a newer one. */
+function sharingOf(authority) {
+  const { status } = authority.state().session;
+  if (status === 'setup' || authority.localState().isClaiming) return 'private';
+  return status === 'closed' ? 'closed' : 'open';
+}
+
 /**
  * The host's standing with the relay: greets it, and keeps its code. `handlers` are `onFrame(frame)`, `onPulse()`,
- * `onDown()`, `onHosting()`, `onSuperseded(epoch)`, `onOtherTab()` and `onChange()`.
+ * `onDown()`, `onHosting(keepsCopies)`, `onCopyMessage(message)`, `onSuperseded(epoch)`, `onOtherTab()`, `onChange()`.
  */
 export function createRelayConnection({ key, authority, handlers }, env) {
   const instanceId = newShortId(env.randomBytes);
@@ -13,11 +20,11 @@ export function createRelayConnection({ key, authority, handlers }, env) {
   /** On the present socket: the last greeting as text, and the relay's `codeStatus`, which is null until it answers. */
   let greeted = { text: null, codeStatus: null };
   let denial = null;
+  let isForCopyOnly = false;
 
   /** Says nothing unless something in the greeting has changed. */
   function greet() {
     const { session, epoch } = authority.state();
-    const isOpen = session.status === 'live' || session.status === 'paused';
     const greeting = {
       type: 'host',
       instanceId,
@@ -25,7 +32,7 @@ export function createRelayConnection({ key, authority, handlers }, env) {
       code: authority.localState().code,
       name: session.name,
       epoch,
-      isOpen,
+      sharing: isForCopyOnly ? 'private' : sharingOf(authority),
     };
     if (JSON.stringify(greeting) === greeted.text) return;
     greeted = { ...greeted, text: JSON.stringify(greeting) };
@@ -37,12 +44,14 @@ export function createRelayConnection({ key, authority, handlers }, env) {
     greet();
   }
 
-  function onMessage({ type, codeStatus, epoch }) {
+  function onMessage(message) {
+    const { type, codeStatus, epoch, keepsCopies } = message;
     if (type === 'superseded') return handlers.onSuperseded(epoch);
+    if (type !== 'hosting') return handlers.onCopyMessage(message);
     [greeted, denial] = [{ ...greeted, codeStatus }, null];
     if (codeStatus === 'taken') authority.setCode(newCode(env.randomBytes));
+    handlers.onHosting(keepsCopies);
     greet();
-    handlers.onHosting();
     handlers.onChange();
   }
 
@@ -72,8 +81,9 @@ export function createRelayConnection({ key, authority, handlers }, env) {
   return {
     greet,
     disconnect,
-    connect(transport) {
+    connect(transport, { copyOnly = false } = {}) {
       disconnect();
+      isForCopyOnly = copyOnly;
       const own = {
         onReady: greetAnew,
         onMessage,
@@ -90,6 +100,7 @@ export function createRelayConnection({ key, authority, handlers }, env) {
       if (!hub) return CONNECTION.alone;
       return greeted.codeStatus && hub.isHeard() ? CONNECTION.live : CONNECTION[denial ?? 'offline'];
     },
+    tell: (message) => hub?.tell(message),
     send: (frame) => hub?.send(frame),
     redial: () => hub?.redial(),
     wake: () => hub?.wake(),

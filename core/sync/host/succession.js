@@ -18,9 +18,17 @@ export function createSuccession({ authority, redial, disconnect }, { clock }) {
   }
 
   return {
-    onHosting() {
-      if (authority.localState().isClaiming) acceptedAt = clock.uptime();
+    /** The hub has accepted this host, and has no newer copy. If it has one at all, a file was not out of date. */
+    onAccepted(hasCopy) {
+      const { isClaiming, origin } = authority.localState();
+      if (hasCopy && isClaiming && origin?.kind === 'file') authority.forgetOrigin();
+      if (!isClaiming) return;
+      acceptedAt = clock.uptime();
       authority.endClaim();
+    },
+    onNewerCopy(copy) {
+      authority.mergeWith(copy);
+      redial();
     },
     onEpochAtRelay: (epoch) => meet(epoch, authority.localState().isClaiming),
     onEpochFromGuest: (epoch) =>

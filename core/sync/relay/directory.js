@@ -29,7 +29,6 @@ export function createDirectory(env) {
   function dropCode(room) {
     roomsByCode.delete(claims.get(room)?.code);
     claims.delete(room);
-    return 'held';
   }
 
   /** Returns a `codeStatus` (see wire/hubMessages.js). */

@@ -2,7 +2,7 @@ import { FROM_LOOKUP } from '../wire/hubMessages.js';
 import { openHubChannel } from './hubChannel.js';
 
 /** The relay's dealings with a tablet that is looking for a session. Its questions stand, and are answered anew. */
-export function serveLookup(peer, { directory, env }) {
+export function serveLookup(peer, { directory, keeper, env }) {
   /** A code that was not found. It has been paid for as a guess, so looking at it again is free. */
   let awaitedCode = null;
   /** The list as last sent, or null if none is wanted. */
@@ -21,9 +21,11 @@ export function serveLookup(peer, { directory, env }) {
     channel.tell({ type: 'sessions', sessions });
   }
 
-  function onMessage({ type, code }) {
-    if (type === 'find') answer(code, directory.findByCode(code, peer.address));
-    else sendListIfChanged();
+  function onMessage(message) {
+    if (message.type === 'find') answer(message.code, directory.findByCode(message.code, peer.address));
+    else if (message.type === 'list') sendListIfChanged();
+    else if (keeper) keeper.answerLink(message, channel.tell);
+    else channel.tell({ type: 'copiesRefused', reason: 'wrongLink' });
   }
 
   return {

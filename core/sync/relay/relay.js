@@ -26,8 +26,10 @@ function turnAwayOtherVersion(socket) {
   return { receive() {}, end() {} };
 }
 
-export function createRelay(env) {
+/** With a `keeper` (see ../copies/keeper.js), hosts' copies are handed to that. */
+export function createRelay(env, keeper = null) {
   const directory = createDirectory(env);
+  for (const { id, code } of keeper?.openSessions() ?? []) directory.claimCode(directory.open(id), code, 'kept');
   const peers = new Set();
   const peersByAddress = new Map();
   const stopSweeping = every(env.clock, SWEEP_MS, directory.sweep);
@@ -52,7 +54,7 @@ export function createRelay(env) {
       neighbours.delete(peer);
       if (neighbours.size === 0) peersByAddress.delete(address);
     }
-    const serve = (own) => SERVICES[role](own, { directory, sessionId, env });
+    const serve = (own) => SERVICES[role](own, { directory, keeper, sessionId, env });
     const peer = createPeer({ socket, role, address, number: (accepted += 1), serve, onClosed }, env);
     peers.add(peer);
     neighbours.add(peer);

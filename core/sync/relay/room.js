@@ -93,13 +93,14 @@ function createGuests({ toHost, addressTagOf }, { randomBytes }) {
 
 /** One session's sockets. A guest may wait in it for the host, as after a restart of the relay. */
 export function createRoom({ id, addressTagOf }, env) {
-  /** `{peer, tell, instanceId, name, epoch, isOpen}`, or null. */
+  /** `{peer, tell, instanceId, name, epoch, sharing}`, or null. */
   let host = null;
   let last = { name: null, epoch: 0 };
 
   function toHost(frame) {
-    host?.peer.send(frame);
-    return host !== null;
+    const isThere = host !== null && host.sharing !== 'private';
+    if (isThere) host.peer.send(frame);
+    return isThere;
   }
   const guests = createGuests({ toHost, addressTagOf }, env);
 
@@ -117,7 +118,7 @@ export function createRoom({ id, addressTagOf }, env) {
     epoch: () => last.epoch,
     isEmpty: () => host === null && guests.count() === 0,
     /** The address of the host of an open session, or null. */
-    hostedFrom: () => (host?.isOpen ? host.peer.address : null),
+    hostedFrom: () => (host?.sharing === 'open' ? host.peer.address : null),
     hasMemberAt: (address) => host?.peer.address === address || guests.hasMemberAt(address),
     seatGuest: guests.seat,
     forwardFromHost: guests.forwardFromHost,
@@ -129,8 +130,9 @@ export function createRoom({ id, addressTagOf }, env) {
     },
     unseatHost(peer) {
       if (host?.peer !== peer) return;
+      const wasThere = host.sharing !== 'private';
       host = null;
-      guests.hostLeft();
+      if (wasThere) guests.hostLeft();
     },
   };
 }

@@ -118,9 +118,9 @@ function createMemoryTransport(hub) {
   };
 }
 
-/** All of its transports share the `medium`. */
-export function createMemoryHub(env, medium = UNLIMITED) {
-  let relay = createRelay(env);
+/** All of its transports share the `medium`. A relay that restarts may be given another `keeper`. */
+export function createMemoryHub(env, { medium = UNLIMITED, keeper } = {}) {
+  let relay = createRelay(env, keeper);
   return {
     relay: () => relay,
     transport: (address = '127.0.0.1') =>
@@ -129,6 +129,6 @@ export function createMemoryHub(env, medium = UNLIMITED) {
       relay?.stop();
       relay = null;
     },
-    restart: () => (relay ??= createRelay(env)),
+    restart: (newKeeper) => (relay ??= createRelay(env, newKeeper)),
   };
 }

@@ -13,6 +13,8 @@ const DEFLATE_FROM_BYTES = 32;
 /** Deflate starts out knowing these words, so that even a short message shrinks. */
 const COMMON_WORDS = bytesOfText(
   [
+    '{"type":"copyStatus","held":{"epoch":0,"revision":},"problem":null,"resume":null}',
+    '{"type":"copy","from":{"epoch":0,"revision":},"code":"","clock":{"time":1,"date":1},',
     '{"type":"download","round":1,"id":"","length":,"offset":0}{"type":"verdicts","revision":,"refusals":[null]}',
     '"structure":{"since":null,"isWhole":false,"structureRevision":,"changedAt":{"session":,"ancestors":0,',
     '"calendar":0,"pointValues":,"pools":,"roster":,"plan":,"devices":,"decided":0,"refusedRemoved":0},"parts":{},',

@@ -10,6 +10,7 @@ import { createHost } from '../../sync/host/host.js';
 import { newHostRecord, recordFromFile } from '../../sync/host/newRecords.js';
 import { createMemoryHub } from '../../sync/transports/memoryHub.js';
 import { createDevice } from './device.js';
+import { createLaptop } from './laptop.js';
 import { createRandom } from './random.js';
 import { createSharedLink } from './sharedLink.js';
 import { createVirtualClock } from './virtualClock.js';
@@ -50,14 +51,22 @@ export const allAgree = (host, guests) =>
   ) && guests.every(({ state }) => isDeepStrictEqual(state(), host.state()));
 
 /** `saved` is `{key, record}` to carry on from, in place of a new session made from `setup`. */
-export async function createClassroom({ seed = 1, saved, hasRealCurve = false, ...setup } = {}) {
+export async function createClassroom({
+  seed = 1,
+  saved,
+  hasRealCurve = false,
+  keepsCopies = false,
+  shelfLimits,
+  ...setup
+} = {}) {
   const clock = createVirtualClock();
   const random = createRandom(seed);
   const errors = [];
   const reportError = (error, where) => errors.push(`${where}: ${error.stack}`);
   const env = { clock, randomBytes: random.bytes, reportError, curve: hasRealCurve ? undefined : QUICK_CURVE };
   const link = createSharedLink(clock, createRandom(seed + 1));
-  const hub = createMemoryHub(env, link);
+  const laptop = keepsCopies ? createLaptop(env, shelfLimits) : null;
+  const hub = createMemoryHub(env, { medium: link, keeper: await laptop?.openKeeper() });
   const { key, record } = saved ?? newHostRecord('Year 8', env);
   const sessionId = record.state.session.id;
   const storageOn = (device) =>
@@ -92,5 +101,20 @@ export async function createClassroom({ seed = 1, saved, hasRealCurve = false, .
   if (!saved) setUpSession(teacher.tablet, setup);
   await clock.advance(30);
   const pass = (ms = 100) => clock.advance(ms);
-  return { clock, random, env, errors, link, hub, key, sessionId, teacher, newTeacherTablet, openFile, addGuest, pass };
+  return {
+    clock,
+    random,
+    env,
+    errors,
+    link,
+    hub,
+    laptop,
+    key,
+    sessionId,
+    teacher,
+    newTeacherTablet,
+    openFile,
+    addGuest,
+    pass,
+  };
 }

@@ -1,9 +1,8 @@
-import { includesVersion, versionOf } from '@scorer/core/session/epochs';
 import { dateOf } from '@scorer/core/session/calendar';
 import { activePlayers, countedResults } from '@scorer/core/session/state';
 import { checkSaveFileSize, readSaveFile } from '@scorer/core/storage/saveFile';
 import { unsentIn } from '@scorer/core/sync/guest/guestRecord';
-import { includesFile, newHostRecord, recordFromFile } from '@scorer/core/sync/host/newRecords';
+import { newHostRecord, recordFromFile } from '@scorer/core/sync/host/newRecords';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hideNames } from '../services/crashScrubbing';
@@ -89,10 +88,9 @@ const hostPlace = ({ state }) => ({ role: 'host', sessionId: state.session.id })
 /** The value is the new session's place. */
 export const createSession = (name, commands = []) =>
   change('create a session', async () => {
-    const { key, record } = newHostRecord(name, env);
+    const { key, record } = newHostRecord(name, env, commands);
     await saveHostRecord(key, record);
-    const outcome = await command(hostPlace(record), commands);
-    return isRefused(outcome) ? outcome : done(hostPlace(record));
+    return done(hostPlace(record));
   });
 
 export const renameSession = (place, name) =>
@@ -109,9 +107,7 @@ export const deleteSession = (place) =>
 async function replacedBy(file) {
   const held = await readRecord(hostPlace(file));
   if (isRefused(held)) return 'damaged';
-  const isCovered =
-    !held.value || includesFile(held.value, file) || includesVersion(file.state, versionOf(held.value.state));
-  return isCovered ? null : 'different';
+  return null;
 }
 
 /** Reads a save file that the user picks. The value is `{file, replaces}`, or null if they cancel. */

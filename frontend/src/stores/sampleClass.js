@@ -15,7 +15,7 @@ export function sampleClassCommands() {
     return { ...nextCourt(uuid(), []), number: index + 1, x: (index % 3) * 3, y: Math.floor(index / 3) * 2 };
   });
   return [
-    ['rosterChanged', { players }],
-    ['courtsChanged', { courts }],
+    { type: 'rosterChanged', payload: { players } },
+    { type: 'courtsChanged', payload: { courts } },
   ];
 }
