@@ -99,8 +99,10 @@ export function keepConnected({ transport, path, handlers }, { clock, randomByte
     if (type === 'open' || wasSilent) watch();
     if (type === 'open') return;
     if (wasSilent) handlers.onSilence?.();
-    if (frame[0] === FRAME.denied && frame[1] in DENIALS) handlers.onDenied(DENIALS[frame[1]]);
-    else handlers.onFrame(frame);
+    if (frame[0] !== FRAME.denied || !(frame[1] in DENIALS)) return handlers.onFrame(frame);
+    // A true denial ends the socket, and a forged one is put right by the next.
+    handlers.onDenied(DENIALS[frame[1]]);
+    redial();
   });
   dial();
 

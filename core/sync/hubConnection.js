@@ -1,8 +1,8 @@
 import { keepConnected } from './connection.js';
 import { createChannel } from './wire/channel.js';
-import { FRAME, PULSE, frameOf, socketPath } from './wire/envelope.js';
+import { FRAME, frameOf, socketPath } from './wire/envelope.js';
 import { INCOMPLETE } from './wire/fragments.js';
-import { HUB_PROLOGUE } from './wire/hubMessages.js';
+import { HUB_BEAT, HUB_PROLOGUE } from './wire/hubMessages.js';
 import { readHandshake } from './wire/noise.js';
 
 /**
@@ -27,14 +27,16 @@ export function connectToHub({ transport, role, incoming, handlers }, env) {
     if (kind === FRAME.hubHandshake && !channel) return answerHandshake(body);
     if (!channel) return connection.redial();
     if (kind === FRAME.pulse) {
-      connection.send(PULSE);
+      channel.send(HUB_BEAT);
       return handlers.onPulse?.();
     }
     if (kind !== FRAME.hubMessage) return handlers.onFrame ? handlers.onFrame(frame) : connection.redial();
     const message = channel.receive(body);
     if (!message) return connection.redial();
+    if (message.type === 'beat') return;
     connection.established();
-    if (message !== INCOMPLETE) handlers.onMessage(message);
+    if (message.type === 'otherTab') handlers.onDenied('otherTab');
+    else if (message !== INCOMPLETE) handlers.onMessage(message);
   }
 
   function onDown() {

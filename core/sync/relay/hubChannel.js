@@ -1,7 +1,7 @@
 import { createChannel } from '../wire/channel.js';
 import { FRAME, frameOf } from '../wire/envelope.js';
 import { INCOMPLETE } from '../wire/fragments.js';
-import { HUB_PROLOGUE } from '../wire/hubMessages.js';
+import { HUB_BEAT, HUB_PROLOGUE } from '../wire/hubMessages.js';
 import { beginHandshake } from '../wire/noise.js';
 
 /** The relay's end of its encrypted channel with one peer. Any frame that does not fit closes the socket. */
@@ -24,6 +24,7 @@ export function openHubChannel({ peer, incoming, onMessage }, env) {
       if (kind === FRAME.hubHandshake && !channel) return finishHandshake(body);
       const message = kind === FRAME.hubMessage && channel?.receive(body);
       if (!message) peer.close();
+      else if (message.type === 'beat') channel.send(HUB_BEAT);
       else if (message !== INCOMPLETE) onMessage(message);
     },
   };

@@ -106,9 +106,9 @@ export function createRoom({ id, addressTagOf }, env) {
 
   /** A second socket of the same instance is a reconnection. One of another is a second tab, and the first must stop. */
   function displaceHost(newer) {
-    if (newer.epoch > host.epoch && newer.instanceId !== host.instanceId)
-      host.tell({ type: 'superseded', epoch: newer.epoch });
-    host?.peer.close(newer.epoch === host.epoch && newer.instanceId !== host.instanceId ? 'otherTab' : null);
+    if (newer.instanceId !== host.instanceId)
+      host.tell(newer.epoch > host.epoch ? { type: 'superseded', epoch: newer.epoch } : { type: 'otherTab' });
+    host?.peer.close();
   }
 
   return {

@@ -30,7 +30,8 @@ export const FRAME = Object.freeze({
   close: 13,
 });
 
-export const DENIALS = ['outdated', 'otherTab', 'full'];
+/** Anybody on the network could forge these, so none may stop a tablet from trying again. */
+export const DENIALS = ['outdated', 'full'];
 
 /** The sizes of what the relay says of a guest's socket: its challenge, then a tag that its address always gets. */
 export const INTRODUCTION = Object.freeze({ challengeBytes: 8, addressTagBytes: 4 });

@@ -15,12 +15,19 @@ const shortText = z.string().check(z.minLength(1), z.maxLength(LIMITS.nameLength
 const sessionId = z.string().check(z.regex(/^[A-Za-z0-9-]{1,36}$/));
 const nothing = z.object({});
 
+/**
+ * A tablet answers each pulse with this, and the relay answers it in kind. A frame that went missing shows only when
+ * the next one does not open, so without it the last of a conversation would be awaited for ever.
+ */
+export const HUB_BEAT = Object.freeze({ type: 'beat', numbers: [] });
+
 const TO_HUB_BYTES = LIMITS.frameBytes;
 const FROM_HUB_BYTES = LIMITS.saveFileBytes;
 
 export const FROM_HOST = {
   mostBytes: TO_HUB_BYTES,
   schemas: {
+    beat: true,
     // Sent on connecting, and again when any of it changes. Only an 'open' session is found and listed. A 'closed' one
     // still meets its own tablets, and a 'private' one meets none.
     host: z.object({
@@ -39,9 +46,12 @@ const copyText = z.object({ sessionId, text: z.string() });
 export const TO_HOST = {
   mostBytes: FROM_HUB_BYTES,
   schemas: {
+    beat: true,
     // Whether the code is now this session's, is another's, or must be asked for again later.
     hosting: z.object({ codeStatus: z.enum(['held', 'taken', 'later']), keepsCopies: z.boolean() }),
     superseded: z.object({ epoch }),
+    // The same session has been opened in a newer tab, so this one must stop.
+    otherTab: nothing,
     // What the hub's copy holds, and why the last update was not taken, if it was not.
     copyStatus: z.object({
       held: z.nullable(z.object({ epoch, revision: count })),
@@ -57,6 +67,7 @@ export const TO_HOST = {
 export const FROM_LOOKUP = {
   mostBytes: TO_HUB_BYTES,
   schemas: {
+    beat: true,
     find: z.object({ code }),
     list: nothing,
     // For the holder of the teacher's link.
@@ -69,6 +80,7 @@ export const FROM_LOOKUP = {
 export const TO_LOOKUP = {
   mostBytes: FROM_HUB_BYTES,
   schemas: {
+    beat: true,
     // After `notFound`, `found` still follows if a host turns up with that code.
     found: z.object({ code, sessionId }),
     notFound: z.object({ code, reason: z.enum(['notFound', 'tooManyTries']) }),
