@@ -1,7 +1,7 @@
 const APP_SCHEME = 'classroomscorer';
 
-/** The link in the QR code: into a browser, or into the native app with the hub's address. */
-export const browserLink = (origin, code) => `${origin}/join/${code}`;
+/** The link in the QR code: into a browser, or into the native app with the hub's address. Neither sends the code. */
+export const browserLink = (origin, code) => `${origin}/join#${code}`;
 export const appLink = (origin, code) => `${APP_SCHEME}://join/${code}?hub=${encodeURIComponent(origin)}`;
 
 export const linking = {
@@ -12,6 +12,7 @@ export const linking = {
       Home: '',
       Join: 'join/:code?',
       Tutorial: 'tutorial',
+      Copies: 'teacher',
       Session: {
         path: 'session/:role(host|guest)/:sessionId',
         initialRouteName: 'Board',

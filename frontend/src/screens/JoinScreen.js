@@ -10,6 +10,7 @@ import { Header } from '../components/ui/Header';
 import { Pill } from '../components/ui/Pill';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Segments } from '../components/ui/Segments';
+import { useFragment } from '../hooks/useFragment';
 import { useJoining } from '../hooks/useJoining';
 import { useNearbySessions } from '../hooks/useNearbySessions';
 import { TO_HOME } from '../navigation/moves';
@@ -100,6 +101,7 @@ function JoinForm({ linkedCode = '', linkedHub = '' }) {
 }
 
 /** A link, or a second link while the screen is open, fills in a fresh form and joins at once. */
-export function JoinScreen({ route: { params: { code, hub } = {} } }) {
+export function JoinScreen({ route: { params: { code: codeInPath, hub } = {} } }) {
+  const code = useFragment() || codeInPath;
   return <JoinForm key={`${code} ${hub}`} linkedCode={code} linkedHub={typeof hub === 'string' ? hub : ''} />;
 }

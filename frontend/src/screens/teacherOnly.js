@@ -1,5 +1,6 @@
 // What only a teacher's tablet shows. Import it through navigation/teacherScreens.
 export { InviteDialog } from '../components/teacher/InviteDialog';
+export { CopiesScreen } from './CopiesScreen';
 export { ExportScreen } from './ExportScreen';
 export { ResultsScreen } from './ResultsScreen';
 export { SetupScreen } from './setup/SetupScreen';

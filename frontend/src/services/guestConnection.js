@@ -1,6 +1,6 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { watchHubs } from './discovery';
-import { HOME_HUB } from './platform';
+import { homeHub } from './homeHub';
 import { transportTo } from './transports';
 
 /** How long each hub gets to bring the host's answer. It grows, so that a slow link gets its turn in the end. */
@@ -29,7 +29,7 @@ function search(sessionId, onOrigins) {
  * only once the host has answered through it. A tablet that could not yet tell a false host stays where it was sent.
  */
 export function connectGuest(tablet, sessionId, getRoute, setOrigin) {
-  const knownOrigin = () => HOME_HUB ?? getRoute()?.origin ?? null;
+  const knownOrigin = () => homeHub() ?? getRoute()?.origin ?? null;
   let current = null;
   /** While the host is lost, `{stop, origins, timer, turnMs}`. */
   let hunt = null;
@@ -71,12 +71,13 @@ export function connectGuest(tablet, sessionId, getRoute, setOrigin) {
     const isFound = [CONNECTION.live, CONNECTION.catchingUp, CONNECTION.otherTab].includes(connection);
     const isLost = [CONNECTION.offline, CONNECTION.unreachable].includes(connection) && tablet.knowsItsHost();
     if (isFound) endHunt();
-    else if (isLost && !hunt && !HOME_HUB) beginHunt();
+    else if (isLost && !hunt && !homeHub()) beginHunt();
   }
 
   function reroute() {
     endHunt();
     dial(knownOrigin());
+    if (!current && tablet.knowsItsHost()) beginHunt();
   }
 
   const unsubscribe = tablet.subscribe(follow);

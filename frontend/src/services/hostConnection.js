@@ -1,65 +1,75 @@
-import { isReadOnly } from '@scorer/core/sync/connectionStates';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { isLoopback } from '@scorer/core/sync/origins';
+import { homeHub } from './homeHub';
 import { hubConfig } from './hubApi';
-import { HOME_HUB } from './platform';
 import { startTabletHub } from './tabletHub';
 import { transportTo } from './transports';
+import { visitHost, visitRivals } from './visits';
 
-/** Long enough for guests to hear that the session is closed. */
-const CLOSING_MS = 1500;
+/** The server that a session shares through, or null for the hub inside this tablet. */
+export const serverFor = (route) => homeHub() ?? route?.origin ?? null;
 
-function serverHub(origin) {
-  const host = origin.replace(/^https?:\/\/|:\d+$/g, '');
+const noOrigins = async () => [];
+
+function throughServer({ tablet, server }, copyOnly) {
+  const host = server.replace(/^https?:\/\/|:\d+$/g, '');
+  tablet.connect(transportTo(server), { copyOnly });
   return {
-    transport: transportTo(origin),
-    origins: async () => (isLoopback(host) ? ((await hubConfig(origin)).origins ?? []) : [origin]),
-    stop() {},
+    origins: async () => (isLoopback(host) ? ((await hubConfig(server)).origins ?? []) : [server]),
+    stop: tablet.disconnect,
   };
 }
 
-/** The server that a session shares through, or null for the hub inside this tablet. */
-export const serverFor = (route) => HOME_HUB ?? route?.origin ?? null;
+function throughOwnHub({ tablet, sessionId }) {
+  const hub = startTabletHub(sessionId);
+  const stopVisiting = visitRivals(tablet, sessionId, hub.origins);
+  tablet.connect(hub.transport);
+  return { origins: hub.origins, stop: () => [stopVisiting, tablet.disconnect, hub.stop].forEach((step) => step()) };
+}
 
-/** Shares a session from its start until it is closed. */
-export function connectHost(tablet, sessionId, getRoute) {
-  let hub = null;
-  let wanted = false;
-  let closing = null;
+/** The ways in which a teacher's tablet uses the network. Each starts one, and returns `{origins, stop}`. */
+const WAYS = {
+  none: () => ({ origins: noOrigins, stop() {} }),
+  server: (context) => throughServer(context, false),
+  copyOnly: (context) => throughServer(context, true),
+  ownHub: throughOwnHub,
+  handingIn: ({ tablet, server }) => ({ origins: noOrigins, stop: visitHost(tablet.toSaved(), server).stop }),
+};
 
-  function stopHub() {
-    clearTimeout(closing);
-    const stopping = hub;
-    hub = null;
-    if (stopping) tablet.disconnect();
-    stopping?.stop();
-  }
+function wayFor({ state, connection }, server, isShared) {
+  if (connection === CONNECTION.otherTab) return 'none';
+  if (connection === CONNECTION.superseded) return isShared ? 'handingIn' : 'none';
+  if (server) return isShared ? 'server' : 'copyOnly';
+  return isShared && state.session.status !== 'setup' ? 'ownHub' : 'none';
+}
 
-  function startHub() {
-    stopHub();
-    const server = serverFor(getRoute());
-    hub = server ? serverHub(server) : startTabletHub(sessionId);
-    tablet.connect(hub.transport);
-  }
+/**
+ * Keeps a teacher's session on the network. A server gets its copy from Setup on. Guests are met only while
+ * `isShared()`, which is asked again on `reroute`. A superseded copy hands its results in to the newer one.
+ */
+export function connectHost(tablet, sessionId, { getRoute, isShared }) {
+  let current = { way: 'none', server: null, ...WAYS.none() };
+  let isSwitching = false;
 
   function follow() {
-    const { state, connection, saveFailure } = tablet.getView();
-    const running = state.session.status === 'live' || state.session.status === 'paused';
-    const next = (running || (wanted && saveFailure !== null)) && !isReadOnly(connection);
-    if (next === wanted) return;
-    wanted = next;
-    if (wanted) startHub();
-    else closing = setTimeout(stopHub, CLOSING_MS);
+    const server = serverFor(getRoute());
+    const way = wayFor(tablet.getView(), server, isShared());
+    if (isSwitching || (way === current.way && server === current.server)) return;
+    isSwitching = true;
+    current.stop();
+    current = { way, server, ...WAYS[way]({ tablet, sessionId, server }) };
+    isSwitching = false;
   }
 
   const unsubscribe = tablet.subscribe(follow);
   follow();
   return {
     /** Where other tablets can reach the hub. */
-    origins: async () => (await hub?.origins()) ?? [],
-    reroute: () => wanted && startHub(),
+    origins: () => current.origins(),
+    reroute: follow,
     stop() {
       unsubscribe();
-      stopHub();
+      current.stop();
     },
   };
 }

@@ -1,18 +1,17 @@
 import { dateOf } from '@scorer/core/session/calendar';
 import { activePlayers, countedResults } from '@scorer/core/session/state';
-import { checkSaveFileSize, readSaveFile } from '@scorer/core/storage/saveFile';
 import { unsentIn } from '@scorer/core/sync/guest/guestRecord';
-import { newHostRecord, recordFromFile } from '@scorer/core/sync/host/newRecords';
+import { newHostRecord } from '@scorer/core/sync/host/newRecords';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hideNames } from '../services/crashScrubbing';
 import { env } from '../services/environment';
-import { pickFile } from '../services/files';
-import { eraseSaved, openTablet, readSaved, saveHostRecord, saveName, savedPlaces } from '../services/savedSessions';
+import { serverFor } from '../services/hostConnection';
+import { eraseSaved, readSaved, saveHostRecord, saveName, savedPlaces } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
-import { setRoute } from './memory.store';
+import { routeOf, setRoute } from './memory.store';
 import { done, isRefused, outcomeOf, refused } from './outcome';
-import { onRunningChange, runUntilSent, runningAt, whileStopped } from './running';
+import { allRunning, onRunningChange, runUntilSent, runningAt, whileDiscarded, whileRunning } from './running';
 
 /** The saved sessions, newest first, for Home. Null until they have been read. */
 export const useLibrary = create(() => ({ entries: null, problem: null }));
@@ -21,11 +20,11 @@ export const useLibrary = create(() => ({ entries: null, problem: null }));
 const readRecord = (place) =>
   attempt('read a session', 'This saved session cannot be read.', async () => done(await readSaved(place)));
 
-/** A list entry. `queuedResults` and `pending` are a guest's, as in its view. */
-function summaryOf(place, { state, queuedResults = 0, pending = 0 }) {
+/** A list entry. `queuedResults`, `pending` and `saveFailure` are as in a view. */
+function summaryOf(place, { state, queuedResults = 0, pending = 0, saveFailure = null }) {
   const { name, status, createdAt } = state.session;
   const counts = { players: activePlayers(state).length, results: countedResults(state).length };
-  return { place, name, status, createdAt: dateOf(state, createdAt), queuedResults, pending, ...counts };
+  return { place, name, status, createdAt: dateOf(state, createdAt), queuedResults, pending, saveFailure, ...counts };
 }
 
 async function readSummary(place) {
@@ -54,78 +53,68 @@ export const sendWhatIsQueued = () =>
     return done();
   });
 
+/** Brings the server's copy of each of the teacher's sessions up to date, one after another. */
+export async function copySessionsToServer() {
+  const { value: places } = await attempt('list sessions', STORAGE_FAILED, async () => done(await savedPlaces()));
+  for (const place of places ?? []) {
+    if (place.role !== 'host' || runningAt(place) || !hasServer(place)) continue;
+    const { value: session } = await attempt('copy a session', STORAGE_FAILED, async () =>
+      done(await runUntilSent(place)),
+    );
+    await session?.finished;
+  }
+}
+
+/** Whether a server keeps a copy of one of the teacher's sessions. */
+export const hasServer = (place) => serverFor(routeOf(saveName(place))) !== null;
+
+/** A guest that has joined while its storage was full is in memory only. */
+const unsavedPlaces = (saved) =>
+  allRunning()
+    .filter(({ name, tablet }) => tablet.getView().state && !saved.some((place) => saveName(place) === name))
+    .map(({ place }) => place);
+
 export async function refreshLibrary() {
-  const { value: places, message: problem } = await attempt('list sessions', STORAGE_FAILED, async () =>
+  const { value, message: problem } = await attempt('list sessions', STORAGE_FAILED, async () =>
     done(await savedPlaces()),
   );
-  const entries = await Promise.all((places ?? []).map(readSummary));
+  const saved = value ?? [];
+  const entries = await Promise.all([...saved, ...unsavedPlaces(saved)].map(readSummary));
   useLibrary.setState({ entries: entries.sort((a, b) => b.createdAt - a.createdAt), problem });
 }
 
 /** Changes what is saved, then the list. */
-async function change(where, work) {
+export async function changeLibrary(where, work) {
   const outcome = await attempt(where, STORAGE_FAILED, work);
   await refreshLibrary();
   return outcome;
 }
 
-/** Runs commands on a saved session, whether or not it is running, and answers with the first refusal, if any. */
-async function command(place, commands) {
-  async function perform({ tablet }) {
-    const outcomes = commands.map(([type, payload]) => outcomeOf(tablet.act(type, payload)));
-    if (!(await tablet.saved())) return refused(STORAGE_FAILED, 'failed');
-    return outcomes.find(isRefused) ?? done();
-  }
-  if (runningAt(place)) return perform(runningAt(place));
-  return whileStopped(place, async () => {
-    const opened = await openTablet(place);
-    return perform(opened).finally(opened.close);
-  });
-}
+export const hostPlace = ({ state }) => ({ role: 'host', sessionId: state.session.id });
 
-const hostPlace = ({ state }) => ({ role: 'host', sessionId: state.session.id });
-
-/** The value is the new session's place. */
+/** The value is the new session's place. It is saved whole, with all that `commands` put in it, or not at all. */
 export const createSession = (name, commands = []) =>
-  change('create a session', async () => {
+  changeLibrary('create a session', async () => {
     const { key, record } = newHostRecord(name, env, commands);
     await saveHostRecord(key, record);
     return done(hostPlace(record));
   });
 
 export const renameSession = (place, name) =>
-  change('rename a session', () => command(place, [['settingsChanged', { name }]]));
-
-export const deleteSession = (place) =>
-  change('delete a session', async () => {
-    setRoute(saveName(place), undefined);
-    await whileStopped(place, () => eraseSaved(place));
-    return done();
-  });
-
-/** What opening a file would replace on this tablet: null for nothing, 'damaged', or 'different' changes. */
-async function replacedBy(file) {
-  const held = await readRecord(hostPlace(file));
-  if (isRefused(held)) return 'damaged';
-  return null;
-}
-
-/** Reads a save file that the user picks. The value is `{file, replaces}`, or null if they cancel. */
-export const chooseSaveFile = () =>
-  attempt('read a save file', 'The file could not be read.', async () => {
-    const picked = await pickFile();
-    if (!picked) return done();
-    checkSaveFileSize(picked.size);
-    const file = readSaveFile(await picked.text());
-    return done({ file, replaces: await replacedBy(file) });
-  });
-
-/** The value is the session's place. A copy here that cannot be read is replaced like any other. */
-export const openSaveFile = (file) =>
-  change('open a save file', () =>
-    whileStopped(hostPlace(file), async () => {
-      const { value: held } = await readRecord(hostPlace(file));
-      await saveHostRecord(file.key, recordFromFile(file, held, env));
-      return done(hostPlace(file));
+  changeLibrary('rename a session', () =>
+    whileRunning(place, async (tablet) => {
+      const oldName = tablet.getView().state.session.name;
+      const outcome = outcomeOf(tablet.act('settingsChanged', { name }));
+      if (isRefused(outcome) || (await tablet.saved())) return outcome;
+      tablet.act('settingsChanged', { name: oldName });
+      return refused(STORAGE_FAILED, 'failed');
     }),
   );
+
+export const deleteSession = (place) =>
+  changeLibrary('delete a session', async () => {
+    if ((await readSummary(place)).queuedResults > 0) return refused('This tablet has results still to send.');
+    await whileDiscarded(place, () => eraseSaved(place));
+    setRoute(saveName(place), undefined);
+    return done();
+  });

@@ -99,6 +99,11 @@ export const currentState = () => currentView().state;
 /** How long ago a time on the session's timeline was. */
 export const timeSince = (time) => dateOf(currentState(), currentTablet().now()) - dateOf(currentState(), time);
 
+export function forgetOrigin() {
+  currentTablet().forgetOrigin();
+  return done();
+}
+
 export function forgetLostChanges() {
   currentTablet().forgetLostChanges();
   return done();

@@ -1,5 +1,6 @@
 // What a tablet says about its connection and its storage.
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { moment, plural } from './format';
 
 const notice = (tone, icon, title, detail) => ({ tone, icon, title, detail });
 
@@ -86,7 +87,37 @@ export const NOTICES = {
     'warning',
     'tablet',
     'This session now runs on another tablet',
-    'A save file was opened there, so this copy is read-only.',
+    'A save file or the server’s copy was opened there, so this copy is read-only.',
+  ),
+  copyFull: notice(
+    'warning',
+    'warning',
+    'The server has no room for its copy',
+    'Free some disk space on it, or delete old copies through the teacher’s link.',
+  ),
+  copyFailing: notice(
+    'warning',
+    'warning',
+    'The server cannot save its copy',
+    'Check its data folder. Until then, use Save to keep a file.',
+  ),
+  copyUnreadable: notice(
+    'warning',
+    'warning',
+    'The server cannot read its copy',
+    'It is left as it is. Update the server, or delete the copy through the teacher’s link.',
+  ),
+  fromFile: notice(
+    'warning',
+    'file',
+    'Opened from a file',
+    'No newer copy has been reached. Results that tablets bring back are listed for you to count.',
+  ),
+  merged: notice(
+    'info',
+    'file',
+    'Two copies of this session were brought together',
+    'Both had changes. Any results that only one held are listed for you to count.',
   ),
 };
 
@@ -109,9 +140,13 @@ export const JOIN_PROBLEMS = {
   outdated: NOTICES.outdated,
 };
 
-function hostNotices({ connection }) {
-  if (connection === CONNECTION.offline || connection === CONNECTION.full) return ['notSharing'];
-  return connection in NOTICES ? [connection] : [];
+const COPY_PROBLEMS = { full: 'copyFull', failing: 'copyFailing', unreadable: 'copyUnreadable' };
+const ORIGINS = { file: 'fromFile', merged: 'merged' };
+
+function hostNotices({ connection, state, copyStatus, origin }) {
+  const isCutOff = connection === CONNECTION.offline || connection === CONNECTION.full;
+  const aboutConnection = isCutOff ? state.session.status !== 'setup' && 'notSharing' : connection;
+  return [aboutConnection, COPY_PROBLEMS[copyStatus], ORIGINS[origin?.kind]].filter((key) => key in NOTICES);
 }
 
 function guestNotices({ connection, pending, resultIsLate, state }) {
@@ -132,3 +167,10 @@ export const noticesFor = (view) => [
   ...(view.lostRecentChanges ? ['lostRecentChanges'] : []),
   ...(view.role === 'host' ? hostNotices(view) : guestNotices(view)),
 ];
+
+/** One of NOTICES, with the figures that the view adds to it. */
+export function noticeIn({ origin, queuedResults }, key) {
+  if (key === 'fromFile') return { ...NOTICES.fromFile, title: `Opened from a file saved ${moment(origin.date)}` };
+  if (key !== 'queued' || queuedResults === 0) return NOTICES[key];
+  return { ...NOTICES.queued, detail: `${plural(queuedResults, 'result')} to send. ${NOTICES.queued.detail}` };
+}

@@ -1,5 +1,5 @@
 import { goToSession } from '../../navigation/moves';
-import { deleteSession, renameSession } from '../../stores/library.store';
+import { deleteSession, hasServer, renameSession } from '../../stores/library.store';
 import { day, dotted, plural } from '../../text/format';
 import { STATUS_TEXT } from '../../text/labels';
 import { Button } from '../ui/Button';
@@ -9,27 +9,39 @@ import { NameDialog } from '../ui/NameDialog';
 
 const TONES = { setup: 'info', live: 'success', paused: 'warning', closed: 'info' };
 
+function whatDeletingDoes({ place, problem, saveFailure }) {
+  if (place.role === 'guest') {
+    return problem
+      ? 'Any results in it that had not reached the teacher are lost. This cannot be undone.'
+      : 'This tablet forgets the session. Every finished result has reached the teacher.';
+  }
+  const erased = `Its players and results are erased from this tablet${saveFailure ? ', with its unsaved changes' : ''}.`;
+  return hasServer(place)
+    ? `${erased} Any copy on the server stays: open or delete that through the teacher’s link.`
+    : `${erased} This cannot be undone.`;
+}
+
 export function SessionRow({ entry, open }) {
   const { place, problem, status, queuedResults: queued, name = 'Unreadable session' } = entry;
   const own = place.role === 'host';
   const question = {
     title: `Delete ${name}?`,
-    message: own
-      ? 'Its players and results are erased from this tablet. This cannot be undone.'
-      : 'This tablet forgets the session. The teacher’s keeps all of it.',
+    message: whatDeletingDoes(entry),
     confirm: { label: 'Delete session', kind: 'danger', run: () => deleteSession(place) },
   };
   const counts = queued
     ? [`${plural(queued, 'result')} still to send`]
     : [plural(entry.players, 'player'), plural(entry.results, 'result')];
-  const detail = problem ?? dotted(own ? STATUS_TEXT[status] : 'Joined', ...counts, day(entry.createdAt));
+  const detail =
+    problem ??
+    dotted(entry.saveFailure && 'Not saved', own ? STATUS_TEXT[status] : 'Joined', ...counts, day(entry.createdAt));
   return (
     <ListCard
       testID="session-row"
       title={name}
       detail={detail}
       icon={problem ? 'warning' : own ? null : 'tablet'}
-      tone={problem ? 'danger' : queued ? 'warning' : TONES[status]}
+      tone={problem || entry.saveFailure ? 'danger' : queued ? 'warning' : TONES[status]}
       onPress={problem ? undefined : () => goToSession(place)}
     >
       {own && !problem && (

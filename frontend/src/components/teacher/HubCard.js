@@ -1,40 +1,17 @@
-import { parseOrigin } from '@scorer/core/sync/origins';
-import { useState } from 'react';
 import { useDialog } from '../../hooks/useDialog';
 import { HOME_HUB } from '../../stores/device';
-import { refused } from '../../stores/outcome';
 import { shareThrough, useServer } from '../../stores/teacher.actions';
+import { AddressDialog } from '../ui/AddressDialog';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
-import { Field } from '../ui/Field';
 import { Type } from '../ui/Type';
 
-function ServerDialog({ onClose }) {
-  const [text, setText] = useState('');
-  const run = () =>
-    parseOrigin(text) ? shareThrough(parseOrigin(text)) : refused('Enter an address such as 192.168.1.20:3000');
-  return (
-    <Dialog
-      title="Use a server"
-      message="Tablets with the app follow by themselves, or scan the QR code again."
-      confirm={{ label: 'Use this server', run }}
-      onClose={onClose}
-    >
-      {(submit) => (
-        <Field
-          label="Server address"
-          inputMode="url"
-          autoCapitalize="none"
-          autoFocus
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={submit}
-        />
-      )}
-    </Dialog>
-  );
-}
+const SERVER_QUESTION = {
+  title: 'Use a server',
+  message: 'Tablets with the app follow by themselves, or scan the QR code again.',
+  onUse: shareThrough,
+};
 
 const BACK_QUESTION = {
   title: 'Share from this tablet?',
@@ -52,7 +29,10 @@ export function HubCard() {
       <Type color="muted">
         {server ?? 'No laptop is needed. Tablets that use a browser instead of the app need a server.'}
       </Type>
-      <Button label={server ? 'Use another server' : 'Use a server'} onPress={() => open(ServerDialog)} />
+      <Button
+        label={server ? 'Use another server' : 'Use a server'}
+        onPress={() => open(AddressDialog, SERVER_QUESTION)}
+      />
       {server && <Button label="Share from this tablet" onPress={() => open(Dialog, BACK_QUESTION)} />}
       {dialog}
     </Card>

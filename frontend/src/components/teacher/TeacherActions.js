@@ -3,12 +3,13 @@ import { courtOf } from '@scorer/core/session/state';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
-import { saveToFile, setStatus } from '../../stores/teacher.actions';
+import { setStatus } from '../../stores/teacher.actions';
 import { matchLine } from '../../text/labels';
 import { Banner, Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Stack';
+import { SaveDialog } from './SaveDialog';
 
 function CloseDialog({ onClose }) {
   const state = useStateBetweenTaps();
@@ -45,13 +46,6 @@ function CloseDialog({ onClose }) {
   );
 }
 
-const SAVE_QUESTION = {
-  title: 'Save to a file',
-  message:
-    'Every change is already saved on this tablet. A file lets you carry on from another one. It holds the session’s key, so keep it from pupils.',
-  confirm: { label: 'Save file', run: saveToFile },
-};
-
 const STATUS_SWITCH = {
   live: ['Pause sharing', 'paused'],
   paused: ['Resume sharing', 'live'],
@@ -70,7 +64,7 @@ export function TeacherActions({ navigation }) {
       <Row wrap gap={0.6}>
         <Button grow label="Edit results" onPress={() => navigation.navigate('Results')} />
         <Button grow label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
-        <Button grow label="Save" onPress={() => open(Dialog, SAVE_QUESTION)} />
+        <Button grow label="Save" onPress={() => open(SaveDialog)} />
         <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
         <Button grow label="Setup" onPress={() => navigation.navigate('Setup')} />
         {status !== 'closed' && <Button grow label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}

@@ -4,6 +4,7 @@ import { activePlayers } from '@scorer/core/session/state';
 import { useEffect, useState } from 'react';
 import { ConnectionBanners } from '../../components/session/ConnectionBanners';
 import { SetupTabBar } from '../../components/setup/SetupTabBar';
+import { SaveDialog } from '../../components/teacher/SaveDialog';
 import { Banner, Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
@@ -11,6 +12,7 @@ import { Pill } from '../../components/ui/Pill';
 import { Screen } from '../../components/ui/Screen';
 import { Row } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/useAction';
+import { useDialog } from '../../hooks/useDialog';
 import { TO_HOME, toBoard } from '../../navigation/moves';
 import { STACK_PROPS } from '../../navigation/stackOptions';
 import { clearDrafts, draftsAreValid, useOptionDrafts } from '../../stores/options.store';
@@ -31,6 +33,7 @@ export function SetupScreen({ navigation }) {
   const optionsValid = useOptionDrafts(draftsAreValid);
   const [tried, setTried] = useState(false);
   const { run, problem } = useAction();
+  const [dialog, open] = useDialog();
   useEffect(() => clearDrafts, []);
 
   const { session } = state;
@@ -62,6 +65,7 @@ export function SetupScreen({ navigation }) {
       >
         <Row style={{ flexGrow: 1 }}>
           <Button grow kind="onNavy" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
+          {!started && <Button grow kind="onNavy" label="Save" onPress={() => open(SaveDialog)} />}
           {!started && <Button grow kind="primary" label="Start session" onPress={start} />}
         </Row>
       </Header>
@@ -74,6 +78,7 @@ export function SetupScreen({ navigation }) {
         <Tabs.Screen name="Courts" component={CourtsTab} />
         <Tabs.Screen name="Options" component={OptionsTab} />
       </Tabs.Navigator>
+      {dialog}
     </Screen>
   );
 }

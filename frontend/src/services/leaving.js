@@ -1,0 +1,2 @@
+/** Nothing can stop a native app from being closed. */
+export const askBeforeLeaving = () => {};
