@@ -10,7 +10,10 @@ import { expectSoon } from './support/testing.js';
 let folder, command;
 const npm = (cwd, ...args) => execFileSync('npm', [...args, '--silent'], { cwd, encoding: 'utf8' }).trim();
 const runCommand = (args, env) =>
-  spawnSync(command, args, { encoding: 'utf8', env: { ...process.env, HOST: '127.0.0.1', DATA_DIR: join(folder, 'data'), ...env } });
+  spawnSync(command, args, {
+    encoding: 'utf8',
+    env: { ...process.env, HOST: '127.0.0.1', DATA_DIR: join(folder, 'data'), ...env },
+  });
 
 beforeAll(() => {
   folder = mkdtempSync(join(tmpdir(), 'release-'));

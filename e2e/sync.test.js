@@ -5,6 +5,7 @@ import { createWebSocketTransport } from '../core/sync/transports/webSocket.js';
 import { TO_HOST } from '../core/sync/wire/hubMessages.js';
 import { realEnv } from '../core/tests/support/realTimeClass.js';
 import * as ui from './support/screens.js';
+import { fillStorage, freeStorage } from './support/storage.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
 const gym = useGym();
@@ -153,21 +154,11 @@ test('scenario 18: ten rejoins are one tablet, and an older tab says so and stop
 });
 
 test("scenario 21: the teacher's storage is full; they are told, and the result stays queued", async () => {
-  await teacher.evaluate(() => {
-    let filler = '';
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', filler + 'x'.repeat(size));
-        filler += 'x'.repeat(size);
-      } catch {
-        // Too large: try half.
-      }
-    }
-  });
+  await fillStorage(teacher);
   await ui.playMatch(one, 1, 'Eve', 'Ben');
   await expectShown(text(teacher, 'This tablet cannot save'));
   await expectShown(text(one, 'Offline – result queued'));
-  await teacher.evaluate(() => localStorage.removeItem('filler'));
+  await freeStorage(teacher);
   await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–1 Ben Baird −13']);
   await expectGone(text(teacher, 'This tablet cannot save'));
 });

@@ -49,7 +49,7 @@ test('create, start, be joined, score and submit, with no server', async () => {
   await expectSoon(() => results(guest).map((line) => line.split(' ')[1]), ['12-9', '3-1']);
 });
 
-test('the hub runs through a pause, stops on close, and is back after a restart of the app', async () => {
+test('the hub runs through a pause and a close, and is back after a restart of the app', async () => {
   const code = await app.startSampleClass();
   await press('Pause sharing');
   expect((await otherGuest(await ownOrigin(), code)).state().session.status).toBe('paused');
@@ -58,9 +58,10 @@ test('the hub runs through a pause, stops on close, and is back after a restart 
   await ownOrigin();
   await press('Close');
   await press('Close session');
-  await expectSoon(announced, []);
   await press('Reopen');
   await expectText('Sharing');
+  await app.quit();
+  await expectSoon(announced, []);
 });
 
 test('a session moves to a server and back, with a queued result kept', async () => {

@@ -1,3 +1,4 @@
+import { PING_PATH } from '@scorer/core/sync/wire/envelope';
 import helmet from 'helmet';
 
 /** Tablets reach the hub over plain HTTP on the local network, so nothing here may demand HTTPS. */
@@ -11,8 +12,15 @@ export const securityHeaders = ({ sentryDsn }) =>
         upgradeInsecureRequests: null,
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        // Older Safari does not count a WebSocket to the page's own host as 'self'.
-        connectSrc: ["'self'", 'ws:', 'wss:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+        // Older Safari does not count a WebSocket to the page's own host as 'self'. A page may follow its server
+        // to a new address.
+        connectSrc: [
+          "'self'",
+          'ws:',
+          'wss:',
+          `http://*:*${PING_PATH}`,
+          ...(sentryDsn ? [new URL(sentryDsn).origin] : []),
+        ],
       },
     },
   });

@@ -7,13 +7,14 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { TutorialScreen } from '../screens/TutorialScreen';
 import { onWake } from '../stores/device';
-import { sendWhatIsQueued } from '../stores/library.store';
+import { copySessionsToServer, sendWhatIsQueued } from '../stores/library.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
 import { linking } from './links';
 import { navigationRef } from './moves';
 import { SessionNavigator } from './SessionNavigator';
 import { STACK_PROPS } from './stackOptions';
+import { CopiesScreen } from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
 const HAS_ADDRESS_BAR = Platform.OS === 'web';
@@ -32,6 +33,7 @@ export function AppNavigator() {
   // A tab that was seeing to a queue may have been closed meanwhile.
   useEffect(() => {
     sendWhatIsQueued();
+    copySessionsToServer();
     return onWake(sendWhatIsQueued);
   }, []);
   const initialState = useLoaded(lastScreen, 'last screen');
@@ -51,6 +53,7 @@ export function AppNavigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="Copies" component={CopiesScreen} />
         <Stack.Screen name="Session" component={SessionNavigator} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>

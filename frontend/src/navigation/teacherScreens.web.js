@@ -30,6 +30,7 @@ const onDemand = (name) =>
     );
   };
 
+export const CopiesScreen = onDemand('CopiesScreen');
 export const ExportScreen = onDemand('ExportScreen');
 export const InviteDialog = onDemand('InviteDialog');
 export const ResultsScreen = onDemand('ResultsScreen');

@@ -10,10 +10,13 @@ import { Header, StatTile } from '../ui/Header';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 
-function statusPill({ role, connection, state }) {
+function statusPill({ role, connection, state, saveFailure }) {
   const { status } = state.session;
   if (status !== 'live') return { label: STATUS_TEXT[status], tone: 'warning' };
-  if (connection === CONNECTION.live) return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
+  // Nothing leaves a teacher's tablet before it is saved.
+  const isCutOff = role === 'host' && saveFailure !== null;
+  if (connection === CONNECTION.live && !isCutOff)
+    return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
   return { label: role === 'host' ? 'Not sharing' : 'Not live', tone: 'warning' };
 }
 
@@ -22,7 +25,7 @@ function TeacherTiles({ navigation }) {
   const [dialog, open] = useDialog();
   const { code, online, known } = useView((view) => ({
     code: view.code,
-    online: view.online.length,
+    online: view.saveFailure ? 0 : view.online.length,
     known: view.state.devices.filter(({ removed }) => !removed).length,
   }));
   return (

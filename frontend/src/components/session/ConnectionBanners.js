@@ -1,8 +1,10 @@
-import { CONNECTION } from '@scorer/core/sync/connectionStates';
-import { forgetLostChanges, useView } from '../../stores/session.store';
+import { HOME_HUB } from '../../stores/device';
+import { followServerTo } from '../../stores/server.actions';
+import { forgetLostChanges, forgetOrigin, useView } from '../../stores/session.store';
 import { reclaimSession } from '../../stores/teacher.actions';
-import { NOTICES, noticesFor } from '../../text/connection';
+import { noticeIn, noticesFor } from '../../text/connection';
 import { useDialog } from '../../hooks/useDialog';
+import { AddressDialog } from '../ui/AddressDialog';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -22,12 +24,46 @@ function Reclaim() {
   );
 }
 
-/** The banners about connection and storage. Only the first carries its explanation, to leave room for the rest. */
+const MOVED_QUESTION = {
+  title: 'Has the server’s address changed?',
+  message: 'Enter the address that it shows now. What this tablet holds is sent there. Do not reload before then.',
+  onUse: followServerTo,
+};
+
+/** A browser keeps what it has saved under the old address, so only this page can send it. */
+function NewAddress() {
+  const [dialog, open] = useDialog();
+  const holdsAnything = useView(({ role, pending }) => role === 'host' || pending > 0);
+  return (
+    <>
+      {HOME_HUB && holdsAnything && <Button label="New address" onPress={() => open(AddressDialog, MOVED_QUESTION)} />}
+      {dialog}
+    </>
+  );
+}
+
+/** The button, if any, of each notice. */
+const BUTTONS = {
+  superseded: <Reclaim />,
+  lostRecentChanges: <Button label="OK" onPress={forgetLostChanges} />,
+  fromFile: <Button label="OK" onPress={forgetOrigin} />,
+  merged: <Button label="OK" onPress={forgetOrigin} />,
+  queued: <NewAddress />,
+  notSharing: <NewAddress />,
+};
+
+function Notice({ name, isExplained }) {
+  const { detail, ...notice } = useView((view) => noticeIn(view, name));
+  return (
+    <Banner {...notice} detail={isExplained && detail}>
+      {BUTTONS[name]}
+    </Banner>
+  );
+}
+
+/** The banners about connection and storage. To leave room, only the first and a queue's carry their explanation. */
 export function ConnectionBanners() {
   return useView(noticesFor).map((key, index) => (
-    <Banner key={key} {...NOTICES[key]} detail={index === 0 && NOTICES[key].detail}>
-      {key === CONNECTION.superseded && <Reclaim />}
-      {key === 'lostRecentChanges' && <Button label="OK" onPress={forgetLostChanges} />}
-    </Banner>
+    <Notice key={key} name={key} isExplained={index === 0 || key === 'queued'} />
   ));
 }

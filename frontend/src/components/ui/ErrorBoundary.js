@@ -28,7 +28,7 @@ export class ErrorBoundary extends Component {
         <EmptyState
           icon="warning"
           title="This screen ran into a problem"
-          detail="Scores and results are saved as you go, so they are safe."
+          detail="No score or result is affected. Try again, with no need to reload."
         >
           <Button label="Try again" onPress={() => this.setState({ failed: false })} />
           <Button kind="primary" label="Back to Home" onPress={onLeave} />
