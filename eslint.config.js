@@ -91,6 +91,11 @@ export default [
   appLayer(['stores'], APP_VIEWS),
   appLayer(['services'], [...APP_VIEWS, 'stores']),
   appLayer(['reports', 'styles', 'text'], [...APP_VIEWS, 'stores', 'services']),
+  // Browsers that cannot parse the app must parse this.
+  {
+    files: ['frontend/public/*.js'],
+    languageOptions: { ecmaVersion: 5, sourceType: 'script', globals: globals.browser },
+  },
   // Everything else logs through reportError, which takes the names out.
   { files: ['frontend/src/services/errorReports.js'], languageOptions: { globals: readonly('console') } },
 

@@ -24,10 +24,17 @@
       #root {
         display: flex;
       }
+      .too-old {
+        max-width: 32em;
+        margin: auto;
+        padding: 24px;
+        font: 18px/1.4 sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>Classroom Scorer needs JavaScript.</noscript>
     <div id="root"></div>
+    <script src="/browser-check.js"></script>
   </body>
 </html>
