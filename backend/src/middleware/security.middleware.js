@@ -11,6 +11,8 @@ export const securityHeaders = ({ sentryDsn }) =>
         upgradeInsecureRequests: null,
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        // The silent video that keeps a screen awake.
+        mediaSrc: ['data:'],
         // Older Safari does not count a WebSocket to the page's own host as 'self'.
         connectSrc: ["'self'", 'ws:', 'wss:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
       },

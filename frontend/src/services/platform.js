@@ -21,3 +21,6 @@ export function onWake(callback) {
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+/** A native app has no tabs. */
+export const onOtherTabWrite = () => () => {};

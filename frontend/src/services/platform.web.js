@@ -1,4 +1,4 @@
-import { reportError } from './errorReports';
+export { keepAwake } from './screenAwake.web';
 
 export const HOME_HUB = process.env.EXPO_PUBLIC_HUB || window.location.origin;
 
@@ -12,17 +12,9 @@ export function onWake(callback) {
   };
 }
 
-/** Only HTTPS and localhost pages have a wake lock, and a hidden page loses it. */
-export function keepAwake() {
-  const report = (error) => reportError(error, 'keep awake');
-  let lock = null;
-  function acquire() {
-    if (!document.hidden) lock = navigator.wakeLock?.request('screen').catch(report);
-  }
-  const stopWatching = onWake(acquire);
-  acquire();
-  return () => {
-    stopWatching();
-    lock?.then((held) => held?.release()).catch(report);
-  };
+/** Calls back when another tab changes that key of the storage. Returns a function that stops it. */
+export function onOtherTabWrite(key, callback) {
+  const onStorage = (event) => event.key === key && callback();
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
 }
