@@ -2,33 +2,41 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
+import { HomeOrUnlock } from '../components/lock/LockButtons';
 import { useLoaded } from '../hooks/useLoaded';
 import { HomeScreen } from '../screens/HomeScreen';
 import { JoinScreen } from '../screens/JoinScreen';
+import { LockedScreen } from '../screens/LockedScreen';
 import { TutorialScreen } from '../screens/TutorialScreen';
 import { onWake } from '../stores/device';
 import { sendWhatIsQueued } from '../stores/library.store';
+import { loadLock, useIsLocked, watchLock } from '../stores/lock.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
 import { linking } from './links';
 import { navigationRef } from './moves';
 import { SessionNavigator } from './SessionNavigator';
-import { STACK_PROPS } from './stackOptions';
+import { stackProps } from './stackOptions';
+import { fetchTeacherCode } from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
+const STACK_PROPS = stackProps(HomeOrUnlock);
 const HAS_ADDRESS_BAR = Platform.OS === 'web';
 const TITLE = { formatter: () => 'Classroom Scorer' };
 
 const rememberScreen = (screen) => HAS_ADDRESS_BAR || useMemory.setState({ screen });
 
-/** Where a native app was when it last ran, unless a link opened it. */
+/** Where a native app was when it last ran, unless a link opened it. Nothing is drawn before the lock is known. */
 async function lastScreen() {
-  await memoryLoaded;
+  await Promise.all([memoryLoaded, loadLock()]);
   return HAS_ADDRESS_BAR || (await Linking.getInitialURL()) ? null : useMemory.getState().screen;
 }
 
 export function AppNavigator() {
   const { dark, colors } = useTheme();
+  const locked = useIsLocked();
+  useEffect(watchLock, []);
+  useEffect(() => void (locked && fetchTeacherCode()), [locked]);
   // A tab that was seeing to a queue may have been closed meanwhile.
   useEffect(() => {
     sendWhatIsQueued();
@@ -48,9 +56,13 @@ export function AppNavigator() {
       onStateChange={rememberScreen}
     >
       <Stack.Navigator {...STACK_PROPS}>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="Home" component={locked ? LockedScreen : HomeScreen} />
+        {!locked && (
+          <>
+            <Stack.Screen name="Join" component={JoinScreen} />
+            <Stack.Screen name="Tutorial" component={TutorialScreen} />
+          </>
+        )}
         <Stack.Screen name="Session" component={SessionNavigator} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,18 +1,23 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { SessionGate } from '../components/session/SessionGate';
+import { HomeOrUnlock } from '../components/lock/LockButtons';
+import { useTeacherControls } from '../hooks/useTeacherControls';
 import { BoardScreen } from '../screens/BoardScreen';
+import { LockedScreen } from '../screens/LockedScreen';
 import { NewMatchScreen } from '../screens/NewMatchScreen';
 import { ScoringScreen } from '../screens/ScoringScreen';
-import { useIsTeacher, useSessionPart } from '../stores/session.store';
-import { STACK_PROPS } from './stackOptions';
+import { useLock } from '../stores/lock.store';
+import { useSessionPart } from '../stores/session.store';
+import { stackProps } from './stackOptions';
 import { ExportScreen, ResultsScreen, SetupScreen, TabletsScreen, fetchTeacherCode } from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
+const STACK_PROPS = stackProps(HomeOrUnlock);
 
-/** Before the start there is only Setup, and a guest never has the teacher's screens. */
+/** Before the start there is only Setup, and neither a guest nor a locked tablet has the teacher's screens. */
 function Screens() {
-  const teacher = useIsTeacher();
+  const teacher = useTeacherControls();
   const started = useSessionPart(({ session }) => session.status !== 'setup');
   useEffect(() => void (teacher && fetchTeacherCode()), [teacher]);
   return (
@@ -37,6 +42,10 @@ function Screens() {
 }
 
 export function SessionNavigator({ route: { params } }) {
+  const shutOut = useLock(
+    ({ lock }) => lock !== null && (lock.place.role !== params.role || lock.place.sessionId !== params.sessionId),
+  );
+  if (shutOut) return <LockedScreen />;
   return (
     <SessionGate role={params.role} sessionId={params.sessionId}>
       <Screens />

@@ -30,8 +30,11 @@ const onDemand = (name) =>
     );
   };
 
+export const CourtControlDialog = onDemand('CourtControlDialog');
 export const ExportScreen = onDemand('ExportScreen');
+export const HandToPupilsDialog = onDemand('HandToPupilsDialog');
 export const InviteDialog = onDemand('InviteDialog');
 export const ResultsScreen = onDemand('ResultsScreen');
 export const SetupScreen = onDemand('SetupScreen');
 export const TabletsScreen = onDemand('TabletsScreen');
+export const UnlockDialog = onDemand('UnlockDialog');

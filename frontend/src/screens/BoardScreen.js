@@ -4,6 +4,8 @@ import { CourtPlanCard } from '../components/board/CourtPlanCard';
 import { GuestAlerts } from '../components/board/GuestAlerts';
 import { RankingCard } from '../components/board/RankingCard';
 import { ResultsFeed } from '../components/board/ResultsFeed';
+import { ForgottenPinBanner } from '../components/lock/ForgottenPinBanner';
+import { HandToPupilsButton, UnlockButton } from '../components/lock/LockButtons';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { TeacherActions } from '../components/teacher/TeacherActions';
 import { TeacherAlerts } from '../components/teacher/TeacherAlerts';
@@ -12,6 +14,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Row, Stack } from '../components/ui/Stack';
 import { goHome } from '../navigation/moves';
+import { useIsLocked } from '../stores/lock.store';
 import { mayStartMatch } from '../stores/match.actions';
 import { useIsTeacher, useSessionPart, useView } from '../stores/session.store';
 import { layout, useTheme } from '../styles/theme';
@@ -20,6 +23,7 @@ import { NOTICES } from '../text/connection';
 export function BoardScreen({ navigation }) {
   const { wide } = useTheme();
   const teacher = useIsTeacher();
+  const locked = useIsLocked();
   const canStart = useView(mayStartMatch);
   const removed = useView(({ connection }) => connection === CONNECTION.removed);
   const manyCourts = useSessionPart(({ plan }) => plan.length > 12);
@@ -35,9 +39,18 @@ export function BoardScreen({ navigation }) {
   }
 
   const alerts = teacher ? <TeacherAlerts navigation={navigation} /> : <GuestAlerts navigation={navigation} />;
-  const actions = teacher && <TeacherActions navigation={navigation} />;
+  const actions = teacher && !locked && <TeacherActions navigation={navigation} />;
   const newMatch = (
-    <Button kind="primary" label="New match" disabled={!canStart} onPress={() => navigation.navigate('NewMatch')} />
+    <Row gap={0.6}>
+      {locked ? <UnlockButton /> : teacher && canStart && <HandToPupilsButton />}
+      <Button
+        grow
+        kind="primary"
+        label="New match"
+        disabled={!canStart}
+        onPress={() => navigation.navigate('NewMatch')}
+      />
+    </Row>
   );
 
   if (!wide) {
@@ -51,6 +64,7 @@ export function BoardScreen({ navigation }) {
           <RankingCard />
           <ResultsFeed count={8} />
         </Scroller>
+        <ForgottenPinBanner />
         <ConnectionBanners />
         {newMatch}
       </Screen>
@@ -66,6 +80,7 @@ export function BoardScreen({ navigation }) {
           {actions}
         </Stack>
         <Stack grow>
+          <ForgottenPinBanner />
           <ConnectionBanners />
           {alerts}
           <RankingCard fill />

@@ -1,10 +1,11 @@
 import { saveName } from '../services/savedSessions';
+import { teacherOnly } from './lock.store';
 import { memoryLoaded, setRoute } from './memory.store';
 import { done } from './outcome';
 import { runningAt, whileStopped } from './running';
 
 /** Notes how to reach a session, whose place is the value. Without a code, the teacher is asked to let this tablet in. */
-export async function prepareToJoin({ origin, id: sessionId }, code) {
+export const prepareToJoin = teacherOnly(async ({ origin, id: sessionId }, code) => {
   const place = { role: 'guest', sessionId };
   await memoryLoaded;
   setRoute(saveName(place), { origin, code });
@@ -12,4 +13,4 @@ export async function prepareToJoin({ origin, id: sessionId }, code) {
   if (runningAt(place)?.tablet.getView().state) runningAt(place).link.reroute();
   else await whileStopped(place, () => {});
   return done(place);
-}
+});

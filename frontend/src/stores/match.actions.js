@@ -1,6 +1,7 @@
 import { isReadOnly } from '@scorer/core/sync/connectionStates';
 import { liveMatchOf } from '@scorer/core/session/state';
 import { addPoints, startMatch, submitMatch } from '@scorer/core/sync/tablet';
+import { LOCKED, isLocked } from './lock.store';
 import { setTrail, trailOf } from './memory.store';
 import { done, isRefused, outcomeOf, refusedAs } from './outcome';
 import { act, currentTablet } from './session.store';
@@ -36,9 +37,16 @@ export function submitResult(matchId) {
   return own ? outcomeOf(submitMatch(currentTablet(), own.match)) : refusedAs('matchEnded');
 }
 
-export const moveMatch = (matchId, courtId) => act('matchMoved', { matchId, courtId });
+/** The teacher's tablet may act on any match, but in pupils' hands only on its own. */
+function actOnMatch(type, payload) {
+  const view = currentTablet().getView();
+  const isAnothers = liveMatchOf(view.state, payload.matchId) && !ownMatch(view, payload.matchId);
+  return isLocked() && isAnothers ? LOCKED : act(type, payload);
+}
 
-export const abandonMatch = (matchId) => act('matchAbandoned', { matchId });
+export const moveMatch = (matchId, courtId) => actOnMatch('matchMoved', { matchId, courtId });
+
+export const abandonMatch = (matchId) => actOnMatch('matchAbandoned', { matchId });
 
 /** Starts a match that the host no longer has again, at its score. */
 export const restartMatch = (match, courtId) => act('matchStarted', { match: { ...match, courtId } });

@@ -3,7 +3,8 @@ import { OPTION_RANGES } from '@scorer/core/rules/options';
 import { create } from 'zustand';
 import { readNumber } from '../text/numbers';
 import { FIELDS_INVALID, done, isRefused } from './outcome';
-import { act, currentState } from './session.store';
+import { currentState } from './session.store';
+import { actAsTeacher } from './teacher.actions';
 
 const FIRST_CHALLENGER_CAP = 5;
 
@@ -28,7 +29,10 @@ const readDrafts = () =>
 export const draftsAreValid = () => readDrafts().every(([, { error }]) => !error);
 
 export function applyDrafts() {
-  const outcome = act('settingsChanged', Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])));
+  const outcome = actAsTeacher(
+    'settingsChanged',
+    Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])),
+  );
   if (!isRefused(outcome)) clearDrafts();
   return outcome;
 }
@@ -39,14 +43,14 @@ export function typeOption(name, text) {
   const { value, error } = readDraft(name, text, session);
   useOptionDrafts.setState({ [name]: text });
   if (error) return FIELDS_INVALID;
-  return session.status === 'setup' ? act('settingsChanged', { [name]: value }) : done();
+  return session.status === 'setup' ? actAsTeacher('settingsChanged', { [name]: value }) : done();
 }
 
-export const chooseMode = (mode) => act('settingsChanged', { mode });
+export const chooseMode = (mode) => actAsTeacher('settingsChanged', { mode });
 
 export function chooseFormat(format) {
   const matchCap = currentState().session.matchCap ?? (format === 'challenger' ? FIRST_CHALLENGER_CAP : null);
-  const outcome = act('settingsChanged', { format, matchCap });
+  const outcome = actAsTeacher('settingsChanged', { format, matchCap });
   if (!isRefused(outcome)) useOptionDrafts.setState({ matchCap: String(matchCap ?? '') });
   return outcome;
 }

@@ -7,7 +7,8 @@ import { pickFile } from '../services/files';
 import { attempt } from './attempt';
 import { fetchClassListReader } from './classListReader';
 import { done, refusedAs } from './outcome';
-import { act, currentState } from './session.store';
+import { currentState } from './session.store';
+import { actAsTeacher } from './teacher.actions';
 
 /** Reads a class list that the user picks. The value is its table, or null if they cancel. */
 export const chooseClassList = () =>
@@ -18,18 +19,19 @@ export const chooseClassList = () =>
     return done(await readClassList(file));
   });
 
-export const importClassList = (preview) => act('rosterChanged', importPayload(preview, currentState().pools, uuid));
+export const importClassList = (preview) =>
+  actAsTeacher('rosterChanged', importPayload(preview, currentState().pools, uuid));
 
 export const changePlayer = (id, fields) =>
-  act('rosterChanged', { players: [{ ...rosterEntry(playerOf(currentState(), id)), ...fields }] });
+  actAsTeacher('rosterChanged', { players: [{ ...rosterEntry(playerOf(currentState(), id)), ...fields }] });
 
 /** Adds a player, or replaces the one with that id. A name that is taken gets a number. */
 export function savePlayer({ id = uuid(), ...fields }) {
   const unique = createNamer(activePlayers(currentState()).filter((other) => other.id !== id));
-  return act('rosterChanged', { players: [unique({ id, ...fields, removed: false })] });
+  return actAsTeacher('rosterChanged', { players: [unique({ id, ...fields, removed: false })] });
 }
 
-const setPools = (pools) => act('rosterChanged', { pools, players: [] });
+const setPools = (pools) => actAsTeacher('rosterChanged', { pools, players: [] });
 
 export function addPool() {
   const { pools } = currentState();
@@ -42,12 +44,12 @@ export const renamePool = (id, name) =>
 export const removePool = (id) => setPools(currentState().pools.filter((pool) => pool.id !== id));
 
 export const removeCourt = (id) =>
-  act('courtsChanged', { courts: currentState().plan.filter((court) => court.id !== id) });
+  actAsTeacher('courtsChanged', { courts: currentState().plan.filter((court) => court.id !== id) });
 
 export function addCourt() {
   const { plan } = currentState();
   const court = nextCourt(uuid(), plan);
-  return court ? act('courtsChanged', { courts: [...plan, court] }) : refusedAs('courtsOverlap');
+  return court ? actAsTeacher('courtsChanged', { courts: [...plan, court] }) : refusedAs('courtsOverlap');
 }
 
 /** Moves or turns a court. It lands on the nearest free cell. */
@@ -55,7 +57,7 @@ export function placeCourt(id, fields) {
   const { plan } = currentState();
   const placed = snapped({ ...plan.find((court) => court.id === id), ...fields }, plan);
   return placed
-    ? act('courtsChanged', { courts: plan.map((court) => (court.id === id ? placed : court)) })
+    ? actAsTeacher('courtsChanged', { courts: plan.map((court) => (court.id === id ? placed : court)) })
     : refusedAs('courtsOverlap');
 }
 
@@ -64,5 +66,5 @@ export function renumberCourt(id, number) {
   const { plan } = currentState();
   const old = plan.find((court) => court.id === id).number;
   const numberOf = (court) => (court.id === id ? number : court.number === number ? old : court.number);
-  return act('courtsChanged', { courts: plan.map((court) => ({ ...court, number: numberOf(court) })) });
+  return actAsTeacher('courtsChanged', { courts: plan.map((court) => ({ ...court, number: numberOf(court) })) });
 }

@@ -3,36 +3,40 @@ import { deliverFile } from '../services/files';
 import { serverFor } from '../services/hostConnection';
 import { fileName } from '../text/format';
 import { attempt } from './attempt';
+import { teacherOnly } from './lock.store';
 import { setRoute, useMemory } from './memory.store';
 import { done } from './outcome';
 import { act, currentSession, currentTablet } from './session.store';
 
-export const setStatus = (status) => act('statusChanged', { status });
+/** Tries a command that pupils may not give. */
+export const actAsTeacher = teacherOnly(act);
+
+export const setStatus = (status) => actAsTeacher('statusChanged', { status });
 
 export const startSession = () => setStatus('live');
 
 /** Makes this read-only copy the one that runs the session. */
-export function reclaimSession() {
+export const reclaimSession = teacherOnly(() => {
   currentTablet().reclaim();
   return done();
-}
+});
 
-export function answerJoinRequest(deviceId, letIn) {
+export const answerJoinRequest = teacherOnly((deviceId, letIn) => {
   currentTablet().answerRequest(deviceId, letIn);
   return done();
-}
+});
 
-export const setTabletRemoved = (device, removed) => act('deviceChanged', { device: { ...device, removed } });
+export const setTabletRemoved = (device, removed) => actAsTeacher('deviceChanged', { device: { ...device, removed } });
 
-export const handOverMatch = (matchId, deviceId) => act('matchHandedOver', { matchId, deviceId });
+export const handOverMatch = (matchId, deviceId) => actAsTeacher('matchHandedOver', { matchId, deviceId });
 
-export const editResult = (matchId, scoreA, scoreB) => act('matchEdited', { matchId, scoreA, scoreB });
+export const editResult = (matchId, scoreA, scoreB) => actAsTeacher('matchEdited', { matchId, scoreA, scoreB });
 
-export const deleteResult = (matchId) => act('matchDeleted', { matchId });
+export const deleteResult = (matchId) => actAsTeacher('matchDeleted', { matchId });
 
 /** Counts or dismisses results that were listed for the teacher. */
 export const decideListedResults = (results, counted) =>
-  act('refusalsDecided', { submissionIds: results.map(({ submissionId }) => submissionId), counted });
+  actAsTeacher('refusalsDecided', { submissionIds: results.map(({ submissionId }) => submissionId), counted });
 
 /** The server that the session shares through, or null for the hub inside this tablet. */
 export const useServer = () => useMemory(({ routes }) => serverFor(routes[currentSession().name]));
@@ -41,18 +45,18 @@ export const useServer = () => useMemory(({ routes }) => serverFor(routes[curren
 export const sharedOrigins = () => currentSession().link.origins();
 
 /** Shares through this server from now on, or through this tablet if it is null. */
-export function shareThrough(origin) {
+export const shareThrough = teacherOnly((origin) => {
   const { name, link } = currentSession();
   setRoute(name, { origin });
   link.reroute();
   return done();
-}
+});
 
-export function saveToFile() {
+export const saveToFile = teacherOnly(() => {
   const saved = currentTablet().toSaved();
   const name = fileName(saved.state.session.name, 'scorer.json');
   return attempt('write a save file', 'The file could not be written.', async () => {
     await deliverFile(name, 'application/json', writeSaveFile(saved));
     return done();
   });
-}
+});

@@ -1,9 +1,11 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { countedResults } from '@scorer/core/session/state';
 import { useDialog } from '../../hooks/useDialog';
+import { useTeacherControls } from '../../hooks/useTeacherControls';
 import { TO_HOME } from '../../navigation/moves';
 import { InviteDialog } from '../../navigation/teacherScreens';
-import { useIsTeacher, useSessionPart, useView } from '../../stores/session.store';
+import { useIsLocked } from '../../stores/lock.store';
+import { useSessionPart, useView } from '../../stores/session.store';
 import { useTheme } from '../../styles/theme';
 import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
 import { Header, StatTile } from '../ui/Header';
@@ -47,7 +49,8 @@ function TeacherTiles({ navigation }) {
 
 export function BoardHeader({ navigation }) {
   const { phone } = useTheme();
-  const teacher = useIsTeacher();
+  const teacher = useTeacherControls();
+  const locked = useIsLocked();
   const session = useSessionPart((state) => state.session);
   const results = useSessionPart((state) => countedResults(state).length);
   const ownName = useView(({ state, deviceId }) => state.devices.find(({ id }) => id === deviceId)?.name);
@@ -61,10 +64,10 @@ export function BoardHeader({ navigation }) {
   );
   return (
     <Header
-      label={teacher ? 'Live Board' : `Live Board · ${ownName}`}
+      label={teacher ? 'Live Board' : `Live Board · ${locked ? 'Handed to pupils' : ownName}`}
       title={session.name}
       pills={pills}
-      back={TO_HOME}
+      back={locked ? null : TO_HOME}
     >
       {(teacher || !phone) && (
         <Row gap={0.7} wrap style={{ flexGrow: 1, flexShrink: 1 }}>

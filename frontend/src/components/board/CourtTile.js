@@ -3,6 +3,7 @@ import { fullName } from '@scorer/core/rules/names';
 import { matchOnCourt, playersOf } from '@scorer/core/session/state';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsLocked } from '../../stores/lock.store';
 import { mayStartMatch } from '../../stores/match.actions';
 import { useView } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
@@ -28,7 +29,7 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** Only what this tile draws, so that a tap on another court redraws nothing here. */
-function tileFacts(view, courtId) {
+function tileFacts(view, courtId, locked) {
   const { role, state, deviceId, away, connection } = view;
   const match = matchOnCourt(state, courtId);
   const { status } = state.session;
@@ -45,7 +46,7 @@ function tileFacts(view, courtId) {
     b,
     mine,
     warning,
-    tappable: mine || role === 'host',
+    tappable: mine || (role === 'host' && !locked),
   };
 }
 
@@ -81,8 +82,9 @@ const Side = memo(function Side({ player, score, leading, width, height }) {
 
 export const CourtTile = memo(function CourtTile({ courtId, number, width, height, onPress }) {
   const styles = useStyles();
+  const locked = useIsLocked();
   const { matchId, scoreA, scoreB, a, b, mine, warning, tappable, canStart } = useView((view) =>
-    tileFacts(view, courtId),
+    tileFacts(view, courtId, locked),
   );
   const note = warning ?? (mine ? 'yours' : null);
   const Tile = tappable || canStart ? Touchable : View;

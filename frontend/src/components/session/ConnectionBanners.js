@@ -1,4 +1,5 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { useIsLocked } from '../../stores/lock.store';
 import { forgetLostChanges, useView } from '../../stores/session.store';
 import { reclaimSession } from '../../stores/teacher.actions';
 import { NOTICES, noticesFor } from '../../text/connection';
@@ -24,10 +25,11 @@ function Reclaim() {
 
 /** The banners about connection and storage. Only the first carries its explanation, to leave room for the rest. */
 export function ConnectionBanners() {
+  const locked = useIsLocked();
   return useView(noticesFor).map((key, index) => (
     <Banner key={key} {...NOTICES[key]} detail={index === 0 && NOTICES[key].detail}>
-      {key === CONNECTION.superseded && <Reclaim />}
-      {key === 'lostRecentChanges' && <Button label="OK" onPress={forgetLostChanges} />}
+      {key === CONNECTION.superseded && !locked && <Reclaim />}
+      {key === 'lostRecentChanges' && !locked && <Button label="OK" onPress={forgetLostChanges} />}
     </Banner>
   ));
 }

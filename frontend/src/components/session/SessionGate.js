@@ -1,10 +1,10 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { useEffect } from 'react';
-import { goHome } from '../../navigation/moves';
 import { keepAwake } from '../../stores/device';
 import { hideSession, isAbout, showSession, useSessionStore } from '../../stores/session.store';
 import { NOTICES } from '../../text/connection';
 import { requestTag } from '../../text/labels';
+import { HomeOrUnlock } from '../lock/LockButtons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -55,7 +55,7 @@ export function SessionGate({ role, sessionId, children }) {
   return (
     <Screen narrow>
       <EmptyState {...(words ?? NOTICES[stage])} busy={BUSY_STAGES.includes(stage)}>
-        <Button label="Home" onPress={goHome} />
+        <HomeOrUnlock />
         {stage === CONNECTION.otherTab && (
           <Button kind="primary" label="Use it here" onPress={() => showSession({ role, sessionId })} />
         )}

@@ -1,4 +1,5 @@
 import { useAction } from '../../hooks/useAction';
+import { useIsLocked } from '../../stores/lock.store';
 import { useSessionPart, useView } from '../../stores/session.store';
 import { answerJoinRequest } from '../../stores/teacher.actions';
 import { plural } from '../../text/format';
@@ -8,9 +9,12 @@ import { Button } from '../ui/Button';
 
 export function JoinRequest({ deviceId, detail }) {
   const { run, problem } = useAction();
+  const locked = useIsLocked();
+  const title = `Tablet ${requestTag(deviceId)} asks to join`;
+  if (locked) return <Banner icon="tablet" title={title} detail="The teacher can answer after unlocking." />;
   const answer = (letIn) => run(() => answerJoinRequest(deviceId, letIn));
   return (
-    <Banner icon="tablet" title={`Tablet ${requestTag(deviceId)} asks to join`} detail={problem ?? detail}>
+    <Banner icon="tablet" title={title} detail={problem ?? detail}>
       <Button label="Decline" onPress={() => answer(false)} />
       <Button kind="primary" label="Let in" onPress={() => answer(true)} />
     </Banner>
@@ -19,6 +23,7 @@ export function JoinRequest({ deviceId, detail }) {
 
 /** What waits for the teacher: tablets at the door, and refused results. */
 export function TeacherAlerts({ navigation }) {
+  const locked = useIsLocked();
   const waiting = useView((view) => view.waiting);
   const refused = useSessionPart((state) => state.refused.length);
   return (
@@ -27,8 +32,8 @@ export function TeacherAlerts({ navigation }) {
         <JoinRequest deviceId={waiting[0]} detail={waiting.length > 1 && `${waiting.length - 1} more waiting`} />
       )}
       {refused > 0 && (
-        <Banner tone="warning" title={`${plural(refused, 'result')} to check`}>
-          <Button label="Review" onPress={() => navigation.navigate('Results')} />
+        <Banner tone="warning" title={`${plural(refused, 'result')} ${locked ? 'for the teacher ' : ''}to check`}>
+          {!locked && <Button label="Review" onPress={() => navigation.navigate('Results')} />}
         </Banner>
       )}
     </>

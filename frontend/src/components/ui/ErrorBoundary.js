@@ -6,7 +6,7 @@ import { Screen } from './Screen';
 
 /**
  * Catches a failure to draw, and reports it under the label `where`. It shows `fallback` if there is one, and
- * otherwise offers `onLeave` as the way back.
+ * otherwise offers the button `wayOut`.
  */
 export class ErrorBoundary extends Component {
   state = { failed: false };
@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    const { fallback, onLeave, children } = this.props;
+    const { fallback, wayOut, children } = this.props;
     if (!this.state.failed) return children;
     if (fallback !== undefined) return fallback;
     return (
@@ -31,7 +31,7 @@ export class ErrorBoundary extends Component {
           detail="Scores and results are saved as you go, so they are safe."
         >
           <Button label="Try again" onPress={() => this.setState({ failed: false })} />
-          <Button kind="primary" label="Back to Home" onPress={onLeave} />
+          {wayOut}
         </EmptyState>
       </Screen>
     );
