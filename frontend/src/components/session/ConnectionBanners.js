@@ -1,4 +1,5 @@
 import { HOME_HUB } from '../../stores/device';
+import { useIsLocked } from '../../stores/lock.store';
 import { followServerTo } from '../../stores/server.actions';
 import { forgetLostChanges, forgetOrigin, useView } from '../../stores/session.store';
 import { reclaimSession } from '../../stores/teacher.actions';
@@ -53,10 +54,11 @@ const BUTTONS = {
 };
 
 function Notice({ name, isExplained }) {
+  const locked = useIsLocked();
   const { detail, ...notice } = useView((view) => noticeIn(view, name));
   return (
     <Banner {...notice} detail={isExplained && detail}>
-      {BUTTONS[name]}
+      {!locked && BUTTONS[name]}
     </Banner>
   );
 }
