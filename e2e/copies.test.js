@@ -1,4 +1,5 @@
-import { fixtureJson } from '../core/tests/support/fixtures.js';
+import { sessionIdOf } from '../core/ids.js';
+import { fixtureBytes, fixtureJson } from '../core/tests/support/fixtures.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
@@ -6,7 +7,7 @@ const gym = useGym();
 const { byId, press, text } = ui;
 const EVE_BEATS_BEN = 'Eve Egan +13 3–1 Ben Baird −13';
 
-const linkPath = () => /Teacher's link: http:\/\/[^/]+(\S+)/.exec(gym.backend.output())?.[1];
+const linkPath = () => gym.backend.linkPath();
 const copies = (page) => ui.rowsOf(page, 'copy-row');
 const expectCopies = (page, ...rows) =>
   expectSoon(
@@ -80,7 +81,9 @@ test('sessions that are not open are copied too, a format 1 save and a rename in
   const stored = Object.entries(fixtureJson('saves/version-1.storage.json')).filter(
     ([key]) => !key.startsWith('guest/'),
   );
-  await teacher.evaluate((entries) => Object.assign(localStorage, entries), Object.fromEntries(stored));
+  const { key } = JSON.parse(fixtureBytes('saves/version-1.scorer.json')).content;
+  const entries = { ...Object.fromEntries(stored), [`key.${sessionIdOf(key)}`]: key };
+  await teacher.evaluate((all) => Object.assign(localStorage, all), entries);
   await teacher.reload();
   await expectCopies(page, 'Year 8 badminton');
   await press(teacher, 'Rename Year 8 badminton');

@@ -12,7 +12,7 @@ const videos = (page) =>
 
 const showAgain = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-test('on plain HTTP a video plays while a session is on screen, and again after the page was hidden', async () => {
+test('on plain HTTP a video plays while a class is shared, and again after the page was hidden', async () => {
   const page = await gym.visitor('/', TOUCH);
   expect(await page.evaluate(() => 'wakeLock' in navigator)).toBe(false);
   await ui.startSampleClass(page);
@@ -27,6 +27,9 @@ test('on plain HTTP a video plays while a session is on screen, and again after 
   await expectSoon(() => videos(page), [true]);
   await ui.button(page, 'Back to the Live Board').tap();
   await ui.button(page, 'Home').tap();
+  await ui.button(page, 'Delete Sample class').tap();
+  expect(await videos(page)).toEqual([true]);
+  await ui.press(page, 'Delete session');
   await expectSoon(() => videos(page), [false]);
 });
 
@@ -46,7 +49,7 @@ test('where there is a wake lock, one is held, and taken again once it is lost',
   await page.evaluate(() => window.locks[0].release());
   await showAgain(page);
   await expectSoon(held, [false, true]);
-  await ui.button(page, 'Home').tap();
+  for (const name of ['Home', 'Delete Sample class', 'Delete session']) await ui.press(page, name);
   await expectSoon(held, [false, false]);
   expect(await videos(page)).toEqual([]);
 });

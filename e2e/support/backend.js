@@ -45,5 +45,15 @@ export async function startBackend({
     child.kill(signal);
     return (await exited)[0];
   }
-  return { dataDir, port: ownPort, origin: `http://127.0.0.1:${ownPort}`, pid: child.pid, output: () => output, kill };
+  /** The teacher's link without its address, once it has been printed. */
+  const linkPath = () => /Teacher's link: http:\/\/[^/]+(\S+)/.exec(output)?.[1];
+  return {
+    dataDir,
+    linkPath,
+    port: ownPort,
+    origin: `http://127.0.0.1:${ownPort}`,
+    pid: child.pid,
+    output: () => output,
+    kill,
+  };
 }

@@ -82,6 +82,7 @@ async function throughTeacherScreens(teacher, stop) {
   await visit('results', () => press(teacher, 'Edit results'), 'Back to the Live Board');
   await visit('tablets', () => teacher.getByRole('button', { name: /^Tablets/ }).click(), 'Back to the Live Board');
   await visit('export', () => press(teacher, 'Export'), 'Back to the Live Board');
+  await visit('hand-to-pupils', () => press(teacher, 'Hand to pupils'), 'Cancel');
   await visit('close', () => press(teacher, 'Close'), 'Cancel');
 }
 
@@ -108,4 +109,7 @@ export async function takeTour(gym, contextOptions, stop) {
   await press(teacher, 'Home');
   await byId(teacher, 'session-row').waitFor();
   await stop('home', teacher);
+  await teacher.goto(gym.backend.linkPath());
+  await byId(teacher, 'copy-row').waitFor();
+  await stop('copies', teacher);
 }

@@ -2,6 +2,7 @@ import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { isLoopback } from '@scorer/core/sync/origins';
 import { homeHub } from './homeHub';
 import { hubConfig } from './hubApi';
+import { keepAwake } from './platform';
 import { startTabletHub } from './tabletHub';
 import { transportTo } from './transports';
 import { visitHost, visitRivals } from './visits';
@@ -14,9 +15,14 @@ const noOrigins = async () => [];
 function throughServer({ tablet, server }, copyOnly) {
   const host = server.replace(/^https?:\/\/|:\d+$/g, '');
   tablet.connect(transportTo(server), { copyOnly });
+  // A sleeping teacher's tablet stops the class, whichever screen it shows.
+  const letSleep = copyOnly ? null : keepAwake('sharing');
   return {
     origins: async () => (isLoopback(host) ? ((await hubConfig(server)).origins ?? []) : [server]),
-    stop: tablet.disconnect,
+    stop() {
+      letSleep?.();
+      tablet.disconnect();
+    },
   };
 }
 

@@ -9,6 +9,7 @@ import { env } from '../services/environment';
 import { serverFor } from '../services/hostConnection';
 import { eraseSaved, readSaved, saveHostRecord, saveName, savedPlaces } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
+import { teacherOnly } from './lock.store';
 import { routeOf, setRoute } from './memory.store';
 import { done, isRefused, outcomeOf, refused } from './outcome';
 import { allRunning, onRunningChange, runUntilSent, runningAt, whileDiscarded, whileRunning } from './running';
@@ -84,11 +85,11 @@ export async function refreshLibrary() {
 }
 
 /** Changes what is saved, then the list. */
-export async function changeLibrary(where, work) {
+export const changeLibrary = teacherOnly(async (where, work) => {
   const outcome = await attempt(where, STORAGE_FAILED, work);
   await refreshLibrary();
   return outcome;
-}
+});
 
 export const hostPlace = ({ state }) => ({ role: 'host', sessionId: state.session.id });
 
