@@ -115,6 +115,9 @@ test('tablets left on the old address say what they hold, and send it to the new
   await expectShown(text(guest, '1 result to send'));
   for (const page of [guest, teacher]) {
     await press(page, 'New address');
+    await ui.field(page, 'Server address').fill(`127.0.0.1:${page.wifi.port}`);
+    await press(page, 'Use this server');
+    await expectShown(text(page, 'No server answers at that address'));
     await ui.field(page, 'Server address').fill(`127.0.0.1:${gym.backend.port}`);
     await press(page, 'Use this server');
   }

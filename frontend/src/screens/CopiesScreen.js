@@ -49,7 +49,7 @@ function CopyRow({ copy, run, open }) {
       <Button
         kind="plain"
         iconOnly
-        icon="file"
+        icon="download"
         label={`Download ${copy.name}`}
         onPress={() => run(() => downloadCopy(copy))}
       />

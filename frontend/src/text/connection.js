@@ -168,9 +168,18 @@ export const noticesFor = (view) => [
   ...(view.role === 'host' ? hostNotices(view) : guestNotices(view)),
 ];
 
+/** Whether a guest has had results to send for longer than the Wi-Fi usually drops out. */
+export const isStranded = ({ connection, queuedResults }) => connection === CONNECTION.unreachable && queuedResults > 0;
+
+const STRANDED_ADVICE =
+  'Keep playing, and do not close the app. If this lasts, ask the teacher whether the address has changed.';
+
 /** One of NOTICES, with the figures that the view adds to it. */
-export function noticeIn({ origin, queuedResults }, key) {
-  if (key === 'fromFile') return { ...NOTICES.fromFile, title: `Opened from a file saved ${moment(origin.date)}` };
+export function noticeIn(view, key) {
+  const { origin, queuedResults } = view;
+  if (key === 'fromFile' && origin)
+    return { ...NOTICES.fromFile, title: `Opened from a file saved ${moment(origin.date)}` };
   if (key !== 'queued' || queuedResults === 0) return NOTICES[key];
-  return { ...NOTICES.queued, detail: `${plural(queuedResults, 'result')} to send. ${NOTICES.queued.detail}` };
+  const advice = isStranded(view) ? STRANDED_ADVICE : NOTICES.queued.detail;
+  return { ...NOTICES.queued, detail: `${plural(queuedResults, 'result')} to send. ${advice}` };
 }

@@ -3,7 +3,7 @@ import { useIsLocked } from '../../stores/lock.store';
 import { followServerTo } from '../../stores/server.actions';
 import { forgetLostChanges, forgetOrigin, useView } from '../../stores/session.store';
 import { reclaimSession } from '../../stores/teacher.actions';
-import { noticeIn, noticesFor } from '../../text/connection';
+import { isStranded, noticeIn, noticesFor } from '../../text/connection';
 import { useDialog } from '../../hooks/useDialog';
 import { AddressDialog } from '../ui/AddressDialog';
 import { Banner } from '../ui/Banner';
@@ -34,10 +34,10 @@ const MOVED_QUESTION = {
 /** A browser keeps what it has saved under the old address, so only this page can send it. */
 function NewAddress() {
   const [dialog, open] = useDialog();
-  const holdsAnything = useView(({ role, pending }) => role === 'host' || pending > 0);
+  const isWanted = useView((view) => view.role === 'host' || isStranded(view));
   return (
     <>
-      {HOME_HUB && holdsAnything && <Button label="New address" onPress={() => open(AddressDialog, MOVED_QUESTION)} />}
+      {HOME_HUB && isWanted && <Button label="New address" onPress={() => open(AddressDialog, MOVED_QUESTION)} />}
       {dialog}
     </>
   );

@@ -10,6 +10,7 @@ import remove from '@iconify-icons/mdi/trash-can-outline';
 import rotate from '@iconify-icons/mdi/rotate-right';
 import drag from '@iconify-icons/mdi/drag-vertical';
 import file from '@iconify-icons/mdi/file-upload-outline';
+import download from '@iconify-icons/mdi/download-outline';
 import join from '@iconify-icons/mdi/qrcode';
 import help from '@iconify-icons/mdi/school-outline';
 import tablet from '@iconify-icons/mdi/tablet';
@@ -30,7 +31,7 @@ import { useTheme } from '../../styles/theme';
 /** Material Design Icons by meaning. They are imported one by one: the font would double a guest's first load. */
 const ICONS = {
   ...{ add, back, home, players, pools, courts, options, edit, remove, rotate },
-  ...{ drag, file, join, help, tablet, offline, info, success },
+  ...{ drag, file, download, join, help, tablet, offline, info, success },
   ...{ warning, danger, ranking, results, image, document, paused },
 };
 
