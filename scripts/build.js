@@ -33,7 +33,8 @@ const bundleBackend = () =>
     platform: 'node',
     format: 'esm',
     external: ['bufferutil', 'utf-8-validate'],
-    // The bundled CommonJS libraries require Node's own modules.
+    // The bundled CommonJS libraries require Node's own modules, and one reads its file's name.
+    define: { __filename: 'import.meta.url' },
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
