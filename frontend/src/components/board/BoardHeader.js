@@ -1,19 +1,24 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { countedResults } from '@scorer/core/session/state';
 import { useDialog } from '../../hooks/useDialog';
+import { useTeacherControls } from '../../hooks/useTeacherControls';
 import { TO_HOME } from '../../navigation/moves';
 import { InviteDialog } from '../../navigation/teacherScreens';
-import { useIsTeacher, useSessionPart, useView } from '../../stores/session.store';
+import { useIsLocked } from '../../stores/lock.store';
+import { useSessionPart, useView } from '../../stores/session.store';
 import { useTheme } from '../../styles/theme';
 import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
 import { Header, StatTile } from '../ui/Header';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
 
-function statusPill({ role, connection, state }) {
+function statusPill({ role, connection, state, saveFailure }) {
   const { status } = state.session;
   if (status !== 'live') return { label: STATUS_TEXT[status], tone: 'warning' };
-  if (connection === CONNECTION.live) return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
+  // Nothing leaves a teacher's tablet before it is saved.
+  const isCutOff = role === 'host' && saveFailure !== null;
+  if (connection === CONNECTION.live && !isCutOff)
+    return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
   return { label: role === 'host' ? 'Not sharing' : 'Not live', tone: 'warning' };
 }
 
@@ -22,7 +27,7 @@ function TeacherTiles({ navigation }) {
   const [dialog, open] = useDialog();
   const { code, online, known } = useView((view) => ({
     code: view.code,
-    online: view.online.length,
+    online: view.saveFailure ? 0 : view.online.length,
     known: view.state.devices.filter(({ removed }) => !removed).length,
   }));
   return (
@@ -47,7 +52,8 @@ function TeacherTiles({ navigation }) {
 
 export function BoardHeader({ navigation }) {
   const { phone } = useTheme();
-  const teacher = useIsTeacher();
+  const teacher = useTeacherControls();
+  const locked = useIsLocked();
   const session = useSessionPart((state) => state.session);
   const results = useSessionPart((state) => countedResults(state).length);
   const ownName = useView(({ state, deviceId }) => state.devices.find(({ id }) => id === deviceId)?.name);
@@ -61,10 +67,10 @@ export function BoardHeader({ navigation }) {
   );
   return (
     <Header
-      label={teacher ? 'Live Board' : `Live Board · ${ownName}`}
+      label={teacher ? 'Live Board' : `Live Board · ${locked ? 'Handed to pupils' : ownName}`}
       title={session.name}
       pills={pills}
-      back={TO_HOME}
+      back={locked ? null : TO_HOME}
     >
       {(teacher || !phone) && (
         <Row gap={0.7} wrap style={{ flexGrow: 1, flexShrink: 1 }}>
