@@ -25,12 +25,16 @@ export async function startBackend({
 } = {}) {
   const child = spawn(process.execPath, [command], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), DATA_DIR: dataDir, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
   const exited = once(child, 'exit').finally(() => process.off('exit', killChild));
   let output = '';
+  child.stderr.on('data', (chunk) => {
+    output += chunk;
+    process.stderr.write(chunk);
+  });
   const listening = new Promise((resolve) => {
     child.stdout.on('data', (chunk) => {
       output += chunk;
