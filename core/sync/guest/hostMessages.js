@@ -59,7 +59,9 @@ export function createHostMessages({ sessionId, own, standing, link, onOtherTab 
     verdicts(message) {
       queue.noteVerdicts(message);
       // A removed tablet will never see the state that has the outcome.
-      if (replica.confirmed()) own.settle(standing.isRemoved() ? Infinity : undefined);
+      if (standing.isRemoved() && replica.confirmed()) own.settle(Infinity);
+      // Until it has caught up, its revision may be another host's, and says nothing about this one's verdicts.
+      else if (following.stage() === 'subscribed') own.settle();
     },
     tapsJudged({ tapNumber }) {
       // Until it has caught up it does not know why they were refused, and `caughtUp` will say the same.

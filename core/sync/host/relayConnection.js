@@ -3,11 +3,20 @@ import { CONNECTION } from '../connectionStates.js';
 import { connectToHub } from '../hubConnection.js';
 import { TO_HOST } from '../wire/hubMessages.js';
 
+/** A lost message shows only when the next one arrives, so the hub is never left silent for more pulses than this. */
+const MOST_QUIET_PULSES = 8;
+
 /** A newly opened copy meets no guest until the hub has said whether it holds a newer one. */
 function sharingOf(authority) {
   const { status } = authority.state().session;
   if (status === 'setup' || authority.localState().isClaiming) return 'private';
   return status === 'closed' ? 'closed' : 'open';
+}
+
+function greetingOf({ authority, instanceId, key, isForCopyOnly }) {
+  const { session, epoch } = authority.state();
+  const sharing = isForCopyOnly ? 'private' : sharingOf(authority);
+  return { type: 'host', instanceId, key, code: authority.localState().code, name: session.name, epoch, sharing };
 }
 
 /**
@@ -21,31 +30,24 @@ export function createRelayConnection({ key, authority, handlers }, env) {
   let greeted = { text: null, codeStatus: null };
   let denial = null;
   let isForCopyOnly = false;
+  let quietPulses = 0;
 
   /** Says nothing unless something in the greeting has changed. */
   function greet() {
-    const { session, epoch } = authority.state();
-    const greeting = {
-      type: 'host',
-      instanceId,
-      key,
-      code: authority.localState().code,
-      name: session.name,
-      epoch,
-      sharing: isForCopyOnly ? 'private' : sharingOf(authority),
-    };
+    const greeting = greetingOf({ authority, instanceId, key, isForCopyOnly });
     if (JSON.stringify(greeting) === greeted.text) return;
     greeted = { ...greeted, text: JSON.stringify(greeting) };
     hub?.tell(greeting);
   }
 
   function greetAnew() {
-    greeted = { ...greeted, text: null };
+    [greeted, quietPulses] = [{ ...greeted, text: null }, 0];
     greet();
   }
 
   function onMessage(message) {
     const { type, codeStatus, epoch, keepsCopies } = message;
+    quietPulses = 0;
     if (type === 'superseded') return handlers.onSuperseded(epoch);
     if (type !== 'hosting') return handlers.onCopyMessage(message);
     [greeted, denial] = [{ ...greeted, codeStatus }, null];
@@ -68,7 +70,8 @@ export function createRelayConnection({ key, authority, handlers }, env) {
   }
 
   function onPulse() {
-    if (greeted.codeStatus === 'later') greetAnew();
+    quietPulses += 1;
+    if (greeted.codeStatus === 'later' || quietPulses >= MOST_QUIET_PULSES) greetAnew();
     handlers.onPulse();
   }
 

@@ -51,3 +51,17 @@ test("an event that breaks a guest's reducer is reported, and the guest then cat
     ['following the host', 'catching up'].map((where) => expect.stringContaining(`${where}: TypeError`)),
   ]);
 });
+
+test('a host whose greeting to the relay is lost does not wait for ever', async () => {
+  const { teacher } = room;
+  let lost = 0;
+  teacher.transport.cut('reset');
+  teacher.transport.faults.tamper = (frame, way) => {
+    const isLost = lost === 0 && way === 'up' && frame[0] === FRAME.hubMessage;
+    if (isLost) lost += 1;
+    return isLost ? [] : [frame];
+  };
+  teacher.transport.restore();
+  await room.pass(20_000);
+  expect([lost, teacher.view().connection]).toEqual([1, 'live']);
+});
