@@ -19,6 +19,13 @@ export function inNewEpoch(state, above, randomBytes) {
   };
 }
 
+/** The state as a branch of its own, for when what it did after `version` was lost and the numbers used again. */
+export const partedAt = (state, version) => ({
+  ...state,
+  epoch: state.epoch + 1,
+  ancestors: [...state.ancestors, version].slice(-ANCESTORS_KEPT),
+});
+
 /** The last revision that `state` and a copy at `version` have in common, or null if that is not known. */
 export function commonRevision(state, version) {
   const shared = [versionOf(state), ...state.ancestors].find(({ epoch }) => epoch === version.epoch);

@@ -9,7 +9,7 @@ import { TO_LOOKUP } from '../wire/hubMessages.js';
 export function createCopiesClient({ transport, secret }, env) {
   let view = { isConnected: null, copies: null, refusal: null };
   const { getView, subscribe, publish } = createObservable(() => view);
-  /** For each request that awaits its answer, oldest first, the function that takes it. */
+  /** `{request, resolve}`, oldest first. Answers name no request, so only the first is on its way. */
   let waiting = [];
 
   function change(fields) {
@@ -20,16 +20,22 @@ export function createCopiesClient({ transport, secret }, env) {
   /** Resolves to the hub's answer, or to a refusal with the reason 'offline'. */
   function ask(type, sessionId) {
     if (!view.isConnected) return Promise.resolve({ type: 'copiesRefused', reason: 'offline' });
-    hub.tell({ type, secret, sessionId });
-    return new Promise((resolve) => waiting.push(resolve));
+    const request = { type, secret, sessionId };
+    if (waiting.length === 0) hub.tell(request);
+    return new Promise((resolve) => waiting.push({ request, resolve }));
   }
 
   const refresh = () => waiting.length === 0 && ask('listCopies');
 
   function onDown() {
-    for (const resolve of waiting) resolve({ type: 'copiesRefused', reason: 'offline' });
+    for (const { resolve } of waiting) resolve({ type: 'copiesRefused', reason: 'offline' });
     waiting = [];
     change({ isConnected: false });
+  }
+
+  function stop() {
+    hub.stop();
+    onDown();
   }
 
   const handlers = {
@@ -40,11 +46,12 @@ export function createCopiesClient({ transport, secret }, env) {
       refresh();
     },
     onMessage(message) {
-      waiting.shift()?.(message);
+      waiting.shift()?.resolve(message);
+      if (waiting.length > 0) hub.tell(waiting[0].request);
       if (message.type === 'copies') change({ copies: message.copies });
       if (message.reason === 'wrongLink') change({ refusal: message.reason });
     },
   };
   const hub = connectToHub({ transport, role: 'lookup', incoming: TO_LOOKUP, handlers }, env);
-  return { getView, subscribe, stop: hub.stop, get: (id) => ask('getCopy', id), delete: (id) => ask('deleteCopy', id) };
+  return { getView, subscribe, stop, get: (id) => ask('getCopy', id), delete: (id) => ask('deleteCopy', id) };
 }

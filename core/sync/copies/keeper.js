@@ -17,9 +17,10 @@ const MOST_UPLOAD_BYTES = 1_000_000;
 const UPLOAD_RATE = { burst: 20_000_000, perSecond: 100_000 };
 /** How long a copy stays in memory, with any upload that was cut short, after its host has gone. */
 const LINGER_MS = 30_000;
+const REREAD_MS = 10_000;
 
-export function createKeeper({ shelf, linkSecret }, env) {
-  const allowances = createAllowances(UPLOAD_RATE, env.clock);
+/** The copies that are in use. `borrow(sessionId)` returns `{upload, inTurn(work), giveBack()}`. */
+function createLoans(shelf, env) {
   /** By session, `{copy, upload, turn, users, timer}`. */
   const inUse = new Map();
 
@@ -39,31 +40,44 @@ export function createKeeper({ shelf, linkSecret }, env) {
       },
       giveBack() {
         entry.users -= 1;
-        allowances.sweep();
         if (entry.users === 0) entry.timer = env.clock.setTimeout(() => inUse.delete(sessionId), LINGER_MS);
       },
     };
   }
 
-  /** Serves one host's socket. Returns `{receive(message), close()}`. */
-  function attachHost({ key, sessionId, address, tell, closeSocket }) {
-    const { upload, inTurn, giveBack } = borrow(sessionId);
-    let isUploading = false;
-    let isBusy = false;
+  async function stop() {
+    for (const { timer } of inUse.values()) env.clock.clearTimeout(timer);
+    await Promise.all([...inUse.values()].map(({ turn }) => turn));
+  }
+  return { borrow, stop };
+}
 
-    /** A host asks for one thing at a time. */
-    function answer(work) {
-      if (isBusy) return closeSocket();
-      isBusy = true;
-      inTurn(async (copy) => {
-        const message = await work(copy);
-        isBusy = false;
-        tell(message);
-      });
-    }
-    const statusMessage = (status) => ({ type: 'copyStatus', ...status, resume: upload.resumePoint() });
+/** Serves one host's socket. Returns `{receive(message), close()}`. */
+function attachHost({ key, sessionId, address, tell, closeSocket }, { loans, allowances }, { clock }) {
+  const { upload, inTurn, giveBack } = loans.borrow(sessionId);
+  let isUploading = false;
+  let isBusy = false;
+  let isClosed = false;
+  let rereading = null;
 
-    function onPiece({ bytes: piece }) {
+  /** A host asks for one thing at a time. It asks nothing of an unreadable copy, and is told when that changes. */
+  function answer(work) {
+    if (isBusy) return closeSocket();
+    isBusy = true;
+    clock.clearTimeout(rereading);
+    inTurn(async (copy) => {
+      const message = await work(copy);
+      isBusy = false;
+      if (isClosed) return;
+      if (message.problem === 'unreadable') rereading = clock.setTimeout(() => answer(presentStatus), REREAD_MS);
+      tell(message);
+    });
+  }
+  const statusMessage = (status) => ({ type: 'copyStatus', ...status, resume: upload.resumePoint() });
+  const presentStatus = async (copy) => statusMessage(await copy.status());
+
+  const handlers = {
+    piece({ bytes: piece }) {
       if (!allowances.take(address, piece.length)) return closeSocket();
       if (isUploading) tell({ type: 'pieceReceived', numbers: [] });
       const bytes = isUploading ? upload.add(piece) : piece;
@@ -71,27 +85,36 @@ export function createKeeper({ shelf, linkSecret }, env) {
       isUploading = false;
       upload.discard();
       answer(async (copy) => statusMessage(await copy.update({ key, address, bytes })));
-    }
+    },
+    upload(message) {
+      if (message.length > MOST_UPLOAD_BYTES) return closeSocket();
+      isUploading = true;
+      upload.begin(message);
+    },
+    wantsCopy() {
+      if (!allowances.take(address, MOST_UPLOAD_BYTES)) return closeSocket();
+      answer(async (copy) => {
+        const text = await copy.text(key);
+        return text ? { type: 'copyText', sessionId, text } : presentStatus(copy);
+      });
+    },
+  };
 
-    const handlers = {
-      piece: onPiece,
-      upload(message) {
-        if (message.length > MOST_UPLOAD_BYTES) return closeSocket();
-        isUploading = true;
-        upload.begin(message);
-      },
-      wantsCopy() {
-        if (!allowances.take(address, MOST_UPLOAD_BYTES)) return closeSocket();
-        answer(async (copy) => {
-          const text = await copy.text(key);
-          return text ? { type: 'copyText', sessionId, text } : statusMessage(await copy.status());
-        });
-      },
-    };
-    answer(async (copy) => statusMessage(await copy.status()));
-    return { receive: (message) => handlers[message.type](message), close: giveBack };
+  function close() {
+    isClosed = true;
+    clock.clearTimeout(rereading);
+    allowances.sweep();
+    giveBack();
   }
 
+  answer(presentStatus);
+  return { receive: (message) => handlers[message.type](message), close };
+}
+
+export function createKeeper({ shelf, linkSecret }, env) {
+  const allowances = createAllowances(UPLOAD_RATE, env.clock);
+  const loans = createLoans(shelf, env);
+  const refusal = (reason) => ({ type: 'copiesRefused', reason });
   const listing = () => ({
     type: 'copies',
     copies: shelf
@@ -99,32 +122,32 @@ export function createKeeper({ shelf, linkSecret }, env) {
       .map(({ id, name, players, results, copiedAt }) => ({ id, name, players, results, copiedAt })),
   });
 
+  const LINK_ANSWERS = {
+    deleteCopy: async (copy) => ((await copy.erase()) ? listing() : refusal('unreadable')),
+    async getCopy(copy, { id: sessionId, key }) {
+      const text = key && (await copy.text(key));
+      return text ? { type: 'copyText', sessionId, text } : refusal('unreadable');
+    },
+  };
+
   /** Answers a request that came by the teacher's link. Comparing hashes gives away nothing by its timing. */
   function answerLink({ type, secret, sessionId }, tell) {
-    if (digest(secret) !== digest(linkSecret)) return tell({ type: 'copiesRefused', reason: 'wrongLink' });
+    if (digest(secret) !== digest(linkSecret)) return tell(refusal('wrongLink'));
     if (type === 'listCopies') return tell(listing());
     const summary = shelf.summaryOf(sessionId);
-    if (!summary) return tell({ type: 'copiesRefused', reason: 'gone' });
-    const { inTurn, giveBack } = borrow(sessionId);
-    inTurn(async (copy) => {
-      if (type === 'deleteCopy') await copy.erase();
-      const text = type === 'getCopy' && summary.key && (await copy.text(summary.key));
-      if (type === 'deleteCopy') tell(listing());
-      else tell(text ? { type: 'copyText', sessionId, text } : { type: 'copiesRefused', reason: 'unreadable' });
-    });
+    if (!summary) return tell(refusal('gone'));
+    const { inTurn, giveBack } = loans.borrow(sessionId);
+    inTurn(async (copy) => tell(await LINK_ANSWERS[type](copy, summary)));
     giveBack();
   }
 
   return {
-    attachHost,
+    attachHost: (host) => attachHost(host, { loans, allowances }, env),
     answerLink,
     epochOf: (sessionId) => shelf.summaryOf(sessionId)?.epoch ?? 0,
     /** `{id, code}` of the open sessions, latest first, so that a restarted relay knows their codes at once. */
     openSessions: () => shelf.summaries().filter(({ isOpen }) => isOpen),
     /** Resolves once nothing is being written. */
-    async stop() {
-      for (const { timer } of inUse.values()) env.clock.clearTimeout(timer);
-      await Promise.all([...inUse.values()].map(({ turn }) => turn));
-    },
+    stop: loans.stop,
   };
 }

@@ -23,7 +23,7 @@ const mostInflatedBytes = (bytes) => 64_000 + 30 * bytes.length;
  * teacher's record like any other, and no authority: it only ever takes what the host sends.
  */
 export function createKeptCopy({ sessionId, shelf }, { reportError }) {
-  const sessionStorage = shelf.storageOf(sessionId);
+  let sessionStorage = shelf.storageOf(sessionId);
   /** Undefined until it has been read, and null if there is none. */
   let record;
 
@@ -61,9 +61,16 @@ export function createKeptCopy({ sessionId, shelf }, { reportError }) {
       await guarded(() => null);
       return record ? writeSaveFile({ key, ...copyOf(record) }) : null;
     },
+    /** Resolves to whether that worked. Either way, what was known of its files no longer holds. */
     async erase() {
-      await shelf.erase(sessionId);
-      record = null;
+      [sessionStorage, record] = [shelf.storageOf(sessionId), undefined];
+      try {
+        await shelf.erase(sessionId);
+        return true;
+      } catch (error) {
+        reportError(error, 'deleting a copy');
+        return false;
+      }
     },
   };
 }

@@ -69,7 +69,9 @@ export function createAuthority({ record, sessionStorage, onEvents, onChange }, 
     forgetLostChanges: () => changeLocalState({ lostRecentChanges: false }),
     /** Takes in another copy of the session, in a new epoch. No guest may stay connected across this. */
     mergeWith(copy) {
-      const merged = recordFromCopies({ code: localState.code, clock: timeline.reading(), state }, copy, env);
+      // The higher epoch stands where both have changed one thing, and this tablet is the one in the teacher's hands.
+      const own = state.epoch < copy.state.epoch ? inNewEpoch(state, copy.state.epoch, env.randomBytes) : state;
+      const merged = recordFromCopies({ code: localState.code, clock: timeline.reading(), state: own }, copy, env);
       timeline.keepUpWith(copy.clock.time);
       state = merged.state;
       localState = { ...merged.localState, lostRecentChanges: localState.lostRecentChanges };

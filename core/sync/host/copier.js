@@ -1,6 +1,7 @@
 import { newShortId } from '../../ids.js';
+import { InputError } from '../../inputError.js';
 import { changesSince } from '../../session/changes.js';
-import { includesVersion, versionOf } from '../../session/epochs.js';
+import { includesVersion, partedAt, versionOf } from '../../session/epochs.js';
 import { differsOnlyInScores } from '../../session/state.js';
 import { readSaveFile } from '../../storage/saveFile.js';
 import { packChanges } from '../wire/messages.js';
@@ -9,7 +10,8 @@ import { PIECE_BYTES } from './downloads.js';
 
 /** More than a tap goes this soon. Taps wait for the next pulse. */
 const SOON_MS = 300;
-const PULSES_BETWEEN_RETRIES = 5;
+/** An update that was not taken may be the whole session, so each retry waits twice as long as the last. */
+const PULSES_BEFORE_RETRY = { first: 2, most: 32 };
 
 const isSameVersion = (a, b) => a?.epoch === b?.epoch && a?.revision === b?.revision;
 
@@ -34,6 +36,28 @@ function createUploads({ tell, downloads }, env) {
   };
 }
 
+function createRetries() {
+  let [pulses, patience] = [0, PULSES_BEFORE_RETRY.first];
+  return {
+    isDueAtThisPulse() {
+      if ((pulses += 1) < patience) return false;
+      [pulses, patience] = [0, Math.min(PULSES_BEFORE_RETRY.most, 2 * patience)];
+      return true;
+    },
+    reset: () => ([pulses, patience] = [0, PULSES_BEFORE_RETRY.first]),
+  };
+}
+
+/** Null if this app cannot read it, as when the hub's format is newer. */
+function readCopy(text) {
+  try {
+    return readSaveFile(text);
+  } catch (error) {
+    if (error instanceof InputError) return null;
+    throw error;
+  }
+}
+
 /**
  * Keeps the hub's copy of the session up to date, if the hub keeps copies. It never overwrites one that holds something
  * that this tablet lacks: that copy is fetched and given to `onNewerCopy(copy)` first. `onNothingNewer(hasCopy)` is
@@ -41,6 +65,8 @@ function createUploads({ tell, downloads }, env) {
  */
 export function createCopier({ authority, published, tell, downloads, onNewerCopy, onNothingNewer, onChange }, env) {
   const uploads = createUploads({ tell, downloads }, env);
+  const retries = createRetries();
+  const openedAt = versionOf(authority.state());
   /** The hub's last `copyStatus` on this connection, or null. */
   let hub = null;
   let isAwaitingAnswer = false;
@@ -48,21 +74,24 @@ export function createCopier({ authority, published, tell, downloads, onNewerCop
   let merged = null;
   let lastSent = null;
   let timer = null;
-  let pulses = 0;
 
   // When this tablet cannot save, the copy is the one place where its changes can be safe.
   const current = () => (authority.autosave.failure() ? authority.state() : published());
   const isMerged = () => hub.held !== null && isSameVersion(hub.held, merged);
-  const hasNews = () =>
-    hub.held !== null && !isMerged() && (hub.problem === 'mismatch' || !includesVersion(authority.state(), hub.held));
+  /** Whether it has revisions that an earlier run could not save. This run may have used their numbers again. */
+  const hasLostRevisions = (held) => !lastSent && held.epoch === openedAt.epoch && held.revision > openedAt.revision;
+  const lacks = (held) =>
+    hub.problem === 'mismatch' || hasLostRevisions(held) || !includesVersion(authority.state(), held);
+  const isBefore = (state, held) => state.epoch === held?.epoch && state.revision < held.revision;
 
   function sendIfBehind() {
     env.clock.clearTimeout(timer);
     timer = null;
     const state = current();
-    if (!hub || isAwaitingAnswer || hub.problem === 'unreadable' || state.epoch !== authority.state().epoch) return;
-    if (isSameVersion(hub.held, state) && !hub.problem && lastSent?.code === authority.localState().code) return;
     const { code } = authority.localState();
+    if (!hub || isAwaitingAnswer || hub.problem === 'unreadable') return;
+    if (state.epoch !== authority.state().epoch || isBefore(state, hub.held)) return;
+    if (isSameVersion(hub.held, state) && !hub.problem && lastSent?.code === code) return;
     [isAwaitingAnswer, lastSent] = [true, { state, code }];
     uploads.send(hub, () => {
       const changes = packChanges(changesSince(state, isMerged() ? null : hub.held));
@@ -79,23 +108,25 @@ export function createCopier({ authority, published, tell, downloads, onNewerCop
     pieceReceived: uploads.onPieceReceived,
     copyStatus(status) {
       hub = status;
-      isAwaitingAnswer = hasNews();
+      if (!status.problem) retries.reset();
+      isAwaitingAnswer = status.held !== null && !isMerged() && lacks(status.held);
       if (isAwaitingAnswer) return tell({ type: 'wantsCopy' });
       onNothingNewer(status.held !== null);
       sendSoonIfMoreThanTaps();
       onChange();
     },
     copyText({ text }) {
-      const copy = readSaveFile(text);
+      const copy = readCopy(text);
+      if (!copy) return handlers.copyStatus({ held: null, problem: 'unreadable', resume: null });
       merged = versionOf(copy.state);
-      onNewerCopy(copy);
+      onNewerCopy(hasLostRevisions(merged) ? { ...copy, state: partedAt(copy.state, openedAt) } : copy);
     },
   };
 
   return {
     receive: (message) => handlers[message.type](message),
     onEvents: sendSoonIfMoreThanTaps,
-    onPulse: () => (!hub?.problem || (pulses += 1) % PULSES_BETWEEN_RETRIES === 0) && sendIfBehind(),
+    onPulse: () => (!hub?.problem || retries.isDueAtThisPulse()) && sendIfBehind(),
     onDown() {
       uploads.cancel();
       env.clock.clearTimeout(timer);
@@ -105,7 +136,7 @@ export function createCopier({ authority, published, tell, downloads, onNewerCop
     status() {
       if (!hub) return null;
       if (hub.problem && hub.problem !== 'mismatch') return hub.problem;
-      return isSameVersion(hub.held, authority.state()) ? 'current' : 'behind';
+      return !hub.problem && isSameVersion(hub.held, authority.state()) ? 'current' : 'behind';
     },
   };
 }

@@ -1,5 +1,6 @@
 // A laptop's disk, for a keeper of copies on the virtual clock.
 import { createMemoryStorage } from '../../storage/memoryStorage.js';
+import { createSessionStorage } from '../../storage/sessionStorage.js';
 import { createKeeper } from '../../sync/copies/keeper.js';
 import { openShelf } from '../../sync/copies/shelf.js';
 
@@ -7,16 +8,31 @@ export const LINK_SECRET = 'the-secret-of-the-link';
 
 export function createLaptop(env, limits) {
   const { clock } = env;
-  /** By session, a Map of its texts. Set `failsWith` to an error's code to make every write fail. */
-  const laptop = { disks: new Map(), failsWith: null, openKeeper };
+  /** By session, a Map of its texts. Set `failsWith` or `readsFailWith` to an error's code to break writing or reading. */
+  const laptop = { disks: new Map(), failsWith: null, readsFailWith: null, openKeeper, hasCopy, readCopy };
+  const changedAt = new Map();
   const diskOf = (id) => laptop.disks.get(id) ?? new Map();
 
+  async function access(failure) {
+    await clock.wait(1);
+    if (laptop[failure]) throw Object.assign(new Error('The disk failed'), { code: laptop[failure] });
+  }
+
+  function hasCopy(id) {
+    return diskOf(id).has(`host/${id}`);
+  }
+
+  /** Resolves to the record that is on the disk at this moment, or to null. */
+  function readCopy(id) {
+    return createSessionStorage('host', id, { ...env, storage: createMemoryStorage(new Map(diskOf(id))) }).read();
+  }
+
   function storageOf(id) {
-    const after = (method) => (key) => clock.wait(1).then(() => createMemoryStorage(diskOf(id))[method](key));
+    const after = (method) => (key) => access('readsFailWith').then(() => createMemoryStorage(diskOf(id))[method](key));
     async function set(key, text) {
-      await clock.wait(1);
-      if (laptop.failsWith) throw Object.assign(new Error('The disk failed'), { code: laptop.failsWith });
+      await access('failsWith');
       laptop.disks.set(id, diskOf(id).set(key, text));
+      changedAt.set(id, clock.now());
     }
     // A summary is read while the keeper opens, when nobody is advancing the clock.
     const get = async (key) => (key.startsWith('summary/') ? (diskOf(id).get(key) ?? null) : after('get')(key));
@@ -28,13 +44,26 @@ export function createLaptop(env, limits) {
     ids: async () => [...laptop.disks.keys()],
     usageOf: (id) => ({
       bytes: [...diskOf(id).values()].reduce((sum, text) => sum + text.length, 0),
-      changedAt: clock.now(),
+      changedAt: changedAt.get(id) ?? 0,
     }),
-    erase: (id) => clock.wait(1).then(() => laptop.disks.delete(id)),
+    erase: (id) => access('failsWith').then(() => laptop.disks.delete(id)),
   };
 
+  /** The virtual clock lets promises settle only at a `wait`, and a keeper may answer without touching the disk. */
+  const thenSettle =
+    (call) =>
+    (...parts) => {
+      clock.wait(0);
+      return call(...parts);
+    };
+
   async function openKeeper() {
-    return createKeeper({ shelf: await openShelf(folders, env, limits), linkSecret: LINK_SECRET }, env);
+    const keeper = createKeeper({ shelf: await openShelf(folders, env, limits), linkSecret: LINK_SECRET }, env);
+    function attachHost(host) {
+      const { receive, close } = keeper.attachHost(host);
+      return { receive: thenSettle(receive), close };
+    }
+    return { ...keeper, attachHost: thenSettle(attachHost), answerLink: thenSettle(keeper.answerLink) };
   }
   return laptop;
 }
