@@ -70,6 +70,11 @@ export const BREAKS = {
     write: (record) =>
       write(record.localState.queue ? { ...record, localState: { ...record.localState, queue: [] } } : record),
   })),
+  copyOverwritten: {
+    target: ['session/merging.js', 'mergedCopy'],
+    wrap: (mergedCopy) => (own, _copy, renew) => mergedCopy(own, own, renew),
+    complaint: /reached the copy was undone/,
+  },
   /** Every rejoin brings the whole session, which on a slow link is how a class comes never to recover. */
   snapshotOnEveryRejoin: {
     target: ['session/changes.js', 'changesSince'],

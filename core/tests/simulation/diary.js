@@ -8,6 +8,9 @@
  * touched      the ids of matches whose results the teacher corrected or decided on
  * decided      the submissions that the teacher counted or dismissed
  * lastTaps     for each match, `{device, tablet, score}` as of its last tap
+ * corrections  for each match, the teacher's last correction: `{scoreA, scoreB}`, or null for a deletion
+ * pupils       for each pupil, the last entry that the teacher made
+ * copies       promises of the laptop's record, as it was whenever the teacher's tablet died or was replaced
  * gaps         `{device, at}` for each restart or sleep
  */
 export function createDiary(clock) {
@@ -18,6 +21,9 @@ export function createDiary(clock) {
     touched: new Set(),
     decided: new Set(),
     gaps: [],
+    corrections: new Map(),
+    pupils: new Map(),
+    copies: [],
     lastTaps: new Map(),
   };
   return Object.assign(diary, {

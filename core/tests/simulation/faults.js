@@ -1,5 +1,8 @@
 // What goes wrong. Each fault returns its own repair, which may be null.
+import { writeSaveFile } from '../../storage/saveFile.js';
+import { copyOf } from '../../sync/host/newRecords.js';
 import { START } from '../support/virtualClock.js';
+import { noteCopy } from './copies.js';
 
 const HOUR = 3600_000;
 
@@ -74,6 +77,7 @@ function crash(world, device) {
   for (const entry of world.diary.submissions)
     if (entry.tablet === device.tablet && !entry.isSaved) entry.isExcused = true;
   world.diary.noteGap(device);
+  if (device === world.teacher) noteCopy(world);
   device.crash();
   return () => world.boot(device);
 }
@@ -84,18 +88,33 @@ function sleep({ diary }, device) {
   return device.sleep();
 }
 
-function killRelay({ hub }) {
+function killRelay({ hub, laptop }) {
   hub.kill();
-  return () => hub.restart();
+  return async () => hub.restart(await laptop?.openKeeper());
+}
+
+async function moveTo(world, file) {
+  noteCopy(world);
+  const spare = await world.openFile(file);
+  world.hosts.push(spare);
+  world.takeOver(spare);
+}
+
+/** The teacher's storage is wiped, and the session is opened from the laptop's copy. */
+function wipedHost(world) {
+  const { teacher, laptop, key, sessionId } = world;
+  if (world.hasMoved || !laptop.hasCopy(sessionId) || !crash(world, teacher)) return null;
+  world.hasMoved = true;
+  teacher.disk.entries.clear();
+  return async () => moveTo(world, writeSaveFile({ key, ...copyOf(await laptop.readCopy(sessionId)) }));
 }
 
 /** The last save file is opened on a spare, which is the teacher's tablet from now on. The old one is left running. */
 function secondHost(world) {
   return async () => {
-    if (!world.file || world.hosts.length > 1) return;
-    const spare = await world.openFile(world.file);
-    world.hosts.push(spare);
-    world.takeOver(spare);
+    if (!world.file || world.hasMoved) return;
+    world.hasMoved = true;
+    await moveTo(world, world.file);
   };
 }
 
@@ -105,7 +124,8 @@ const FAULTS = [
 ];
 
 export function injectFault(world) {
-  const { random, teacher, guests } = world;
-  const fault = random.chance(0.03) ? secondHost : random.pick(FAULTS);
+  const { random, teacher, guests, laptop } = world;
+  const move = laptop && random.chance(0.5) ? wipedHost : secondHost;
+  const fault = random.chance(laptop ? 0.08 : 0.03) ? move : random.pick(FAULTS);
   return fault(world, random.chance(0.25) ? teacher : random.pick(guests));
 }

@@ -6,6 +6,7 @@ import { largeSession } from '../support/largeSession.js';
 import { createRandom } from '../support/random.js';
 import { START } from '../support/virtualClock.js';
 import { checkStandings, createChecker } from './checks.js';
+import { checkCopies, isCopyCurrent } from './copies.js';
 import { createDiary } from './diary.js';
 import { injectFault } from './faults.js';
 import { pupilActs } from './pupils.js';
@@ -57,11 +58,12 @@ function drawSetup(random) {
 async function createWorld(seed) {
   const random = createRandom(seed ^ 0x5eed);
   const setup = drawSetup(random);
-  const room = await createClassroom({ seed, ...setup });
+  const room = await createClassroom({ seed, keepsCopies: seed % 2 === 1, ...setup });
   const shape = { kbit: Infinity, roundTripMs: 0, ...random.pick(LINKS) };
   const world = { ...room, options: setup.options, shape, guests: [], hosts: [room.teacher], file: null };
   Object.assign(world, {
     diary: createDiary(room.clock),
+    hasMoved: false,
     isActing: false,
     afterAct: new Set(),
     longestDelayMs: room.link.longestDelayMs,
@@ -93,6 +95,8 @@ function acting(world, act) {
   world.afterAct.clear();
 }
 
+const isSuperseded = (host) => host.view().connection === 'superseded';
+
 /** With every fault repaired, the teacher resumes and lets the class's tablets in. Nobody touches a guest. */
 async function settle(world) {
   const { teacher, guests, hosts, clock, link, diary } = world;
@@ -103,8 +107,8 @@ async function settle(world) {
   const [mostMs, startedAt] = [SETTLING.ms + (mostBytes * 8) / link.kbit, clock.uptime()];
   link.bytes = 0;
 
-  const isSettled = () =>
-    allAgree(teacher, guests) && hosts.every((host) => host === teacher || host.view().connection === 'superseded');
+  const hasOneHost = () => hosts.every((host) => host === teacher || !host.tablet || isSuperseded(host));
+  const isSettled = () => allAgree(teacher, guests) && hasOneHost() && isCopyCurrent(world);
   do {
     answerDoor(world);
     teacher.tablet.act('statusChanged', { status: 'live' });
@@ -116,15 +120,11 @@ async function settle(world) {
   } while (!isSettled() && clock.uptime() - startedAt < mostMs);
 
   assert(link.bytes <= mostBytes, `agreeing took ${Math.round(link.bytes)} bytes, of ${mostBytes} allowed`);
-  assert(
-    hosts.every((host) => host === teacher || host.view().connection === 'superseded'),
-    'two hosts run the class',
-  );
-  checkLiveScores(world);
-  return {
-    diverged: guests.filter((guest) => !allAgree(teacher, [guest])).length,
-    settledMs: clock.uptime() - startedAt,
-  };
+  assert(hasOneHost(), 'two hosts run the class');
+  const diverged = guests.filter((guest) => !allAgree(teacher, [guest])).length;
+  if (diverged === 0) checkLiveScores(world);
+  if (diverged === 0) await checkCopies(world);
+  return { diverged, settledMs: clock.uptime() - startedAt };
 }
 
 /** Returns `{faults, results, counted, lost, doubled, diverged, settledMs}`. Throws if anything else is wrong. */

@@ -8,8 +8,9 @@ function correct({ random, diary }, state, act) {
   const result = random.pick(countedResults(state));
   if (!result) return;
   diary.touched.add(result.id);
-  if (random.chance(0.5)) act('matchDeleted', { matchId: result.id });
-  else act('matchEdited', { matchId: result.id, scoreA: random.between(0, 21), scoreB: random.between(0, 21) });
+  const score = random.chance(0.5) ? null : { scoreA: random.between(0, 21), scoreB: random.between(0, 21) };
+  const { status } = act(score ? 'matchEdited' : 'matchDeleted', { matchId: result.id, ...score });
+  if (status === 'done') diary.corrections.set(result.id, score);
 }
 
 function decideRefused({ random, diary }, state, act) {
@@ -17,6 +18,7 @@ function decideRefused({ random, diary }, state, act) {
   for (const { id, submissionId } of chosen) {
     diary.touched.add(id);
     diary.decided.add(submissionId);
+    diary.corrections.delete(id);
     diary.noteDeed('ended', id);
   }
   act('refusalsDecided', {
@@ -46,7 +48,7 @@ function changeRoster({ random, diary }, state, act) {
   ];
   const change = random.pick(changes);
   diary.noteDeed('player', change.id);
-  act('rosterChanged', { players: [change] });
+  if (act('rosterChanged', { players: [change] }).status === 'done') diary.pupils.set(change.id, change);
 }
 
 function changeCourts({ random }, { plan }, act) {
