@@ -64,6 +64,7 @@ export function createFollowing({ sessionId, confirmed, timeline, link, onState 
       const whole = request.stage === 'downloading' && download.add(bytes);
       if (whole) take(checkedAgainst(DOWNLOADS.schemas, unpackMessage(whole, DOWNLOADS.mostBytes)));
     },
+    beat: subscription.onAnswer,
     caughtUp: (message) => message.round === request.round && take(message),
   };
 

@@ -74,7 +74,6 @@ export function createHostMessages({ sessionId, own, standing, link, onOtherTab 
       offers.noteVerdict(message);
       if (replica.confirmed()) own.autosave.changedSoon();
     },
-    beat() {},
   };
 
   return {

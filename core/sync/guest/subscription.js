@@ -3,9 +3,13 @@ import { referencesAreValid } from '../../session/references.js';
 import { sameOr } from '../observable.js';
 import { hexToBytes } from '../wire/bytes.js';
 import { createChannel } from '../wire/channel.js';
+import { PULSE_MS } from '../wire/envelope.js';
 import { INCOMPLETE } from '../wire/fragments.js';
 import { BROADCASTS, idsOf, tapsIn } from '../wire/messages.js';
 import { createCipher } from '../wire/noise.js';
+
+/** The host broadcasts at every pulse. A guest that gets this many answers and no broadcast is not being sent them. */
+const MOST_ANSWERS_ALONE = 4;
 
 /** The state after a broadcast, and the taps that it confirms, as `{matchId, number}`. Throws if it does not fit. */
 function afterBroadcast(before, message) {
@@ -26,10 +30,11 @@ function afterBroadcast(before, message) {
 }
 
 /** A guest's reading of the host's broadcasts. `onLost()` is called when it can no longer follow them. */
-export function createSubscription({ confirmed, timeline, link, onState, onLost }, { reportError }) {
+export function createSubscription({ confirmed, timeline, link, onState, onLost }, { clock, reportError }) {
   /** Null while not subscribed. */
   let channel = null;
   let away = [];
+  let [answersAlone, answeredAt] = [0, -Infinity];
 
   function noteAway(bits) {
     const ids = confirmed().live.flatMap(({ deviceId }, place) =>
@@ -58,12 +63,19 @@ export function createSubscription({ confirmed, timeline, link, onState, onLost 
     isOn: () => channel !== null,
     away: () => away,
     end: () => (channel = null),
+    /** The host has answered this guest's own beat. Answers that were held up arrive together, and count as one. */
+    onAnswer() {
+      if (!channel || clock.uptime() - answeredAt < PULSE_MS / 2) return;
+      [answersAlone, answeredAt] = [answersAlone + 1, clock.uptime()];
+      if (answersAlone >= MOST_ANSWERS_ALONE) onLost();
+    },
     /** Follows on from a `caughtUp`. */
     begin({ groupKey, groupCount, away: awayBits }) {
       channel = createChannel({
         ciphers: { receiving: createCipher(hexToBytes(groupKey), groupCount) },
         incoming: BROADCASTS,
       });
+      answersAlone = 0;
       noteAway(awayBits);
     },
     receive(fragment) {
@@ -71,6 +83,7 @@ export function createSubscription({ confirmed, timeline, link, onState, onLost 
       const message = channel.receive(fragment, () => idsOf(confirmed()));
       if (!message) return onLost();
       link.heard();
+      answersAlone = 0;
       if (message === INCOMPLETE) return;
       if (message.type === 'beat') onBeat(message.numbers);
       else onNews(message);

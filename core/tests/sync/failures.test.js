@@ -2,7 +2,7 @@
 import { createAutosave } from '../../storage/autosave.js';
 import { FRAME } from '../../sync/wire/envelope.js';
 import { createClassroom } from '../support/classroom.js';
-import { play, results } from '../support/moves.js';
+import { play, results, score, start } from '../support/moves.js';
 
 let room;
 beforeEach(async () => (room = await createClassroom()));
@@ -64,4 +64,18 @@ test('a host whose greeting to the relay is lost does not wait for ever', async 
   teacher.transport.restore();
   await room.pass(20_000);
   expect([lost, teacher.view().connection]).toEqual([1, 'live']);
+});
+
+test('a guest that the host answers, but that gets no broadcasts, notices and catches up', async () => {
+  const { faults } = room.teacher.transport;
+  const { tamper } = faults;
+  faults.tamper = (frame) => (frame[0] === FRAME.subscribe ? [] : [frame]);
+  const guest = await room.addGuest();
+  faults.tamper = tamper;
+  score(guest, start(guest, 'C-D', 2), 1, 0);
+  play(room.teacher, 'E>B');
+  await room.pass(3000);
+  expect(results(guest)).toEqual([]);
+  await room.pass(7000);
+  expect([results(guest), guest.view().pending]).toEqual([['E 21-10 B'], 0]);
 });
