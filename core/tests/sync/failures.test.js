@@ -2,7 +2,7 @@
 import { createAutosave } from '../../storage/autosave.js';
 import { FRAME } from '../../sync/wire/envelope.js';
 import { createClassroom } from '../support/classroom.js';
-import { play, results } from '../support/moves.js';
+import { play, results, score, start } from '../support/moves.js';
 
 let room;
 beforeEach(async () => (room = await createClassroom()));
@@ -50,4 +50,32 @@ test("an event that breaks a guest's reducer is reported, and the guest then cat
     ['E 21-10 B'],
     ['following the host', 'catching up'].map((where) => expect.stringContaining(`${where}: TypeError`)),
   ]);
+});
+
+test('a host whose greeting to the relay is lost does not wait for ever', async () => {
+  const { teacher } = room;
+  let lost = 0;
+  teacher.transport.cut('reset');
+  teacher.transport.faults.tamper = (frame, way) => {
+    const isLost = lost === 0 && way === 'up' && frame[0] === FRAME.hubMessage;
+    if (isLost) lost += 1;
+    return isLost ? [] : [frame];
+  };
+  teacher.transport.restore();
+  await room.pass(20_000);
+  expect([lost, teacher.view().connection]).toEqual([1, 'live']);
+});
+
+test('a guest that the host answers, but that gets no broadcasts, notices and catches up', async () => {
+  const { faults } = room.teacher.transport;
+  const { tamper } = faults;
+  faults.tamper = (frame) => (frame[0] === FRAME.subscribe ? [] : [frame]);
+  const guest = await room.addGuest();
+  faults.tamper = tamper;
+  score(guest, start(guest, 'C-D', 2), 1, 0);
+  play(room.teacher, 'E>B');
+  await room.pass(3000);
+  expect(results(guest)).toEqual([]);
+  await room.pass(7000);
+  expect([results(guest), guest.view().pending]).toEqual([['E 21-10 B'], 0]);
 });
