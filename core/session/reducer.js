@@ -2,9 +2,19 @@
 // Each reducer is given the state with the event's own revision, and stamps the entries that it adds or changes.
 import { LIMITS } from '../limits.js';
 import { pointValuesOf, samePointValues } from '../rules/options.js';
+import { isLeft, withBreakEnded, withBreakFrom } from './breaks.js';
 import { withReading } from './calendar.js';
 import { WHOLE_PARTS } from './schemas.js';
-import { isInKnownPool, playerOf, replayed, timeOf, withHistory, withOccupancy } from './state.js';
+import {
+  isInKnownPool,
+  liveMatchOf,
+  playerOf,
+  replayed,
+  resultOf,
+  timeOf,
+  withHistory,
+  withOccupancy,
+} from './state.js';
 
 const ABANDONED_KEPT = 200;
 
@@ -65,10 +75,25 @@ function countRefused(state, listedResults) {
   }
   const results = firsts.map(({ reason, unknownPlayers, ...result }) => result);
   let next = recordResults(addUnknownPlayers(state, firsts), results);
-  for (const { id, scoreA, scoreB } of replacements) {
-    next = changeResult(next, id, { scoreA, scoreB, status: 'submitted' });
+  for (const { id, playerAId, playerBId, scoreA, scoreB } of replacements) {
+    next = changeResult(next, id, { ...sidesFor(next, id, playerAId, playerBId), scoreA, scoreB, status: 'submitted' });
   }
   return withDecided(next, replacements);
+}
+
+/** Bonuses, and the challenge, stay with the sides. */
+function sidesFor(state, matchId, playerAId, playerBId) {
+  return { playerAId, playerBId, challengerId: resultOf(state, matchId).challengerId && playerAId };
+}
+
+/** Counts one listed result in place of another match, or beside it. */
+function countAgainst(state, listed, { matchId, isReplaced }) {
+  if (matchId === listed.id) return countRefused(state, [isReplaced ? listed : { ...listed, id: listed.submissionId }]);
+  if (!isReplaced) return countRefused(state, [listed]);
+  const isLive = liveMatchOf(state, matchId);
+  return countRefused(isLive ? abandon(state, [matchId]) : changeResult(state, matchId, { status: 'deleted' }), [
+    listed,
+  ]);
 }
 
 /** A tablet can only be unsure of its latest results, so no more are remembered than it may have had listed. */
@@ -100,11 +125,21 @@ const REDUCERS = {
   matchHandedOver: (state, { matchId, deviceId }) => changeLive(state, matchId, { deviceId }),
   matchAbandoned: (state, { matchId }) => abandon(state, [matchId]),
   matchSubmitted: (state, { result }) => recordResults(state, [result]),
-  matchEdited: (state, { matchId, scoreA, scoreB }) => changeResult(state, matchId, { scoreA, scoreB }),
+  matchEdited: (state, { matchId, playerAId, playerBId, scoreA, scoreB }) =>
+    changeResult(state, matchId, { ...sidesFor(state, matchId, playerAId, playerBId), scoreA, scoreB, isEdited: true }),
+  matchRestored: (state, { matchId }) => changeResult(state, matchId, { status: 'submitted' }),
   matchDeleted: (state, { matchId }) => changeResult(state, matchId, { status: 'deleted' }),
   settingsChanged: changeSession,
   courtsChanged: (state, { courts }) => ({ ...state, plan: courts }),
   dateNoted: (state, reading) => ({ ...state, calendar: withReading(state.calendar, reading) }),
+
+  classResumed: (state, { at }) =>
+    changeSession(state, { breaks: withBreakEnded(state.session, at), invitation: null }),
+
+  classLeft(state, { invitation, at }) {
+    const breaks = isLeft(state.session) ? state.session.breaks : withBreakFrom(state.session, at);
+    return changeSession(state, { breaks, invitation });
+  },
 
   resultsRefused(state, { results }) {
     const wasHandedIn = (match) => results.some(({ id, deviceId }) => id === match.id && deviceId === match.deviceId);
@@ -115,10 +150,13 @@ const REDUCERS = {
     };
   },
 
-  refusalsDecided(state, { places, counted }) {
+  refusalsDecided(state, { places, counted, clash }) {
     const chosen = new Set(places.map((place) => state.refused[place]));
+    const decided = clash
+      ? countAgainst(state, [...chosen][0], clash)
+      : (counted ? countRefused : withDecided)(state, [...chosen]);
     return {
-      ...(counted ? countRefused : withDecided)(state, [...chosen]),
+      ...decided,
       refused: state.refused.filter((listed) => !chosen.has(listed)),
       changedAt: { ...state.changedAt, refusedRemoved: state.revision },
     };

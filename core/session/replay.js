@@ -2,7 +2,7 @@ import { createLadder } from '../rules/ladder.js';
 import { nameOrderKey } from '../rules/names.js';
 import { pointsChange } from '../rules/points.js';
 
-const STARTING_POINTS = 1000;
+export const STARTING_POINTS = 1000;
 
 /** A player as they join the ladder. */
 export const newcomer = (player) => ({

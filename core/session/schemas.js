@@ -63,9 +63,14 @@ const matchCard = z.object({
 const match = z.extend(matchCard, { challengerId: z.nullable(id), deviceId: id, startedAt: time });
 export const liveMatch = z.extend(match, { status: z.literal('inProgress') });
 
+/** A result that was typed in, and not scored point by point, has no court. */
+const anyCourt = { courtId: z.nullable(id) };
+
 /** A finished match. Sync, storage and save files all take its fields from this one list. */
 export const result = z.extend(match, {
+  ...anyCourt,
   status: z.enum(['submitted', 'deleted']),
+  isEdited: z.boolean(),
   submissionId: id,
   courtNumber: z.nullable(courtNumber),
   endedAt: time,
@@ -79,14 +84,24 @@ const refusedResult = z.extend(result, { reason: refusal, unknownPlayers: player
 export const offeredResult = z.extend(result, { reason: z.nullable(refusal) });
 const roster = z.object({ pools: z.optional(z.array(pool)), players: z.array(player) });
 
+/** The session that this class's tablets are to join, now that the teacher has left for it. */
+const invitation = z.nullable(z.object({ sessionId: id, code }));
+
+/**
+ * What to do about the result or live match that one listed result clashes with: replace it, or else count both.
+ * Where nothing is said, a match counts once, so a listed result replaces only its own match.
+ */
+const clash = z.optional(z.object({ matchId: id, isReplaced: z.boolean() }));
+
 /** Commands whose event has the same payload. */
 const PASSED_ON = {
   scoreChanged: matchScore,
   matchMoved: z.object({ matchId: id, courtId: id }),
   matchAbandoned: z.object({ matchId: id }),
   matchHandedOver: z.object({ matchId: id, deviceId: id }),
-  matchEdited: matchScore,
+  matchEdited: z.extend(matchScore, { playerAId: z.optional(id), playerBId: z.optional(id) }),
   matchDeleted: z.object({ matchId: id }),
+  matchRestored: z.object({ matchId: id }),
   settingsChanged: z.partial(settings),
   statusChanged: z.object({ status }),
   courtsChanged: z.object({ courts: z.array(court) }),
@@ -100,12 +115,19 @@ export const MOST_OFFERED_AT_ONCE = 15;
 export const COMMANDS = {
   ...PASSED_ON,
   matchStarted: z.object({ match: matchCard }),
-  matchSubmitted: z.object({ match: matchCard, submissionId: id, duration: time, players: playerPair }),
+  matchSubmitted: z.object({
+    match: z.extend(matchCard, anyCourt),
+    submissionId: id,
+    duration: time,
+    players: playerPair,
+  }),
   resultsOffered: z.object({
     results: listOf(offeredResult, MOST_OFFERED_AT_ONCE),
     players: listOf(player, 2 * MOST_OFFERED_AT_ONCE),
   }),
-  refusalsDecided: z.object({ submissionIds: z.array(id), counted: z.boolean() }),
+  refusalsDecided: z.object({ submissionIds: z.array(id), counted: z.boolean(), clash }),
+  classLeft: z.object({ invitation }),
+  classResumed: z.object({}),
   rosterChanged: roster,
   deviceAdmitted: z.object({ deviceId: id, connectedIds: z.array(id) }),
 };
@@ -116,7 +138,9 @@ export const EVENTS = {
   matchStarted: z.object({ match: liveMatch }),
   matchSubmitted: z.object({ result }),
   resultsRefused: z.object({ results: z.array(refusedResult) }),
-  refusalsDecided: z.object({ places: z.array(count), counted: z.boolean() }), // Places in `refused`.
+  refusalsDecided: z.object({ places: z.array(count), counted: z.boolean(), clash }), // Places in `refused`.
+  classLeft: z.object({ invitation, at: time }),
+  classResumed: z.object({ at: time }),
   rosterChanged: z.extend(roster, { at: time }),
   deviceAdmitted: z.object({ device, forgottenIds: z.array(id) }),
 };
@@ -124,7 +148,16 @@ export const EVENTS = {
 /** The parts of a session that are small, and so are sent whole when they have changed. */
 export const wholeParts = z.object({
   // The name, the status and the options.
-  session: z.extend(settings, { id, createdAt: time, status, reopenCount: count, needsApproval: z.boolean() }),
+  session: z.extend(settings, {
+    id,
+    createdAt: time,
+    status,
+    reopenCount: count,
+    needsApproval: z.boolean(),
+    // See breaks.js.
+    breaks: z.array(z.object({ from: time, to: z.nullable(time) })),
+    invitation,
+  }),
   // The earlier epochs that this one carries on from, each with the last revision that it took.
   ancestors: z.array(z.object({ epoch: count, revision: count })),
   calendar: z.array(dateReading),

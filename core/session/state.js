@@ -46,7 +46,17 @@ export const allChangedAt = (revision) =>
 
 export const emptySession = ({ id, name, createdAt }) =>
   fromSource({
-    session: { ...DEFAULT_OPTIONS, id, name, createdAt, status: 'setup', reopenCount: 0, needsApproval: false },
+    session: {
+      ...DEFAULT_OPTIONS,
+      id,
+      name,
+      createdAt,
+      status: 'setup',
+      reopenCount: 0,
+      needsApproval: false,
+      breaks: [],
+      invitation: null,
+    },
     epoch: 0,
     ancestors: [],
     revision: 0,
@@ -109,6 +119,15 @@ export const hasPlayed = ({ live, history, refused }, deviceId) =>
 
 /** When a result ended, or a roster change was made. */
 export const timeOf = (entry) => entry.at ?? entry.endedAt;
+
+export const isTyped = (result) => result.courtId === null;
+
+/** The class as the teacher had entered it when a result was played, without those removed by then. */
+export function rosterAt({ roster, history }, result) {
+  const changes = history.slice(0, history.indexOf(result)).flatMap(({ player }) => player ?? []);
+  const latest = new Map([...roster, ...changes].map((player) => [player.id, player]));
+  return [...latest.values()].filter(({ removed }) => !removed);
+}
 
 /** Whether a player is in General or in one of these pools. */
 export const isInKnownPool = ({ poolId }, pools) => poolId === null || pools.some(({ id }) => id === poolId);

@@ -8,7 +8,12 @@ const latestTime = ({ session, history, live }) =>
     session.createdAt,
   );
 
-const upgradeResult = ({ ticket, ...result }, reopenCount) => ({ ...result, submissionId: ticket, reopenCount });
+const upgradeResult = ({ ticket, ...result }, reopenCount) => ({
+  ...result,
+  submissionId: ticket,
+  reopenCount,
+  isEdited: false,
+});
 
 /** Format 1 did not note when each thing changed, so all of it is taken to have changed last. */
 function upgradeSource(source) {
@@ -19,7 +24,7 @@ function upgradeSource(source) {
   const recorded = new Set(source.history.map(({ ticket }) => ticket));
   return {
     ...source,
-    session: { ...session, reopenCount },
+    session: { ...session, reopenCount, breaks: [], invitation: null },
     ancestors: [],
     structureRevision: revision,
     changedAt: Object.fromEntries(PARTS.map((part) => [part, revision])),

@@ -26,6 +26,7 @@
 // A host's adds:
 //   code, origin         see storage/records.js
 //   online, waiting      the tablets that are there, and those that ask to be let in
+//   declined             those that the teacher turned away, and that are still there
 //   copyStatus           of the hub's copy; see host/copier.js
 // A guest's adds:
 //   confirmed            the state without this tablet's queue
@@ -37,19 +38,29 @@
 import { newId, newShortId } from '../ids.js';
 import { LIMITS } from '../limits.js';
 import { pointValuesOf } from '../rules/options.js';
+import { decide } from '../session/decide/index.js';
+import { previewResult } from '../session/preview.js';
 import { liveMatchOf, playersOf, rosterEntry } from '../session/state.js';
 
 const NO_BONUSES = { bonusA: null, bonusB: null, contractA: null, contractB: null };
 
 export const refused = (refusal) => ({ status: 'refused', refusal });
 
-/** `choices` are the court, the players and any bonuses. Returns the outcome, with `matchId`. */
-export function startMatch(tablet, choices) {
+/** A match that begins now. `choices` are the court, the players and any bonuses or scores. */
+function newMatch(tablet, choices) {
   const { session } = tablet.getView().state;
   const begun = { scoreA: 0, scoreB: 0, options: pointValuesOf(session), reopenCount: session.reopenCount };
-  const match = { id: newId(tablet.randomBytes), ...begun, ...NO_BONUSES, ...choices };
+  return { id: newId(tablet.randomBytes), ...begun, ...NO_BONUSES, ...choices };
+}
+
+/** Returns the outcome, with `matchId`. */
+export function startMatch(tablet, choices) {
+  const match = newMatch(tablet, choices);
   return { ...tablet.act('matchStarted', { match }), matchId: match.id };
 }
+
+/** A match that was played with no tablet, ready for `submitMatch`. `choices` are the players, scores and bonuses. */
+export const typedMatch = (tablet, choices) => newMatch(tablet, { ...choices, courtId: null });
 
 /** Adds `step` points to side 'A' or 'B' of the score on show. */
 export function addPoints(tablet, matchId, side, step) {
@@ -59,12 +70,36 @@ export function addPoints(tablet, matchId, side, step) {
   return tablet.act('scoreChanged', { matchId, scoreA: match.scoreA, scoreB: match.scoreB, [`score${side}`]: score });
 }
 
-/** Hands in a whole match, live or rolled back. Returns the outcome, with `submissionId`. */
-export function submitMatch(tablet, match) {
+function submissionOf(tablet, match) {
   const { state, rolledBackMatches = [] } = tablet.getView();
   const keptPlayers = rolledBackMatches.find((kept) => kept.match.id === match.id)?.players;
-  const submissionId = newShortId(tablet.randomBytes);
-  const duration = Math.max(0, tablet.now() - match.startedAt);
+  const duration = match.courtId === null ? 0 : Math.max(0, tablet.now() - match.startedAt);
   const players = playersOf(state, match, keptPlayers).filter(Boolean).map(rosterEntry);
-  return { ...tablet.act('matchSubmitted', { match, submissionId, duration, players }), submissionId };
+  return { match, submissionId: newShortId(tablet.randomBytes), duration, players };
 }
+
+/** Hands in a whole match: live, rolled back or typed. Returns the outcome, with `submissionId`. */
+export function submitMatch(tablet, match) {
+  const payload = submissionOf(tablet, match);
+  return { ...tablet.act('matchSubmitted', payload), submissionId: payload.submissionId };
+}
+
+function verdictOn(tablet, type, payload) {
+  const { state, deviceId } = tablet.getView();
+  const now = tablet.now();
+  return decide(state, { type, payload }, { actor: deviceId, at: now, now });
+}
+
+/**
+ * What `submitMatch` would do now, as far as this tablet knows: `{refusal, isListed, deltaA, deltaB}`. Only a result
+ * that would count has points.
+ */
+export function foreseeResult(tablet, match) {
+  const { event, refusal = null } = verdictOn(tablet, 'matchSubmitted', submissionOf(tablet, match));
+  const points = event?.type === 'matchSubmitted' && previewResult(tablet.getView().state, event.payload.result);
+  return { refusal, isListed: event?.type === 'resultsRefused', deltaA: null, deltaB: null, ...points };
+}
+
+/** Why a rolled-back match could not start again now on that court, as far as this tablet knows, or null. */
+export const restartRefusal = (tablet, match, courtId = match.courtId) =>
+  verdictOn(tablet, 'matchStarted', { match: { ...match, courtId } }).refusal ?? null;

@@ -1,7 +1,10 @@
 import { TEACHER, deviceOf } from '../state.js';
+import { matchDeleted, matchEdited, matchRestored, refusalsDecided } from './corrections.js';
 import { matchAbandoned, matchHandedOver, matchMoved, matchStarted, scoreChanged } from './liveMatches.js';
-import { matchDeleted, matchEdited, matchSubmitted, refusalsDecided, resultsOffered } from './results.js';
+import { matchSubmitted, resultsOffered } from './results.js';
 import {
+  classLeft,
+  classResumed,
   courtsChanged,
   dateNoted,
   deviceAdmitted,
@@ -20,7 +23,10 @@ const TEACHER_ONLY = {
   matchHandedOver,
   matchEdited,
   matchDeleted,
+  matchRestored,
   refusalsDecided,
+  classLeft,
+  classResumed,
   settingsChanged,
   statusChanged,
   rosterChanged,

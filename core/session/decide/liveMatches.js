@@ -1,6 +1,7 @@
 import { LIMITS } from '../../limits.js';
 import { busyRefusal, contractRefusal, courtRefusal, matchupRefusal, pairRefusal } from '../../rules/eligibility.js';
 import { samePointValues } from '../../rules/options.js';
+import { breakRefusal } from '../breaks.js';
 import {
   TEACHER,
   countedResults,
@@ -65,6 +66,7 @@ export function matchStarted(state, { match }, { actor, at }) {
   const refusal =
     statusRefusal(state.session) ??
     closedRefusal(state, match) ??
+    breakRefusal(state.session, at) ??
     endedRefusal(state, match.id) ??
     fullRefusal(state) ??
     courtRefusal(courtOf(state, match.courtId)) ??

@@ -1,7 +1,8 @@
 import { LIMITS } from '../../limits.js';
 import { drawRefusal } from '../../rules/eligibility.js';
+import { breakRefusal } from '../breaks.js';
 import { stillMissing } from '../missingResults.js';
-import { TEACHER, courtOf, deviceOf, liveMatchOf, playerOf, playersOf, resultOf } from '../state.js';
+import { TEACHER, courtOf, deviceOf, liveMatchOf, playerOf, playersOf } from '../state.js';
 import { looksLikeSameMatch, overlapsLiveMatch } from './conflicts.js';
 import {
   closedRefusal,
@@ -62,6 +63,8 @@ function countingRefusal(state, result, live) {
   return (
     statusRefusal(state.session) ??
     closedRefusal(state, result) ??
+    breakRefusal(state.session, result.endedAt) ??
+    (live ? null : breakRefusal(state.session, result.startedAt)) ??
     (live ? scorerRefusal(live, result.deviceId) : endedRefusal(state, result.id)) ??
     // A live match holds its place: its players cannot be in another, and its cap was checked at its start.
     conflictRefusal(live ? { ...state, live: [] } : state, result) ??
@@ -85,6 +88,7 @@ export function matchSubmitted(state, { match, submissionId, duration, players }
     scoreB,
     deviceId: actor,
     status: 'submitted',
+    isEdited: false,
     submissionId,
     courtNumber: courtOf(state, courtId)?.number ?? null,
     endedAt: Math.max(at, begun.startedAt),
@@ -121,19 +125,4 @@ export function resultsOffered(state, { results, players }, { actor, now }) {
   if (listed.length === 0) return ALREADY_DONE;
   const hasRoom = listed.every((result) => hasRoomInList(state, result));
   return unlessRefused(hasRoom ? null : 'tooManyUndecided', 'resultsRefused', { results: listed });
-}
-
-const goneRefusal = (state, id) => (resultOf(state, id)?.status === 'submitted' ? null : 'resultGone');
-
-export const matchEdited = (state, payload) =>
-  unlessRefused(goneRefusal(state, payload.matchId) ?? drawRefusal(payload), 'matchEdited', payload);
-
-export const matchDeleted = (state, payload) =>
-  unlessRefused(goneRefusal(state, payload.matchId), 'matchDeleted', payload);
-
-export function refusalsDecided(state, { submissionIds, counted }) {
-  const wanted = new Set(submissionIds);
-  const places = state.refused.flatMap(({ submissionId }, place) => (wanted.has(submissionId) ? [place] : []));
-  if (places.length === 0) return { refusal: 'resultGone' };
-  return unlessRefused(counted ? fullRefusal(state, places.length) : null, 'refusalsDecided', { places, counted });
 }

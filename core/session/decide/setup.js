@@ -2,6 +2,7 @@ import { distinct } from '../../distinct.js';
 import { LIMITS } from '../../limits.js';
 import { FIXED_OPTIONS } from '../../rules/options.js';
 import { GENERAL_POOL } from '../../rules/pools.js';
+import { isLeft } from '../breaks.js';
 import { isNewReading } from '../calendar.js';
 import { planRefusal } from '../courtPlan.js';
 import { activePlayers, deviceOf, hasPlayed, isInKnownPool, playerOf, rankings, rosterEntry } from '../state.js';
@@ -31,6 +32,13 @@ export function statusChanged(state, payload) {
   if (!NEXT_STATUSES[status].includes(payload.status)) return { refusal: 'invalid' };
   return unlessRefused(status === 'setup' ? missingForStart(state)[0] : null, 'statusChanged', payload);
 }
+
+/** Leaving a class that is already left only changes where its tablets are invited. */
+export const classLeft = ({ session }, payload, { at }) =>
+  unlessRefused(session.status === 'setup' ? 'notStarted' : null, 'classLeft', { ...payload, at });
+
+export const classResumed = ({ session }, _payload, { at }) =>
+  isLeft(session) ? unlessRefused(null, 'classResumed', { at }) : ALREADY_DONE;
 
 function poolsRefusal(pools) {
   if (pools.length > LIMITS.pools) return 'tooManyPools';

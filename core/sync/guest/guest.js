@@ -1,6 +1,7 @@
 // A court tablet. It shows its own commands at once, and keeps them in a saved queue until the host has confirmed them.
 // ../tablet.js describes the interface.
 import { deviceIdOf } from '../../ids.js';
+import { isLeft } from '../../session/breaks.js';
 import { COMMANDS, checkedMessage } from '../../session/schemas.js';
 import { every } from '../clock.js';
 import { createObservable } from '../observable.js';
@@ -17,11 +18,13 @@ const LATE_RESULT_MS = 3000;
 const OWN_COMMANDS = ['matchStarted', 'scoreChanged', 'matchMoved', 'matchAbandoned', 'matchSubmitted'];
 
 /** What this tablet may not begin, although the session's rules might allow it. */
-function localRefusal(type, standing, state) {
+function localRefusal({ type, payload }, standing, state) {
   if (standing.isStopped()) return 'superseded';
   if (!state) return 'notStarted';
   if (!OWN_COMMANDS.includes(type)) return 'teacherOnly';
-  if (type !== 'matchStarted') return null;
+  const isNewMatch = type === 'matchStarted' || payload?.match?.courtId === null;
+  if (!isNewMatch) return null;
+  if (isLeft(state.session)) return 'classLeft';
   if (standing.isRemoved()) return 'tabletGone';
   return state.session.status === 'paused' ? 'paused' : null;
 }
@@ -81,7 +84,7 @@ export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, 
   };
 
   function act(type, payload) {
-    const refusal = localRefusal(type, standing, own.replica.shown());
+    const refusal = localRefusal({ type, payload }, standing, own.replica.shown());
     const command = !refusal && checkedMessage(COMMANDS, { type, payload });
     if (!command) return refused(refusal ?? 'invalid');
     const outcome = own.replica.attempt({ ...command, at: own.timeline.now() });

@@ -1,13 +1,14 @@
 import { newCode, newShortId } from '../../ids.js';
+import { isLeft } from '../../session/breaks.js';
 import { CONNECTION } from '../connectionStates.js';
 import { connectToHub } from '../hubConnection.js';
 import { TO_HOST } from '../wire/hubMessages.js';
 
 /** A newly opened copy meets no guest until the hub has said whether it holds a newer one. */
 function sharingOf(authority) {
-  const { status } = authority.state().session;
-  if (status === 'setup' || authority.localState().isClaiming) return 'private';
-  return status === 'closed' ? 'closed' : 'open';
+  const { session } = authority.state();
+  if (session.status === 'setup' || authority.localState().isClaiming) return 'private';
+  return session.status === 'closed' || isLeft(session) ? 'closed' : 'open';
 }
 
 /**

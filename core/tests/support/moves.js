@@ -1,6 +1,6 @@
 // What pupils do, in the words of the scenarios: `play(tablet, 'E>B')` is E beating B.
 import { activePlayers, countedResults, liveMatchOf } from '../../session/state.js';
-import { startMatch, submitMatch } from '../../sync/tablet.js';
+import { startMatch, submitMatch, typedMatch } from '../../sync/tablet.js';
 
 const stateOf = ({ tablet }) => tablet.getView().state;
 
@@ -25,6 +25,9 @@ export function play(device, pair, court, ...scores) {
   finish(device, matchId, ...scores);
   return matchId;
 }
+
+export const typeIn = ({ tablet }, [playerAId, , playerBId], scoreA = 21, scoreB = 10) =>
+  submitMatch(tablet, typedMatch(tablet, { playerAId, playerBId, scoreA, scoreB }));
 
 const line = (match) => `${match.playerAId} ${match.scoreA}-${match.scoreB} ${match.playerBId}`;
 
