@@ -126,18 +126,19 @@ function decisionCommands({ other, base, shared }) {
   return [command(recorded, true), command(other.decided, false)];
 }
 
-/** Results that both hold, and that were deleted in `other`, or corrected only there. */
+/** Results that both hold, and that were deleted in `other`, or corrected or restored only there. */
 function correctionCommands({ other, base, shared, state }) {
   const changedInBase = new Set(base.history.filter(({ revision }) => revision > shared).map(({ id }) => id));
   const held = new Map(state.history.map((entry) => [entry.id, entry]));
   return other.history
     .filter((entry) => !entry.player && entry.revision > shared && held.has(entry.id))
-    .flatMap(({ id: matchId, status, scoreA, scoreB }) => {
+    .flatMap(({ id: matchId, status, playerAId, playerBId, scoreA, scoreB }) => {
       if (status === 'deleted') return [{ type: 'matchDeleted', payload: { matchId } }];
-      const isSame = held.get(matchId).scoreA === scoreA && held.get(matchId).scoreB === scoreB;
-      return isSame || changedInBase.has(matchId)
-        ? []
-        : [{ type: 'matchEdited', payload: { matchId, scoreA, scoreB } }];
+      if (changedInBase.has(matchId)) return [];
+      return [
+        { type: 'matchRestored', payload: { matchId } },
+        { type: 'matchEdited', payload: { matchId, playerAId, playerBId, scoreA, scoreB } },
+      ];
     });
 }
 

@@ -2,7 +2,7 @@
 // Each reducer is given the state with the event's own revision, and stamps the entries that it adds or changes.
 import { LIMITS } from '../limits.js';
 import { pointValuesOf, samePointValues } from '../rules/options.js';
-import { isLeft, withBreakEnded, withBreakFrom } from './breaks.js';
+import { withBreakBegun, withBreakEnded } from './breaks.js';
 import { withReading } from './calendar.js';
 import { WHOLE_PARTS } from './schemas.js';
 import {
@@ -133,13 +133,8 @@ const REDUCERS = {
   courtsChanged: (state, { courts }) => ({ ...state, plan: courts }),
   dateNoted: (state, reading) => ({ ...state, calendar: withReading(state.calendar, reading) }),
 
-  classResumed: (state, { at }) =>
-    changeSession(state, { breaks: withBreakEnded(state.session, at), invitation: null }),
-
-  classLeft(state, { invitation, at }) {
-    const breaks = isLeft(state.session) ? state.session.breaks : withBreakFrom(state.session, at);
-    return changeSession(state, { breaks, invitation });
-  },
+  classLeft: (state, { at, invitation }) => ({ ...state, breaks: withBreakBegun(state, at, invitation) }),
+  classResumed: (state, { at }) => ({ ...state, breaks: withBreakEnded(state, at) }),
 
   resultsRefused(state, { results }) {
     const wasHandedIn = (match) => results.some(({ id, deviceId }) => id === match.id && deviceId === match.deviceId);

@@ -154,13 +154,12 @@ export const wholeParts = z.object({
     status,
     reopenCount: count,
     needsApproval: z.boolean(),
-    // See breaks.js.
-    breaks: z.array(z.object({ from: time, to: z.nullable(time) })),
-    invitation,
   }),
   // The earlier epochs that this one carries on from, each with the last revision that it took.
   ancestors: z.array(z.object({ epoch: count, revision: count })),
   calendar: z.array(dateReading),
+  // See breaks.js.
+  breaks: z.array(z.object({ from: time, to: z.nullable(time), invitation })),
   // Every set that has been in force.
   pointValues: z.array(pointValues),
   pools: listOf(pool, LIMITS.pools),

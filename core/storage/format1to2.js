@@ -1,6 +1,8 @@
 // Turns what format1.js reads into what format2.js reads. Like them it names its fields itself, and is frozen.
 
-const PARTS = 'session ancestors calendar pointValues pools roster plan devices decided refusedRemoved'.split(' ');
+const PARTS = 'session ancestors calendar breaks pointValues pools roster plan devices decided refusedRemoved'.split(
+  ' ',
+);
 
 const latestTime = ({ session, history, live }) =>
   [...history, ...live].reduce(
@@ -24,8 +26,9 @@ function upgradeSource(source) {
   const recorded = new Set(source.history.map(({ ticket }) => ticket));
   return {
     ...source,
-    session: { ...session, reopenCount, breaks: [], invitation: null },
+    session: { ...session, reopenCount },
     ancestors: [],
+    breaks: [],
     structureRevision: revision,
     changedAt: Object.fromEntries(PARTS.map((part) => [part, revision])),
     // Its times were dates, and the timeline carries on from them.

@@ -66,7 +66,7 @@ export function matchStarted(state, { match }, { actor, at }) {
   const refusal =
     statusRefusal(state.session) ??
     closedRefusal(state, match) ??
-    breakRefusal(state.session, at) ??
+    breakRefusal(state, at) ??
     endedRefusal(state, match.id) ??
     fullRefusal(state) ??
     courtRefusal(courtOf(state, match.courtId)) ??

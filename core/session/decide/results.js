@@ -63,8 +63,8 @@ function countingRefusal(state, result, live) {
   return (
     statusRefusal(state.session) ??
     closedRefusal(state, result) ??
-    breakRefusal(state.session, result.endedAt) ??
-    (live ? null : breakRefusal(state.session, result.startedAt)) ??
+    breakRefusal(state, result.endedAt) ??
+    (live ? null : breakRefusal(state, result.startedAt)) ??
     (live ? scorerRefusal(live, result.deviceId) : endedRefusal(state, result.id)) ??
     // A live match holds its place: its players cannot be in another, and its cap was checked at its start.
     conflictRefusal(live ? { ...state, live: [] } : state, result) ??

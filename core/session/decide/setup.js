@@ -33,12 +33,11 @@ export function statusChanged(state, payload) {
   return unlessRefused(status === 'setup' ? missingForStart(state)[0] : null, 'statusChanged', payload);
 }
 
-/** Leaving a class that is already left only changes where its tablets are invited. */
 export const classLeft = ({ session }, payload, { at }) =>
   unlessRefused(session.status === 'setup' ? 'notStarted' : null, 'classLeft', { ...payload, at });
 
-export const classResumed = ({ session }, _payload, { at }) =>
-  isLeft(session) ? unlessRefused(null, 'classResumed', { at }) : ALREADY_DONE;
+export const classResumed = (state, _payload, { at }) =>
+  isLeft(state) ? unlessRefused(null, 'classResumed', { at }) : ALREADY_DONE;
 
 function poolsRefusal(pools) {
   if (pools.length > LIMITS.pools) return 'tooManyPools';

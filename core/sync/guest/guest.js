@@ -24,7 +24,7 @@ function localRefusal({ type, payload }, standing, state) {
   if (!OWN_COMMANDS.includes(type)) return 'teacherOnly';
   const isNewMatch = type === 'matchStarted' || payload?.match?.courtId === null;
   if (!isNewMatch) return null;
-  if (isLeft(state.session)) return 'classLeft';
+  if (isLeft(state)) return 'classLeft';
   if (standing.isRemoved()) return 'tabletGone';
   return state.session.status === 'paused' ? 'paused' : null;
 }

@@ -11,7 +11,7 @@ const MOST_QUIET_PULSES = 8;
 function sharingOf(authority) {
   const { session } = authority.state();
   if (session.status === 'setup' || authority.localState().isClaiming) return 'private';
-  return session.status === 'closed' || isLeft(session) ? 'closed' : 'open';
+  return session.status === 'closed' || isLeft(authority.state()) ? 'closed' : 'open';
 }
 
 function greetingOf({ authority, instanceId, key, isForCopyOnly }) {

@@ -1,3 +1,4 @@
+import { invitationOf } from '../../session/breaks.js';
 import { clashOf, groupsOfListed, pointsIfCounted } from '../../session/listedResults.js';
 import { resultOf } from '../../session/state.js';
 import { allAgree, createClassroom, player } from '../support/classroom.js';
@@ -135,7 +136,7 @@ test('a class that the teacher has left starts no match, and lists what is playe
   await pass(1000);
   act('classLeft', { invitation: { sessionId: 'next', code: 'ABCDEF' } });
   await pass(1000);
-  expect(one.state().session.invitation).toEqual({ sessionId: 'next', code: 'ABCDEF' });
+  expect(invitationOf(one.state())).toEqual({ sessionId: 'next', code: 'ABCDEF' });
   expect(() => start(one, 'E-B')).toThrow('classLeft');
   play(two, 'E>B');
   await pass(5000);
@@ -145,5 +146,5 @@ test('a class that the teacher has left starts no match, and lists what is playe
   finish(one, waiting);
   await pass();
   expect([results(teacher), listed(teacher)]).toEqual([['F 21-10 A', 'C 21-10 D'], ['E 21-10 B: classLeft']]);
-  expect(one.state().session.invitation).toBeNull();
+  expect(invitationOf(one.state())).toBeNull();
 });

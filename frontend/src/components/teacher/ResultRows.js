@@ -1,5 +1,5 @@
 import { dateOf } from '@scorer/core/session/calendar';
-import { asCounted } from '@scorer/core/session/listedResults';
+import { pointsIfCounted } from '@scorer/core/session/listedResults';
 import { REFUSALS } from '@scorer/core/session/refusals';
 import { resultOf } from '@scorer/core/session/state';
 import { useMemo } from 'react';
@@ -61,7 +61,7 @@ export function CountedResult({ state, result, open }) {
 export function RefusedResult({ state, result, open }) {
   const { run, problem } = useAction();
   const line = matchLine(state, result);
-  const { deltaA, deltaB } = useMemo(() => asCounted(state, result), [state, result]);
+  const { deltaA, deltaB } = useMemo(() => pointsIfCounted(state, result), [state, result]);
   const standing = resultOf(state, result.id);
   const decide = (counted) => decideListedResults([result], counted);
   const question = {
