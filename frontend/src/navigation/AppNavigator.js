@@ -3,13 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 import { HomeOrUnlock } from '../components/lock/LockButtons';
+import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { useLoaded } from '../hooks/useLoaded';
 import { HomeScreen } from '../screens/HomeScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { LockedScreen } from '../screens/LockedScreen';
 import { TutorialScreen } from '../screens/TutorialScreen';
-import { onWake } from '../stores/device';
-import { copySessionsToServer, sendWhatIsQueued } from '../stores/library.store';
 import { loadLock, useIsLocked, watchLock } from '../stores/lock.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
@@ -37,12 +36,7 @@ export function AppNavigator() {
   const locked = useIsLocked();
   useEffect(watchLock, []);
   useEffect(() => void (locked && fetchTeacherCode()), [locked]);
-  // A tab that was seeing to a queue may have been closed meanwhile.
-  useEffect(() => {
-    sendWhatIsQueued();
-    copySessionsToServer();
-    return onWake(sendWhatIsQueued);
-  }, []);
+  useBackgroundWork();
   const initialState = useLoaded(lastScreen, 'last screen');
   if (initialState === undefined) return null;
   const base = dark ? DarkTheme : DefaultTheme;

@@ -1,8 +1,8 @@
 import { fullName } from '@scorer/core/rules/names';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 import { layout, themedStyles } from '../../styles/theme';
+import { Touchable } from '../ui/Touchable';
 import { Type } from '../ui/Type';
 
 const useStyles = themedStyles(({ colors, phone, scaled }) => ({
@@ -29,13 +29,13 @@ export const ScoreZone = memo(function ScoreZone({ side, player, score, note, lo
     ? Math.round(Math.max(40, Math.min((size.width * 1.15) / digits, (size.height - 110) * 0.62)))
     : 80;
   return (
-    <Pressable
+    <Touchable
+      repeats
       testID={`score-${side.toLowerCase()}`}
-      role="button"
       disabled={locked}
       onLayout={onLayout}
       onPress={() => onPoint(side)}
-      style={({ pressed }) => [styles.zone, layout.centred, styles[side], pressed && layout.pressed]}
+      style={[styles.zone, layout.centred, styles[side]]}
     >
       <Type variant="figure" color="onSolid" numberOfLines={1} style={styles.name}>
         {fullName(player)}
@@ -53,6 +53,6 @@ export const ScoreZone = memo(function ScoreZone({ side, player, score, note, lo
         {score}
       </Type>
       <Type color="onSolid">{locked ? 'Scoring has stopped' : 'Tap to add a point'}</Type>
-    </Pressable>
+    </Touchable>
   );
 });

@@ -39,7 +39,7 @@ export const ScoringControls = memo(function ScoringControls({
         <Button grow label="Board" onPress={() => navigation.popTo('Board')} />
       </Row>
       <Row style={{ flexGrow: 1, flexBasis: 260, maxWidth: 520 }}>
-        <Button grow large label="Undo" disabled={!canUndo} onPress={onUndo} />
+        <Button grow large repeats label="Undo" disabled={!canUndo} onPress={onUndo} />
         <Button grow large kind="primary" label="End match" onPress={() => onConfirming(true)} />
       </Row>
       {dialog}
