@@ -9,7 +9,7 @@ import { Screen, Scroller } from '../components/ui/Screen';
 import { useAction } from '../hooks/useAction';
 import { useDialog } from '../hooks/useDialog';
 import { useFragment } from '../hooks/useFragment';
-import { enterSession, useOpening } from '../hooks/useOpening';
+import { useEntering } from '../hooks/useEntering';
 import { TO_HOME } from '../navigation/moves';
 import { deleteCopy, downloadCopy, fetchCopy, useCopies, watchCopies } from '../stores/copies.store';
 import { HOME_HUB } from '../stores/device';
@@ -27,7 +27,7 @@ const NO_COPIES = {
 };
 
 function CopyRow({ copy, run, open }) {
-  const openFetched = useOpening(open);
+  const { enterSaved } = useEntering(open);
   const detail = dotted(
     plural(copy.players, 'player'),
     plural(copy.results, 'result'),
@@ -44,7 +44,7 @@ function CopyRow({ copy, run, open }) {
       testID="copy-row"
       title={copy.name}
       detail={detail}
-      onPress={() => run(() => openFetched(() => fetchCopy(copy)), enterSession)}
+      onPress={() => run(() => enterSaved(() => fetchCopy(copy)))}
     >
       <Button
         kind="plain"

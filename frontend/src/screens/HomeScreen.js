@@ -10,10 +10,11 @@ import { Row } from '../components/ui/Stack';
 import { Type } from '../components/ui/Type';
 import { useAction } from '../hooks/useAction';
 import { useDialog } from '../hooks/useDialog';
-import { enterSession, useOpening } from '../hooks/useOpening';
+import { useEntering } from '../hooks/useEntering';
 import { fetchTeacherCode } from '../navigation/teacherScreens';
 import { createSession, refreshLibrary, useLibrary } from '../stores/library.store';
 import { chooseSaveFile } from '../stores/opening.actions';
+import { done } from '../stores/outcome';
 import { sampleClassCommands } from '../stores/sampleClass';
 import { NOTICES } from '../text/connection';
 import { day } from '../text/format';
@@ -22,7 +23,8 @@ export function HomeScreen({ navigation }) {
   const { entries, problem: listProblem } = useLibrary();
   const { run, busy, problem } = useAction();
   const [dialog, open] = useDialog();
-  const openFetched = useOpening(open);
+  const { enter, enterSaved } = useEntering(open);
+  const create = (name, commands) => run(() => enter(() => createSession(name, commands)));
   const saveFailure = entries?.find((entry) => entry.saveFailure)?.saveFailure;
   useFocusEffect(
     useCallback(() => {
@@ -42,7 +44,7 @@ export function HomeScreen({ navigation }) {
             kind="primary"
             icon="add"
             label="New session"
-            onPress={() => run(() => createSession(`PE, ${day(Date.now())}`), enterSession)}
+            onPress={() => create(`PE, ${day(Date.now())}`)}
           />
           <Button grow large icon="join" label="Join session" onPress={() => navigation.navigate('Join')} />
         </Row>
@@ -57,21 +59,26 @@ export function HomeScreen({ navigation }) {
         )}
         {entries?.length > 0 && <Type variant="heading">Saved sessions</Type>}
         {entries?.map((entry) => (
-          <SessionRow key={entry.place.role + entry.place.sessionId} entry={entry} open={open} />
+          <SessionRow
+            key={entry.place.role + entry.place.sessionId}
+            entry={entry}
+            open={open}
+            onEnter={() => run(() => enter(() => done(entry.place), entry.place))}
+          />
         ))}
         <Row wrap>
           <Button
             grow
             icon="ranking"
             label="Try a sample class"
-            onPress={() => run(() => createSession('Sample class', sampleClassCommands()), enterSession)}
+            onPress={() => create('Sample class', sampleClassCommands())}
           />
           <Button
             grow
             icon="file"
             label="Open a save file"
             disabled={busy}
-            onPress={() => run(() => openFetched(chooseSaveFile), enterSession)}
+            onPress={() => run(() => enterSaved(chooseSaveFile))}
           />
           <Button grow icon="help" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
         </Row>

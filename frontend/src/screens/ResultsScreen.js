@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { ListedGroup } from '../components/teacher/ListedGroup';
-import { CountedResult, RefusedResult } from '../components/teacher/ResultRows';
+import { ListedResult } from '../components/teacher/ListedResult';
+import { RecordedResult } from '../components/teacher/RecordedResult';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Pill } from '../components/ui/Pill';
@@ -32,14 +33,14 @@ export function ResultsScreen({ navigation }) {
       <Header label="Result Editor" title={state.session.name} pills={pills} back={toBoard(navigation)} />
       <ConnectionBanners />
       <FlatList
-        data={[...refused, ...[...counted].reverse()]}
+        data={[...refused, ...state.history.filter((entry) => !entry.player).reverse()]}
         keyExtractor={(item) => (item.reason ? `refused ${item.submissionId}` : item.id)}
         contentContainerStyle={scrolled}
         renderItem={({ item }) =>
           item.reason ? (
-            <RefusedResult state={state} result={item} open={open} />
+            <ListedResult state={state} result={item} open={open} />
           ) : (
-            <CountedResult state={state} result={item} open={open} />
+            <RecordedResult state={state} result={item} open={open} />
           )
         }
         ListHeaderComponent={

@@ -2,7 +2,7 @@ import { courtOf } from '@scorer/core/session/state';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { HubCard } from '../components/teacher/HubCard';
 import { InviteDialog } from '../components/teacher/InviteDialog';
-import { JoinRequest } from '../components/teacher/TeacherAlerts';
+import { DeclinedTablet, JoinRequest } from '../components/teacher/TeacherAlerts';
 import { Banner, Problem } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { Dialog } from '../components/ui/Dialog';
@@ -55,8 +55,9 @@ function TabletRow({ state, device, online, open }) {
 
 export function TabletsScreen({ navigation }) {
   const state = useStateBetweenTaps();
-  const { online, waiting } = useView((view) => ({ online: view.online, waiting: view.waiting }));
+  const [online, waiting, declined] = useView((view) => [view.online, view.waiting, view.declined]);
   const [dialog, open] = useDialog();
+  const isOpen = state.session.status !== 'closed';
   return (
     <Screen narrow>
       <Header label="Tablets" title={state.session.name} back={toBoard(navigation)} />
@@ -67,14 +68,21 @@ export function TabletsScreen({ navigation }) {
         ))}
         {state.session.needsApproval && <Banner title="New tablets need your approval, even with the code" />}
         {state.devices.length === 0 && (
-          <EmptyState icon="tablet" title="No tablet has joined yet" detail="Show the class the code or its QR." />
+          <EmptyState
+            icon="tablet"
+            title="No tablet has joined yet"
+            detail={isOpen && 'Show the class the code or its QR.'}
+          />
         )}
         {state.devices.map((device) => (
           <TabletRow key={device.id} state={state} device={device} online={online.includes(device.id)} open={open} />
         ))}
+        {declined.map((deviceId) => (
+          <DeclinedTablet key={deviceId} deviceId={deviceId} />
+        ))}
         <HubCard />
       </Scroller>
-      <Button kind="primary" icon="join" label="Show the code and QR" onPress={() => open(InviteDialog)} />
+      {isOpen && <Button kind="primary" icon="join" label="Show the code and QR" onPress={() => open(InviteDialog)} />}
       {dialog}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { dateOf } from '@scorer/core/session/calendar';
 import { activePlayers, countedResults } from '@scorer/core/session/state';
+import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { unsentIn } from '@scorer/core/sync/guest/guestRecord';
 import { newHostRecord } from '@scorer/core/sync/host/newRecords';
 import { create } from 'zustand';
@@ -12,7 +13,8 @@ import { STORAGE_FAILED, attempt } from './attempt';
 import { teacherOnly } from './lock.store';
 import { routeOf, setRoute } from './memory.store';
 import { done, isRefused, outcomeOf, refused } from './outcome';
-import { allRunning, onRunningChange, runUntilSent, runningAt, whileDiscarded, whileRunning } from './running';
+import { allRunning, isInFront, onRunningChange, runUntilSent, runningAt, whileRunning } from './running';
+import { whileDiscarded } from './sharing';
 
 /** The saved sessions, newest first, for Home. Null until they have been read. */
 export const useLibrary = create(() => ({ entries: null, problem: null }));
@@ -21,11 +23,20 @@ export const useLibrary = create(() => ({ entries: null, problem: null }));
 const readRecord = (place) =>
   attempt('read a session', 'This saved session cannot be read.', async () => done(await readSaved(place)));
 
-/** A list entry. `queuedResults`, `pending` and `saveFailure` are as in a view. */
-function summaryOf(place, { state, queuedResults = 0, pending = 0, saveFailure = null }) {
-  const { name, status, createdAt } = state.session;
+/** A session's status, except that only one that is being shared is 'live'. Any other is 'started' or 'readOnly'. */
+function standingOf(place, { state, connection }) {
+  const { status } = state.session;
+  if (connection === CONNECTION.superseded) return 'readOnly';
+  return status !== 'live' || (connection === CONNECTION.live && isInFront(place)) ? status : 'started';
+}
+
+/** A list entry, from a view or as much of one as a record tells. */
+function summaryOf(place, view) {
+  const { state, queuedResults = 0, pending = 0, saveFailure = null } = view;
+  const { name, createdAt } = state.session;
   const counts = { players: activePlayers(state).length, results: countedResults(state).length };
-  return { place, name, status, createdAt: dateOf(state, createdAt), queuedResults, pending, saveFailure, ...counts };
+  const unsent = { queuedResults, pending, saveFailure };
+  return { place, name, standing: standingOf(place, view), createdAt: dateOf(state, createdAt), ...unsent, ...counts };
 }
 
 async function readSummary(place) {
@@ -34,7 +45,8 @@ async function readSummary(place) {
   const { value: record, message: problem } = await readRecord(place);
   if (!record) return { place, problem, createdAt: 0 };
   hideNames(record.state.players);
-  return summaryOf(place, { state: record.state, ...(place.role === 'guest' && unsentIn(record)) });
+  const connection = (record.localState.supersededBy ?? null) === null ? null : CONNECTION.superseded;
+  return summaryOf(place, { state: record.state, connection, ...(place.role === 'guest' && unsentIn(record)) });
 }
 
 onRunningChange((place, view) => {

@@ -31,10 +31,11 @@ const persisted = (name, initial, onLoaded) =>
 
 /**
  * Small things that the app remembers.
- *   routes  for each saved session, `{origin, code}`: its hub, and the code that a guest typed
+ *   routes  for each saved session, `{origin, code, isInvited}`: its hub, and how a guest came by it
  *   screen  where a native app was, since it has no address bar to keep that
+ *   sharedPlace  the teacher's session that was last on screen, or null
  */
-export const useMemory = persisted('memory', { routes: {}, screen: null }, () => markLoaded());
+export const useMemory = persisted('memory', { routes: {}, screen: null, sharedPlace: null }, () => markLoaded());
 
 /** For each recent match, who won each point in turn, as a string of 'A' and 'B'. Undo reads it. */
 export const useTrails = persisted('trails', { trails: {} });

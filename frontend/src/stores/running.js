@@ -5,20 +5,21 @@ import { CONNECTION, isReadOnly } from '@scorer/core/sync/connectionStates';
 import { reportError } from '../services/errorReports';
 import { connectGuest } from '../services/guestConnection';
 import { connectHost } from '../services/hostConnection';
-import { askBeforeLeaving } from '../services/leaving';
 import { onWake } from '../services/platform';
 import { isOpenInOtherTab, openTablet, saveName } from '../services/savedSessions';
 import { memoryLoaded, routeOf, setRoute } from './memory.store';
 
 /** By save name, each `{name, place, tablet, link, isNewestTab, stop, finished, finish}`. */
 const running = new Map();
-/** For each role, the save name of the session that was last on screen. Only that host meets guests. */
+/** For each role, the save name of the session that was last on screen. sharing.js chooses it. */
 const inFront = { host: null, guest: null };
+/** By save name, the timer of each host that lingers. Only these and the one in front meet guests. */
+const lingering = new Map();
 const listeners = new Set();
 let turn = Promise.resolve();
 
 /** Starting and stopping take turns, so that a double tap never makes two writers of one save. */
-function inTurn(work) {
+export function inTurn(work) {
   const outcome = turn.then(work);
   // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, through `outcome`
   turn = outcome.catch(() => {});
@@ -27,7 +28,9 @@ function inTurn(work) {
 
 const isInOtherTab = ({ tablet }) => tablet.getView().connection === CONNECTION.otherTab;
 
-function halt(name) {
+export function halt(name) {
+  clearTimeout(lingering.get(name));
+  lingering.delete(name);
   running.get(name)?.stop();
   running.delete(name);
 }
@@ -38,7 +41,8 @@ function hasSentAll({ role, pending, connection, copyStatus }) {
   return connection === CONNECTION.alone || isReadOnly(connection) || (copyStatus !== null && copyStatus !== 'behind');
 }
 
-const isIdle = ({ name, place, tablet }) => inFront[place.role] !== name && hasSentAll(tablet.getView());
+const isIdle = ({ name, place, tablet }) =>
+  inFront[place.role] !== name && !lingering.has(name) && hasSentAll(tablet.getView());
 
 function haltIfIdle(session) {
   if (!isIdle(session)) return;
@@ -50,7 +54,8 @@ function haltIfIdle(session) {
 
 function connect(tablet, { role, sessionId }, name) {
   const getRoute = () => routeOf(name);
-  if (role === 'host') return connectHost(tablet, sessionId, { getRoute, isShared: () => inFront.host === name });
+  const isShared = () => inFront.host === name || lingering.has(name);
+  if (role === 'host') return connectHost(tablet, sessionId, { getRoute, isShared });
   return connectGuest(tablet, sessionId, getRoute, (origin) => setRoute(name, { origin }));
 }
 
@@ -81,35 +86,51 @@ export const allRunning = () => [...running.values()].filter((session) => !isInO
 /** That session if it is one of them. Otherwise null. */
 export const runningAt = (place) => allRunning().find(({ name }) => name === saveName(place)) ?? null;
 
-/** `listener(place, view)` hears of every change in every running session. */
-export const onRunningChange = (listener) => listeners.add(listener);
+/** `listener(place, view)` hears of every change in every running session. Returns a function that stops it. */
+export function onRunningChange(listener) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
 
-/** Runs a session for the screen, in place of the last of its role. */
-export const run = (place) =>
-  inTurn(async () => {
-    const name = saveName(place);
-    const previous = inFront[place.role] === name ? undefined : running.get(inFront[place.role]);
-    inFront[place.role] = name;
-    if (place.role === 'host') for (const session of [previous, runningAt(place)]) session?.link.reroute();
-    if (previous) haltIfIdle(previous);
-    runningAt(place)?.finish();
-    return runningAt(place) ?? start(place);
-  });
+export const isInFront = (place) => inFront[place.role] === saveName(place);
+
+export const sessionInFront = (role) => allRunning().find(({ name }) => name === inFront[role]) ?? null;
+
+// The next three are for use in a turn.
+
+export const runningOrStarted = async (place) => runningAt(place) ?? start(place);
+
+/** `session` may be null. */
+export function putInFront(role, session) {
+  const previous = running.get(inFront[role]);
+  inFront[role] = session?.name ?? null;
+  if (role === 'host') for (const each of [previous, session]) each?.link.reroute();
+  if (previous) haltIfIdle(previous);
+  session?.finish();
+}
+
+/** Has a host go on meeting its guests for a while, although it is not in front. */
+export function linger(session, ms) {
+  clearTimeout(lingering.get(session.name));
+  const end = () => {
+    lingering.delete(session.name);
+    session.link.reroute();
+    haltIfIdle(session);
+  };
+  lingering.set(session.name, setTimeout(end, ms));
+  session.link.reroute();
+}
 
 /** Runs a session out of sight until it has sent all that it holds. Resolves to it, or to null if another tab has it. */
 export async function runUntilSent(place) {
   if (!runningAt(place) && (await isOpenInOtherTab(saveName(place)))) return null;
-  return inTurn(() => runningAt(place) ?? start(place));
+  return inTurn(() => runningOrStarted(place));
 }
 
 /** Does `work(tablet)` on a session, which is started out of sight if need be. */
-export const whileRunning = (place, work) =>
-  inTurn(async () => work((runningAt(place) ?? (await start(place))).tablet));
+export const whileRunning = (place, work) => inTurn(async () => work((await runningOrStarted(place)).tablet));
 
-/** Stops a session if it is running, and throws away whatever it could not save. Then does `work` on its save. */
-export const whileDiscarded = (place, work) => inTurn(() => (halt(saveName(place)), work()));
-
-/** The same, but it refuses to stop a session whose changes are not all saved. */
+/** Stops a session if it is running, then does `work` on its save. It refuses if any change could not be saved. */
 export const whileStopped = (place, work) =>
   inTurn(async () => {
     if (runningAt(place) && !(await runningAt(place).tablet.saved())) {
@@ -118,5 +139,3 @@ export const whileStopped = (place, work) =>
     halt(saveName(place));
     return work();
   });
-
-askBeforeLeaving(() => allRunning().some(({ tablet }) => tablet.getView().saveFailure !== null));

@@ -8,7 +8,7 @@ import { env } from '../services/environment';
 import { saveName } from '../services/savedSessions';
 import { STORAGE_FAILED, attempt } from './attempt';
 import { done, outcomeOf } from './outcome';
-import { run } from './running';
+import { run } from './sharing';
 
 const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
 

@@ -30,13 +30,15 @@ export const setTabletRemoved = (device, removed) => actAsTeacher('deviceChanged
 
 export const handOverMatch = (matchId, deviceId) => actAsTeacher('matchHandedOver', { matchId, deviceId });
 
-export const editResult = (matchId, scoreA, scoreB) => actAsTeacher('matchEdited', { matchId, scoreA, scoreB });
+export const editResult = (edit) => actAsTeacher('matchEdited', edit);
 
 export const deleteResult = (matchId) => actAsTeacher('matchDeleted', { matchId });
 
-/** Counts or dismisses results that were listed for the teacher. */
-export const decideListedResults = (results, counted) =>
-  actAsTeacher('refusalsDecided', { submissionIds: results.map(({ submissionId }) => submissionId), counted });
+export const restoreResult = (matchId) => actAsTeacher('matchRestored', { matchId });
+
+/** Counts or dismisses results that were listed for the teacher. For `clash`, see core/session/schemas.js. */
+export const decideListedResults = (results, counted, clash) =>
+  actAsTeacher('refusalsDecided', { submissionIds: results.map(({ submissionId }) => submissionId), counted, clash });
 
 /** The server that the session shares through, or null for the hub inside this tablet. */
 export const useServer = () => useMemory(({ routes }) => serverFor(routes[currentSession().name]));

@@ -56,6 +56,7 @@ export const NOTICES = {
     'You can finish your match. Its result is sent when the teacher resumes.',
   ),
   closed: notice('info', 'info', 'Session closed', 'These are the final standings.'),
+  closedLastSeen: notice('info', 'info', 'Session closed', 'These are the standings as last seen.'),
   outdated: notice(
     'danger',
     'danger',
@@ -74,7 +75,7 @@ export const NOTICES = {
     'danger',
     'tablet',
     'The teacher did not let this tablet in',
-    'Ask the teacher for the session code.',
+    'The teacher can still let it in, under Tablets.',
   ),
   connecting: notice('info', 'tablet', 'Connecting…'),
   notSharing: notice(
@@ -157,7 +158,7 @@ function guestNotices({ connection, pending, resultIsLate, state }) {
   if (connection === CONNECTION.otherTab) return [];
   const isOutOfTouch = [CONNECTION.offline, CONNECTION.connecting, CONNECTION.unreachable].includes(connection);
   if (!isOutOfTouch) return [connection, ...late];
-  if (status === 'closed') return ['closed', ...queued];
+  if (status === 'closed') return ['closedLastSeen', ...queued];
   return connection === CONNECTION.unreachable || pending === 0 ? [connection, ...queued] : queued;
 }
 

@@ -25,7 +25,7 @@ export async function quit() {
 
 export async function uninstall() {
   await quit();
-  useMemory.setState({ routes: {}, screen: null });
+  useMemory.setState({ routes: {}, screen: null, sharedPlace: null });
   await AsyncStorage.clear();
 }
 

@@ -1,4 +1,4 @@
-import { goToSession } from '../../navigation/moves';
+import { classWithTablets } from '../../stores/classChange.actions';
 import { deleteSession, hasServer, renameSession } from '../../stores/library.store';
 import { day, dotted, plural } from '../../text/format';
 import { STATUS_TEXT } from '../../text/labels';
@@ -7,7 +7,14 @@ import { Dialog } from '../ui/Dialog';
 import { ListCard } from '../ui/ListCard';
 import { NameDialog } from '../ui/NameDialog';
 
-const TONES = { setup: 'info', live: 'success', paused: 'warning', closed: 'info' };
+const STANDINGS = { ...STATUS_TEXT, started: 'Started', readOnly: 'Read-only' };
+const TONES = { live: 'success', paused: 'warning' };
+
+function tabletsWarning(place) {
+  const shared = classWithTablets();
+  const isShared = place.role === 'host' && shared?.place.sessionId === place.sessionId;
+  return isShared ? `It has ${plural(shared.tablets, 'tablet')} connected, on which scoring stops. ` : '';
+}
 
 function whatDeletingDoes({ place, problem, saveFailure }) {
   if (place.role === 'guest') {
@@ -21,28 +28,28 @@ function whatDeletingDoes({ place, problem, saveFailure }) {
     : `${erased} This cannot be undone.`;
 }
 
-export function SessionRow({ entry, open }) {
-  const { place, problem, status, queuedResults: queued, name = 'Unreadable session' } = entry;
+export function SessionRow({ entry, open, onEnter }) {
+  const { place, problem, standing, queuedResults: queued, name = 'Unreadable session' } = entry;
   const own = place.role === 'host';
-  const question = {
+  const question = () => ({
     title: `Delete ${name}?`,
-    message: whatDeletingDoes(entry),
+    message: tabletsWarning(place) + whatDeletingDoes(entry),
     confirm: { label: 'Delete session', kind: 'danger', run: () => deleteSession(place) },
-  };
+  });
   const counts = queued
     ? [`${plural(queued, 'result')} still to send`]
     : [plural(entry.players, 'player'), plural(entry.results, 'result')];
   const detail =
     problem ??
-    dotted(entry.saveFailure && 'Not saved', own ? STATUS_TEXT[status] : 'Joined', ...counts, day(entry.createdAt));
+    dotted(entry.saveFailure && 'Not saved', own ? STANDINGS[standing] : 'Joined', ...counts, day(entry.createdAt));
   return (
     <ListCard
       testID="session-row"
       title={name}
       detail={detail}
       icon={problem ? 'warning' : own ? null : 'tablet'}
-      tone={problem || entry.saveFailure ? 'danger' : queued ? 'warning' : TONES[status]}
-      onPress={problem ? undefined : () => goToSession(place)}
+      tone={problem || entry.saveFailure ? 'danger' : queued ? 'warning' : TONES[standing]}
+      onPress={problem ? undefined : onEnter}
     >
       {own && !problem && (
         <Button
@@ -56,7 +63,7 @@ export function SessionRow({ entry, open }) {
         />
       )}
       {!queued && (
-        <Button kind="plain" iconOnly icon="remove" label={`Delete ${name}`} onPress={() => open(Dialog, question)} />
+        <Button kind="plain" iconOnly icon="remove" label={`Delete ${name}`} onPress={() => open(Dialog, question())} />
       )}
     </ListCard>
   );

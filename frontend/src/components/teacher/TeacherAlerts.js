@@ -7,6 +7,16 @@ import { requestTag } from '../../text/labels';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
+/** A tablet that the teacher turned away, and that is still there. */
+export function DeclinedTablet({ deviceId }) {
+  const { run, problem } = useAction();
+  return (
+    <Banner tone="warning" icon="tablet" title={`Tablet ${requestTag(deviceId)} was declined`} detail={problem}>
+      <Button label="Let in" onPress={() => run(() => answerJoinRequest(deviceId, true))} />
+    </Banner>
+  );
+}
+
 export function JoinRequest({ deviceId, detail }) {
   const { run, problem } = useAction();
   const locked = useIsLocked();
