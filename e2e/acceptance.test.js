@@ -139,7 +139,7 @@ test('check 11: edit recalculation', async () => {
   await result('Finn').getByRole('button', { name: 'Edit' }).click();
   await ui.field(teacher, 'Ada Abbott').fill('3');
   await press(teacher, 'Save score');
-  await expectShown(text(teacher, 'A match needs a winner'));
+  await expectShown(text(teacher, 'A result needs a winner'));
   await ui.field(teacher, 'Ada Abbott').fill('21');
   await press(teacher, 'Save score');
   await expectSoon(() => ui.feed(guest), ['Ada Abbott +5 21–3 Finn Farah −5']);

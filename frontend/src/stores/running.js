@@ -100,10 +100,11 @@ export const sessionInFront = (role) => allRunning().find(({ name }) => name ===
 
 export const runningOrStarted = async (place) => runningAt(place) ?? start(place);
 
-/** `session` may be null. */
-export function putInFront(role, session) {
+/** `place` may be null, or that of a session that is about to start. */
+export function putInFront(role, place) {
   const previous = running.get(inFront[role]);
-  inFront[role] = session?.name ?? null;
+  inFront[role] = place && saveName(place);
+  const session = running.get(inFront[role]);
   if (role === 'host') for (const each of [previous, session]) each?.link.reroute();
   if (previous) haltIfIdle(previous);
   session?.finish();

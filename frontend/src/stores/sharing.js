@@ -23,6 +23,7 @@ import {
 
 /** Long enough for connected tablets to hear that the class is left. */
 const GOODBYE_MS = 1500;
+const CLOSING_MS = 200;
 /** Through a server, a class that was left goes on telling so to tablets that were asleep or out of reach. */
 const LINGER_MS = 15 * 60_000;
 
@@ -40,7 +41,7 @@ async function leave(session, invitation, { isFinal = false } = {}) {
   linger(session, ms);
   if (isInFront(session.place)) putInFront('host', null);
   session.tablet.act('classLeft', { invitation });
-  if (!mayLinger) await pause(ms);
+  if (!mayLinger) await pause(ms && ms + CLOSING_MS);
 }
 
 /** The class that was shared before the page was loaded, at another class's address. */
@@ -49,15 +50,15 @@ async function leaveAfterReload(place) {
   if (session && !isInFront(place) && !isLeft(session.tablet.getView().state)) await leave(session, null);
 }
 
-async function share(session, bringsTablets) {
-  const [previous, { sharedPlace }] = [sharedSession(), useMemory.getState()];
+async function share(session, previous, bringsTablets) {
+  const { sharedPlace } = useMemory.getState();
   const invitation = { sessionId: session.place.sessionId, code: session.tablet.getView().code };
   if (previous && previous !== session) await leave(previous, bringsTablets ? invitation : null);
   if (!previous && sharedPlace && saveName(sharedPlace) !== session.name) {
     leaveAfterReload(sharedPlace).catch((error) => reportError(error, 'leaving a class'));
   }
   useMemory.setState({ sharedPlace: session.place });
-  putInFront('host', session);
+  putInFront('host', session.place);
   resumeIfLeft(session.place);
 }
 
@@ -68,16 +69,18 @@ function resumeIfLeft(place) {
 }
 
 onRunningChange((place, { role, state, connection }) => {
-  if (role === 'host' && isLeft(state) && !isReadOnly(connection)) queueMicrotask(() => resumeIfLeft(place));
+  if (role === 'host' && isLeft(state) && !isReadOnly(connection)) setTimeout(() => resumeIfLeft(place));
 });
 
 /** Runs a session for the screen, in place of the last of its role. Resolves to it. */
 export const run = (place, { bringsTablets = false } = {}) =>
   inTurn(async () => {
     await memoryLoaded;
+    const previous = place.role === 'host' ? sharedSession() : null;
+    // A class is left only once the next has been read.
+    if (!previous) putInFront(place.role, place);
     const session = await runningOrStarted(place);
-    if (place.role === 'host') await share(session, bringsTablets);
-    else putInFront('guest', session);
+    if (place.role === 'host') await share(session, previous, bringsTablets);
     return session;
   });
 
@@ -86,7 +89,7 @@ export const shareUnlessChosen = (place) =>
   inTurn(async () => {
     if (sharedSession()) return;
     const session = await runningOrStarted(place);
-    if (['live', 'paused'].includes(session.tablet.getView().state.session.status)) await share(session, false);
+    if (['live', 'paused'].includes(session.tablet.getView().state.session.status)) await share(session, null, false);
   });
 
 /** Stops a session for good, and throws away whatever it could not save. Then does `work` on its save. */
