@@ -113,7 +113,7 @@ test('scenario 13: a pause holds a result until resume; a close names what is un
   await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–0 Ben Baird −13']);
 
   await ui.startMatch(one, 2, 'Cleo', 'Dev');
-  await press(teacher, 'Close');
+  await ui.pressUnderMore(teacher, 'Close');
   await expectShown(text(teacher, 'Court 2: Cleo Castro 0–0 Dev Dunn'));
   await press(teacher, 'Close session');
   await expectShown(text(one, 'Session closed'));
@@ -222,7 +222,7 @@ test('a tablet from the list needs approval, and a removed one loses the board',
 });
 
 test('changes in Setup while live reach the guests', async () => {
-  await press(teacher, 'Setup');
+  await ui.pressUnderMore(teacher, 'Setup');
   await press(teacher, 'Add player');
   await ui.field(teacher, 'Last name').fill('Aardvarks');
   await press(teacher, 'Save player');

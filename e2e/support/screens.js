@@ -12,6 +12,12 @@ export const openTab = (page, name) => page.getByRole('tab', { name, exact: true
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 export const pickPlayer = (page, name) => byId(page, 'pick-player').filter({ hasText: name }).click();
 
+/** Presses one of the actions that the teacher's board keeps under More. */
+export async function pressUnderMore(page, name) {
+  await press(page, 'More');
+  await press(page, name);
+}
+
 /** Presses a button that opens the file picker. `file` is a path, or `{name, mimeType, buffer}`. */
 export async function upload(page, name, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
@@ -93,5 +99,6 @@ const lines = async (locator) => (await locator.allInnerTexts()).map((words) => 
 export const tile = async (page, court) => (await lines(byId(page, `court-${court}`)))[0];
 export const ranking = (page) => lines(byId(page, 'ranking-row'));
 export const rowsOf = (page, id) => lines(byId(page, id));
-export const feed = async (page) => (await rowsOf(page, 'result-row')).map((row) => row.replace(/ Court \d+ · .*/, ''));
+export const feed = async (page) =>
+  (await rowsOf(page, 'result-row')).map((row) => row.replace(/ (Court \d+|Typed) · .*/, ''));
 export const zones = async (page) => (await rowsOf(page, /^points-[ab]$/)).map(Number);

@@ -83,7 +83,8 @@ async function throughTeacherScreens(teacher, stop) {
   await visit('tablets', () => teacher.getByRole('button', { name: /^Tablets/ }).click(), 'Back to the Live Board');
   await visit('export', () => press(teacher, 'Export'), 'Back to the Live Board');
   await visit('hand-to-pupils', () => press(teacher, 'Hand to pupils'), 'Cancel');
-  await visit('close', () => press(teacher, 'Close'), 'Cancel');
+  await visit('more', () => press(teacher, 'More'), 'Cancel');
+  await visit('close', () => ui.pressUnderMore(teacher, 'Close'), 'Cancel');
 }
 
 export async function takeTour(gym, contextOptions, stop) {

@@ -56,7 +56,7 @@ test('the hub runs through a pause and a close, and is back after a restart of t
   await app.quit();
   await app.launch();
   await ownOrigin();
-  await press('Close');
+  await app.pressUnderMore('Close');
   await press('Close session');
   await press('Reopen');
   await expectText('Sharing');

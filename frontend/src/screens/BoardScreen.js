@@ -2,10 +2,10 @@ import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { BoardHeader } from '../components/board/BoardHeader';
 import { CourtPlanCard } from '../components/board/CourtPlanCard';
 import { GuestAlerts } from '../components/board/GuestAlerts';
+import { MatchButtons } from '../components/board/MatchButtons';
 import { RankingCard } from '../components/board/RankingCard';
 import { ResultsFeed } from '../components/board/ResultsFeed';
 import { ForgottenPinBanner } from '../components/lock/ForgottenPinBanner';
-import { HandToPupilsButton, UnlockButton } from '../components/lock/LockButtons';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { TeacherActions } from '../components/teacher/TeacherActions';
 import { TeacherAlerts } from '../components/teacher/TeacherAlerts';
@@ -15,16 +15,14 @@ import { Screen, Scroller } from '../components/ui/Screen';
 import { Row, Stack } from '../components/ui/Stack';
 import { goHome } from '../navigation/moves';
 import { useIsLocked } from '../stores/lock.store';
-import { mayStartMatch } from '../stores/match.actions';
 import { useIsTeacher, useSessionPart, useView } from '../stores/session.store';
 import { layout, useTheme } from '../styles/theme';
 import { NOTICES } from '../text/connection';
 
 export function BoardScreen({ navigation }) {
-  const { wide } = useTheme();
+  const { wide, gap } = useTheme();
   const teacher = useIsTeacher();
   const locked = useIsLocked();
-  const canStart = useView(mayStartMatch);
   const removed = useView(({ connection }) => connection === CONNECTION.removed);
   const manyCourts = useSessionPart(({ plan }) => plan.length > 12);
 
@@ -40,18 +38,6 @@ export function BoardScreen({ navigation }) {
 
   const alerts = teacher ? <TeacherAlerts navigation={navigation} /> : <GuestAlerts navigation={navigation} />;
   const actions = teacher && !locked && <TeacherActions navigation={navigation} />;
-  const newMatch = (
-    <Row gap={0.6}>
-      {locked ? <UnlockButton /> : teacher && canStart && <HandToPupilsButton />}
-      <Button
-        grow
-        kind="primary"
-        label="New match"
-        disabled={!canStart}
-        onPress={() => navigation.navigate('NewMatch')}
-      />
-    </Row>
-  );
 
   if (!wide) {
     return (
@@ -66,7 +52,7 @@ export function BoardScreen({ navigation }) {
         </Scroller>
         <ForgottenPinBanner />
         <ConnectionBanners />
-        {newMatch}
+        <MatchButtons navigation={navigation} />
       </Screen>
     );
   }
@@ -74,9 +60,12 @@ export function BoardScreen({ navigation }) {
     <Screen>
       <BoardHeader navigation={navigation} />
       <Row align="stretch" style={layout.fill}>
-        <Stack style={{ flex: 1.9 }}>
-          <CourtPlanCard fill navigation={navigation} />
-          <ResultsFeed count={manyCourts ? 2 : 3} />
+        <Stack style={{ flex: 1.65 }}>
+          {/* This scrolls only in a window too short for tiles of the smallest size. */}
+          <Scroller contentContainerStyle={[layout.stretch, { gap }]}>
+            <CourtPlanCard fill navigation={navigation} />
+            <ResultsFeed count={manyCourts ? 2 : 3} />
+          </Scroller>
           {actions}
         </Stack>
         <Stack grow>
@@ -84,7 +73,7 @@ export function BoardScreen({ navigation }) {
           <ConnectionBanners />
           {alerts}
           <RankingCard fill />
-          {newMatch}
+          <MatchButtons navigation={navigation} />
         </Stack>
       </Row>
     </Screen>

@@ -4,18 +4,23 @@ import { PALETTES } from './tokens';
 
 const ThemeContext = createContext(null);
 
-/** The only place where the window's width turns into sizes: `phone`, `wide` (two columns) and `scaled`. */
+/**
+ * The only place where the window turns into sizes: `phone`, `wide` (two columns), `slim` (no room beside a title),
+ * `short` (every line of height counts) and `scaled`.
+ */
 export function ThemeProvider({ scheme, children }) {
   const systemScheme = useColorScheme();
   const { width, height } = useWindowDimensions();
   const dark = (scheme ?? systemScheme) === 'dark';
   const phone = Math.min(width, height) < 600;
   const wide = width >= 900 && height >= 600;
+  const slim = width < 720;
+  const short = height < 700;
   const scale = phone ? 0.94 : width >= 1300 ? 1.1 : 1;
   const theme = useMemo(() => {
     const scaled = (size) => Math.round(size * scale);
-    return { dark, phone, wide, scaled, gap: scaled(12), colors: PALETTES[dark ? 'dark' : 'light'] };
-  }, [dark, phone, wide, scale]);
+    return { dark, phone, wide, slim, short, scaled, gap: scaled(12), colors: PALETTES[dark ? 'dark' : 'light'] };
+  }, [dark, phone, wide, slim, short, scale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
@@ -34,6 +39,8 @@ export function themedStyles(describe) {
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flex: 1, minWidth: 0 },
+  stretch: { flexGrow: 1 },
+  fullWidth: { width: '100%' },
   shrink: { flexShrink: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.75 },

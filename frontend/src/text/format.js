@@ -4,9 +4,6 @@ export const signed = (change) => (change < 0 ? `−${-change}` : `+${change}`);
 
 export const scoreLine = ({ scoreA, scoreB }) => `${scoreA}–${scoreB}`;
 
-/** "Cleo C.", where there is no room for more. */
-export const shortName = ({ firstName, lastName }) => (firstName ? `${firstName} ${[...lastName][0]}.` : lastName);
-
 export function duration(ms) {
   const seconds = Math.max(0, Math.round(ms / 1000));
   if (seconds < 60) return `${seconds} s`;

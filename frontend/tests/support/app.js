@@ -31,6 +31,10 @@ export async function uninstall() {
 
 export const press = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+export async function pressUnderMore(name) {
+  await press('More');
+  await press(name);
+}
 export const pressId = async (id) => fireEvent.press(await screen.findByTestId(id));
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const expectText = async (text) => expect((await screen.findAllByText(text)).length).toBeGreaterThan(0);

@@ -8,9 +8,8 @@ import { useIsLocked } from '../../stores/lock.store';
 import { useSessionPart, useView } from '../../stores/session.store';
 import { useTheme } from '../../styles/theme';
 import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
-import { Header, StatTile } from '../ui/Header';
+import { Header, StatTile, StatTiles } from '../ui/Header';
 import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Stack';
 
 function statusPill({ role, connection, state, saveFailure }) {
   const { status } = state.session;
@@ -25,20 +24,25 @@ function statusPill({ role, connection, state, saveFailure }) {
 function TeacherTiles({ navigation }) {
   const { phone } = useTheme();
   const [dialog, open] = useDialog();
-  const { code, online, known } = useView((view) => ({
+  const { code, isClosed, online, known } = useView((view) => ({
     code: view.code,
+    isClosed: view.state.session.status === 'closed',
     online: view.saveFailure ? 0 : view.online.length,
     known: view.state.devices.filter(({ removed }) => !removed).length,
   }));
   return (
     <>
-      <StatTile
-        label={phone ? 'Code · QR' : 'Code · tap for QR'}
-        value={code}
-        valueID="session-code"
-        spaced
-        onPress={() => open(InviteDialog)}
-      />
+      {isClosed ? (
+        <StatTile label="Code" value="Closed" color="onNavyMuted" />
+      ) : (
+        <StatTile
+          label={phone ? 'Code · QR' : 'Code · tap for QR'}
+          value={code}
+          valueID="session-code"
+          spaced
+          onPress={() => open(InviteDialog)}
+        />
+      )}
       <StatTile
         label="Tablets"
         value={`${online} of ${known}`}
@@ -73,10 +77,10 @@ export function BoardHeader({ navigation }) {
       back={locked ? null : TO_HOME}
     >
       {(teacher || !phone) && (
-        <Row gap={0.7} wrap style={{ flexGrow: 1, flexShrink: 1 }}>
+        <StatTiles>
           {teacher && <TeacherTiles navigation={navigation} />}
           <StatTile label="Results" value={results} color="good" />
-        </Row>
+        </StatTiles>
       )}
     </Header>
   );

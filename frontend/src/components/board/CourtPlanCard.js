@@ -4,16 +4,17 @@ import { useDialog } from '../../hooks/useDialog';
 import { useSize } from '../../hooks/useSize';
 import { CourtControlDialog } from '../../navigation/teacherScreens';
 import { useSessionPart } from '../../stores/session.store';
-import { layout } from '../../styles/theme';
+import { layout, useTheme } from '../../styles/theme';
 import { Card } from '../ui/Card';
 import { CourtTile } from './CourtTile';
-import { layOutPlan } from './planLayout';
+import { layOutPlan, smallestPlanHeight } from './planLayout';
 
 /** In a browser, a changed score then lays out and paints its own tile and no more. */
 const SLOT = { position: 'absolute', ...Platform.select({ web: { contain: 'strict', willChange: 'transform' } }) };
 
 /** The courts where the teacher put them. With `fill`, the plan fits the card; otherwise the card fits the plan. */
 export function CourtPlanCard({ navigation, fill }) {
+  const { short } = useTheme();
   const plan = useSessionPart((state) => state.plan);
   const playing = useSessionPart((state) => state.live.length);
   const [size, onLayout] = useSize();
@@ -30,8 +31,16 @@ export function CourtPlanCard({ navigation, fill }) {
 
   const { tiles, height } = size ? layOutPlan(plan, fill ? size : { width: size.width }) : { tiles: [], height: 120 };
   return (
-    <Card title="Courts" aside={`${playing} playing · ${plan.length - playing} free`} style={fill && layout.fill}>
-      <View testID="hall" onLayout={onLayout} style={fill ? layout.fill : { height }}>
+    <Card
+      title={fill && short ? null : 'Courts'}
+      aside={`${playing} playing · ${plan.length - playing} free`}
+      style={fill && layout.stretch}
+    >
+      <View
+        testID="hall"
+        onLayout={onLayout}
+        style={fill ? [layout.stretch, { minHeight: smallestPlanHeight(plan) }] : { height }}
+      >
         {tiles.map(({ court, box }) => (
           <View key={court.id} style={[SLOT, box]}>
             <CourtTile

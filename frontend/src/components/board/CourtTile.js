@@ -1,22 +1,22 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
-import { fullName } from '@scorer/core/rules/names';
-import { matchOnCourt, playersOf } from '@scorer/core/session/state';
+import { matchOnCourt } from '@scorer/core/session/state';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useIsLocked } from '../../stores/lock.store';
 import { mayStartMatch } from '../../stores/match.actions';
 import { useView } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
-import { dotted, shortName } from '../../text/format';
+import { distinctNames } from '../../text/distinctNames';
+import { dotted } from '../../text/format';
 import { Touchable } from '../ui/Touchable';
 import { Type } from '../ui/Type';
+import { LARGEST_FONT_SCALE, NAME_GAP, tileSizes } from './tileSizes';
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: {
     flex: 1,
-    paddingHorizontal: 9,
-    paddingVertical: 4,
+    paddingVertical: 2,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     overflow: 'hidden',
@@ -24,17 +24,17 @@ const useStyles = themedStyles(({ colors }) => ({
   free: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.sunken },
   playing: { borderColor: colors.leading, backgroundColor: colors.navy },
   stale: { borderColor: colors.caution },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: NAME_GAP },
   upright: { flexDirection: 'column', justifyContent: 'center', gap: 0 },
 }));
 
 /** Only what this tile draws, so that a tap on another court redraws nothing here. */
-function tileFacts(view, courtId, locked) {
+function tileFacts(view, courtId, locked, nameFit) {
   const { role, state, deviceId, away, connection } = view;
   const match = matchOnCourt(state, courtId);
   const { status } = state.session;
   if (!match) return { canStart: mayStartMatch(view) };
-  const [a, b] = playersOf(state, match);
+  const names = distinctNames(state.players, nameFit);
   const mine = match.deviceId === deviceId;
   const unheard = connection !== CONNECTION.live || status === 'paused';
   const warning = mine ? null : unheard ? 'last seen' : away.includes(match.deviceId) ? 'offline' : null;
@@ -42,31 +42,28 @@ function tileFacts(view, courtId, locked) {
     matchId: match.id,
     scoreA: match.scoreA,
     scoreB: match.scoreB,
-    a,
-    b,
+    nameA: names.get(match.playerAId),
+    nameB: names.get(match.playerBId),
     mine,
     warning,
     tappable: mine || (role === 'host' && !locked),
   };
 }
 
-const Side = memo(function Side({ player, score, leading, width, height }) {
+const Side = memo(function Side({ name, score, leading, upright, nameSize, scoreSize }) {
   const styles = useStyles();
-  const upright = width < 125 && height > width;
-  const size = Math.round(
-    Math.min(upright ? (height - 70) / 2.4 : (height - 30) / 2.3, width / (upright ? 2.6 : 4.6), 84),
-  );
-  const nameSize = Math.round(Math.min(24, Math.max(13, Math.min(width / 12, height / 6))));
+  // Three digits take the room of two, and leave the name whole.
+  const size = score > 99 ? Math.floor((scoreSize * 2) / 3) : scoreSize;
   return (
     <View style={[styles.side, upright && styles.upright]}>
       <Type
         variant="strong"
         color="onNavy"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={LARGEST_FONT_SCALE}
         style={{ flexShrink: 1, maxWidth: '100%', fontSize: nameSize, lineHeight: nameSize * 1.25 }}
       >
-        {width > 260 ? fullName(player) : shortName(player)}
+        {name}
       </Type>
       <Type
         variant="figure"
@@ -83,8 +80,9 @@ const Side = memo(function Side({ player, score, leading, width, height }) {
 export const CourtTile = memo(function CourtTile({ courtId, number, width, height, onPress }) {
   const styles = useStyles();
   const locked = useIsLocked();
-  const { matchId, scoreA, scoreB, a, b, mine, warning, tappable, canStart } = useView((view) =>
-    tileFacts(view, courtId, locked),
+  const { padding, nameRoom, ...sideSizes } = tileSizes(width, height, PixelRatio.getFontScale());
+  const { matchId, scoreA, scoreB, nameA, nameB, mine, warning, tappable, canStart } = useView((view) =>
+    tileFacts(view, courtId, locked, { room: nameRoom, brief: width <= 260 }),
   );
   const note = warning ?? (mine ? 'yours' : null);
   const Tile = tappable || canStart ? Touchable : View;
@@ -94,21 +92,26 @@ export const CourtTile = memo(function CourtTile({ courtId, number, width, heigh
       testID={`court-${number}`}
       role={Tile === View ? 'group' : 'button'}
       onPress={() => onPress({ courtId, matchId, mine })}
-      style={[styles.tile, matchId ? styles.playing : styles.free, warning && styles.stale]}
+      style={[
+        styles.tile,
+        { paddingHorizontal: padding },
+        matchId ? styles.playing : styles.free,
+        warning && styles.stale,
+      ]}
     >
       <Type
         variant="label"
         color={warning ? 'caution' : matchId ? 'onNavyMuted' : 'muted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={LARGEST_FONT_SCALE}
         style={narrow && { letterSpacing: 0 }}
       >
         {dotted(width < (note ? 150 : 100) ? `C${number}` : `Court ${number}`, note)}
       </Type>
       {matchId ? (
         <>
-          <Side player={a} score={scoreA} leading={scoreA > scoreB} width={width} height={height} />
-          <Side player={b} score={scoreB} leading={scoreB > scoreA} width={width} height={height} />
+          <Side name={nameA} score={scoreA} leading={scoreA > scoreB} {...sideSizes} />
+          <Side name={nameB} score={scoreB} leading={scoreB > scoreA} {...sideSizes} />
         </>
       ) : (
         <View style={[layout.fill, layout.centred]}>

@@ -1,16 +1,15 @@
 import { matchesLeft } from '@scorer/core/rules/eligibility';
-import { fullName } from '@scorer/core/rules/names';
 import { courtOf, rankings } from '@scorer/core/session/state';
 import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
+import { distinctNames } from '../../text/distinctNames';
 import { dotted } from '../../text/format';
-import { poolLabel } from '../../text/labels';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { Segments } from '../ui/Segments';
 import { Type } from '../ui/Type';
+import { PoolChooser } from './PoolChooser';
 
 const useStyles = themedStyles(({ colors, scaled }) => {
   const column = (width) => ({ minWidth: scaled(width), textAlign: 'right', fontVariant: ['tabular-nums'] });
@@ -18,6 +17,7 @@ const useStyles = themedStyles(({ colors, scaled }) => {
     row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     ruled: { minHeight: scaled(38), borderTopWidth: 1, borderTopColor: colors.border },
     name: { flex: 1, minWidth: 0, marginLeft: 4 },
+    nameAndCourt: { flexWrap: 'wrap', rowGap: 0, paddingVertical: 3 },
     rank: column(22),
     points: column(48),
     played: column(52),
@@ -39,10 +39,8 @@ const RankingRow = memo(function RankingRow({ rank, name, court, points, played,
   return (
     <View testID="ranking-row" role="listitem" accessible aria-label={spoken} style={[styles.row, styles.ruled]}>
       <Type style={styles.rank}>{rank}</Type>
-      <View style={[styles.row, styles.name]}>
-        <Type numberOfLines={1} style={layout.shrink}>
-          {name}
-        </Type>
+      <View style={[styles.row, styles.name, styles.nameAndCourt]}>
+        <Type style={layout.shrink}>{name}</Type>
         {court ? <Pill label={`C${court}`} /> : null}
       </View>
       <Type variant="strong" style={styles.points}>
@@ -58,6 +56,7 @@ export function RankingCard({ fill }) {
   const styles = useStyles();
   const state = useStateBetweenTaps();
   const [chosenId, choose] = useState();
+  const names = distinctNames(state.players);
   const pools = rankings(state);
   const pool = pools.find(({ id }) => id === chosenId) ?? pools.find(({ players }) => players.length > 0) ?? pools[0];
   const headings = {
@@ -70,15 +69,7 @@ export function RankingCard({ fill }) {
   const Rows = fill ? ScrollView : View;
   return (
     <Card title={pools.length === 1 && 'Ranking'} style={fill && layout.fill}>
-      {pools.length > 1 && (
-        <Segments
-          tabs
-          label="Ranking by pool"
-          value={pool.id}
-          onChange={choose}
-          options={pools.map((each) => ({ value: each.id, label: pools.length > 3 ? each.name : poolLabel(each) }))}
-        />
-      )}
+      {pools.length > 1 && <PoolChooser pools={pools} pool={pool} onChoose={choose} />}
       <View aria-hidden style={styles.row}>
         {Object.entries(headings).map(([column, heading]) => (
           <Type key={column} variant="label" color="muted" style={[styles[column], styles.tight]}>
@@ -92,7 +83,7 @@ export function RankingCard({ fill }) {
           <RankingRow
             key={player.id}
             rank={player.rank}
-            name={fullName(player)}
+            name={names.get(player.id)}
             court={courtOf(state, player.currentCourtId)?.number}
             points={player.points}
             played={player.matchesPlayed}

@@ -1,5 +1,4 @@
-import { fullName } from '@scorer/core/rules/names';
-import { playersOf } from '@scorer/core/session/state';
+import { distinctNames } from '../../text/distinctNames';
 import { signed } from '../../text/format';
 import { Type } from '../ui/Type';
 
@@ -9,19 +8,19 @@ export const Change = ({ delta, variant = 'strong' }) => (
   </Type>
 );
 
-/** "Ada Abbott +13 21–17 Ben Baird −13", with the winner first. */
-export function ResultLine({ state, result, ...props }) {
-  const [a, b] = playersOf(state, result);
+/** "Ada Abbott +13 21–17 Ben Baird −13", with the winner first. Each name is kept within `nameRoom` ems, if given. */
+export function ResultLine({ state, result, nameRoom, ...props }) {
+  const names = distinctNames(state.players, { room: nameRoom });
   const sides = [
-    { player: a, score: result.scoreA, delta: result.deltaA },
-    { player: b, score: result.scoreB, delta: result.deltaB },
+    { name: names.get(result.playerAId), score: result.scoreA, delta: result.deltaA },
+    { name: names.get(result.playerBId), score: result.scoreB, delta: result.deltaB },
   ];
   const [winner, loser] = result.scoreA > result.scoreB ? sides : sides.reverse();
   return (
     <Type {...props}>
-      <Type variant="strong">{fullName(winner.player)}</Type> <Change delta={winner.delta} />
+      <Type variant="strong">{winner.name}</Type> <Change delta={winner.delta} />
       <Type variant="strong">{`  ${winner.score}–${loser.score}  `}</Type>
-      {fullName(loser.player)} <Change delta={loser.delta} />
+      {loser.name} <Change delta={loser.delta} />
     </Type>
   );
 }

@@ -1,7 +1,11 @@
 import { footprint, planBounds } from '@scorer/core/session/courtPlan';
 
 const GAP = 8;
-const SMALLEST_CELL = 38;
+const NARROWEST_CELL = 38;
+/** From this width on, as on a small tablet held upright, any plan keeps its shape. */
+const WIDTH_FOR_ANY_PLAN = 500;
+/** Two of these hold a court's number and two scores of 18 px. */
+const SHORTEST_CELL = 36;
 const TALLEST_CELL = 110;
 const LIST_ROW = 104;
 
@@ -18,16 +22,16 @@ function asList(plan, width) {
   return { tiles, height: Math.ceil(plan.length / columns) * LIST_ROW - GAP };
 }
 
+/** The height below which the plan's tiles could not be read. */
+export const smallestPlanHeight = (plan) => planBounds(plan).height * SHORTEST_CELL - GAP;
+
 /** Where each court's tile goes in an area: `{tiles, height}`. Without a `height`, the plan takes what it needs. */
 export function layOutPlan(plan, { width, height }) {
   const bounds = planBounds(plan);
   const cellWidth = (width + GAP) / bounds.width;
-  if (cellWidth < SMALLEST_CELL && !height) return asList(plan, width);
-  const cellHeight = Math.min(
-    TALLEST_CELL,
-    height ? (height + GAP) / bounds.height : Math.min(cellWidth, 66),
-    cellWidth * 1.6,
-  );
+  if (cellWidth < NARROWEST_CELL && width < WIDTH_FOR_ANY_PLAN && !height) return asList(plan, width);
+  const offeredHeight = height ? (height + GAP) / bounds.height : Math.min(cellWidth, 66);
+  const cellHeight = Math.max(SHORTEST_CELL, Math.min(TALLEST_CELL, offeredHeight, cellWidth * 1.6));
   const tiles = plan.map((court) => {
     const cells = footprint(court);
     const [left, top] = [(cells.x - bounds.x) * cellWidth, (cells.y - bounds.y) * cellHeight];

@@ -46,6 +46,22 @@ function CloseDialog({ onClose }) {
   );
 }
 
+/** The teacher's less frequent actions. An entry leads to a screen, or `open`s a dialog in this one's place. */
+function MoreDialog({ navigation, open, onClose }) {
+  const isClosed = useSessionPart(({ session }) => session.status === 'closed');
+  const readOnly = useView(({ connection }) => isReadOnly(connection));
+  function goTo(screen) {
+    onClose();
+    navigation.navigate(screen);
+  }
+  return (
+    <Dialog title="More" onClose={onClose}>
+      <Button label="Setup" onPress={() => goTo('Setup')} />
+      {!isClosed && <Button kind="danger" label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
+    </Dialog>
+  );
+}
+
 const STATUS_SWITCH = {
   live: ['Pause sharing', 'paused'],
   paused: ['Resume sharing', 'live'],
@@ -66,8 +82,7 @@ export function TeacherActions({ navigation }) {
         <Button grow label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
         <Button grow label="Save" onPress={() => open(SaveDialog)} />
         <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
-        <Button grow label="Setup" onPress={() => navigation.navigate('Setup')} />
-        {status !== 'closed' && <Button grow label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
+        <Button grow label="More" onPress={() => open(MoreDialog, { navigation, open })} />
         {dialog}
       </Row>
     </>

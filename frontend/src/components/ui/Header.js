@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { themedStyles } from '../../styles/theme';
+import { layout, themedStyles, useTheme } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
 
-const useStyles = themedStyles(({ colors, scaled, phone }) => {
+const useStyles = themedStyles(({ colors, scaled, phone, slim }) => {
   const circle = { position: 'absolute', width: 150, height: 150, borderRadius: 75 };
   return {
     header: { padding: scaled(12), borderRadius: RADIUS.card, backgroundColor: colors.navy, overflow: 'hidden' },
@@ -14,7 +14,7 @@ const useStyles = themedStyles(({ colors, scaled, phone }) => {
     glowAlt: { ...circle, bottom: -100, left: -60, backgroundColor: colors.glowAlt },
     titles: { flexGrow: 20, flexShrink: 1, flexBasis: 240 },
     tile: {
-      flexGrow: 1,
+      flexGrow: slim ? 1 : 0,
       paddingVertical: 8,
       paddingHorizontal: phone ? 10 : 14,
       borderRadius: RADIUS.control,
@@ -48,6 +48,19 @@ export function Header({ label, title, pills, back, children }) {
           )}
         </Stack>
       </Row>
+      {children}
+    </Row>
+  );
+}
+
+/**
+ * Beside the title, or on a line of their own in a slim window. They grow only there: on a device, a row of growing
+ * children always takes a whole line of the header.
+ */
+export function StatTiles({ children }) {
+  const { slim } = useTheme();
+  return (
+    <Row gap={0.7} wrap={slim} style={slim && layout.fullWidth}>
       {children}
     </Row>
   );

@@ -24,6 +24,7 @@ import results from '@iconify-icons/mdi/scoreboard-outline';
 import image from '@iconify-icons/mdi/image-outline';
 import document from '@iconify-icons/mdi/file-pdf-box';
 import paused from '@iconify-icons/mdi/pause-circle-outline';
+import unfold from '@iconify-icons/mdi/chevron-down';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
@@ -31,6 +32,7 @@ import { useTheme } from '../../styles/theme';
 /** Material Design Icons by meaning. They are imported one by one: the font would double a guest's first load. */
 const ICONS = {
   ...{ add, back, home, players, pools, courts, options, edit, remove, rotate },
+  unfold,
   ...{ drag, file, download, join, help, tablet, offline, info, success },
   ...{ warning, danger, ranking, results, image, document, paused },
 };
