@@ -25,7 +25,7 @@ test('with no server, tablets are invited before the hub stops, and sharing resu
   await press('Start session');
   const nextCode = (await screen.findByTestId('session-code')).props.children;
   expect([isLeft(guest.state()), invitationOf(guest.state()).code]).toEqual([true, nextCode]);
-  expect(announced().map(({ txt }) => txt.s)).toEqual([invitationOf(guest.state()).sessionId]);
+  await expectSoon(() => announced().map(({ txt }) => txt.s), [invitationOf(guest.state()).sessionId]);
 });
 
 test('a court tablet hides a class that the teacher has left', async () => {
