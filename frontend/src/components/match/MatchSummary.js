@@ -43,8 +43,8 @@ function BonusForm({ player, session: { bonusValue, winningScore }, bet, error, 
 }
 
 /** The last step of New Match: both players, their bonuses if the mode has them, and Start match. */
-export function MatchSummary({ session, courtId, players, onStarted }) {
-  const [bets, setBets] = useState(players.map(() => ({ bonus: 'defensive', text: '' })));
+export function MatchSummary({ session, courtId, players, bets: kept, onBets, onStarted }) {
+  const bets = players.map(({ id }) => kept[id] ?? { bonus: 'defensive', text: '' });
   const [tried, setTried] = useState(false);
   const { run, problem } = useAction();
   const racing = session.mode === 'bonusRace';
@@ -75,7 +75,7 @@ export function MatchSummary({ session, courtId, players, onStarted }) {
                 session={session}
                 bet={bets[side]}
                 error={(tried || bets[side].text !== '') && contracts[side].error}
-                onChange={(bet) => setBets(bets.map((old, index) => (index === side ? bet : old)))}
+                onChange={(bet) => onBets({ ...kept, [player.id]: bet })}
               />
             )}
           </Card>

@@ -39,3 +39,6 @@ export const opponentChoices = (state, first) =>
   playersByName(state)
     .filter((player) => !pairRefusal(first, player))
     .map((player) => playerChoice(state, player, 'B'));
+
+export const playerTitles = ({ format }) =>
+  format === 'challenger' ? ['Who is challenging?', 'Challenge a player'] : ['Choose player 1', 'Choose the opponent'];

@@ -4,10 +4,14 @@ import { RADIUS } from '../../styles/tokens';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
 
-const useStyles = themedStyles(({ colors, phone, wide }) => ({
+/** Empty cells after the last choice keep a short last row in its columns, at any width and with no measuring. */
+const FILLERS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+
+const useStyles = themedStyles(({ colors, phone }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  cell: { width: phone ? '50%' : wide ? '25%' : '33.33%', padding: 4 },
-  half: { width: '50%' },
+  cell: { flexBasis: phone ? 148 : 196, flexGrow: 1, minWidth: 0, padding: 4 },
+  filler: { paddingVertical: 0 },
+  half: { flexBasis: '50%', flexGrow: 0 },
   choice: {
     flexGrow: 1,
     minHeight: 64,
@@ -22,12 +26,12 @@ const useStyles = themedStyles(({ colors, phone, wide }) => ({
   unavailable: { borderColor: colors.outline, backgroundColor: colors.border },
 }));
 
-/** Large choices in a grid. Each is `{id, title, detail, disabled, testID}`. */
+/** Large choices in as many columns as fit. Each is `{id, title, detail, note, disabled, testID}`. */
 export function ChoiceGrid({ choices, inDialog, onChoose }) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {choices.map(({ id, title, detail, disabled, testID }) => (
+      {choices.map(({ id, title, detail, note, disabled, testID }) => (
         <View key={String(id)} style={[styles.cell, inDialog && styles.half]}>
           <Touchable
             testID={testID}
@@ -35,17 +39,21 @@ export function ChoiceGrid({ choices, inDialog, onChoose }) {
             onPress={() => onChoose(id)}
             style={[styles.choice, disabled && styles.unavailable]}
           >
-            <Type variant="strong" numberOfLines={2}>
-              {title}
-            </Type>
+            <Type variant="strong">{title}</Type>
             {detail ? (
               <Type variant="small" color={disabled ? 'text' : 'muted'}>
                 {detail}
               </Type>
             ) : null}
+            {note ? (
+              <Type variant="small" color={disabled ? 'text' : 'info'} numberOfLines={1}>
+                {note}
+              </Type>
+            ) : null}
           </Touchable>
         </View>
       ))}
+      {!inDialog && FILLERS.map((key) => <View key={`filler-${key}`} style={[styles.cell, styles.filler]} />)}
     </View>
   );
 }
