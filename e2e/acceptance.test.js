@@ -82,7 +82,10 @@ test('check 7: Challenger cap', async () => {
   ]);
   await byId(teacher, 'court-1').click();
   const finn = byId(teacher, 'pick-player').filter({ hasText: 'Finn' });
-  expect([await finn.innerText(), await finn.isDisabled()]).toEqual(['Finn Farah\nNo challenges left', true]);
+  expect([await finn.innerText(), await finn.isDisabled()]).toEqual([
+    'Finn Farah\nRank 1 · 1033 points\nNo challenges left',
+    true,
+  ]);
   await ui.pickPlayer(teacher, 'Eve');
   await expectSoon(() => finn.isEnabled(), true);
 });

@@ -121,12 +121,12 @@ test('the tutorial opens from Setup, and turns by swipe and by button', async ()
   await press(page, 'Tutorial');
   await byId(page, 'tutorial-pages').hover();
   await page.mouse.wheel(700, 0);
-  await expectShown(text(page, 'Step 2 of 5'));
-  for (const step of [3, 4, 5]) {
+  await expectShown(text(page, 'Step 2 of 8'));
+  for (const step of [3, 4, 5, 6, 7, 8]) {
     await press(page, 'Next');
-    await expectShown(text(page, `Step ${step} of 5`));
+    await expectShown(text(page, `Step ${step} of 8`));
   }
-  await expectShown(text(page, 'first ranks are alphabetical'));
+  await expectShown(text(page, 'bring them along'));
   await press(page, 'Done');
   await expectShown(ui.button(page, 'Start session'));
 });

@@ -4,6 +4,7 @@ import { SessionGate } from '../components/session/SessionGate';
 import { HomeOrUnlock } from '../components/lock/LockButtons';
 import { useTeacherControls } from '../hooks/useTeacherControls';
 import { BoardScreen } from '../screens/BoardScreen';
+import { EnterResultScreen } from '../screens/EnterResultScreen';
 import { LockedScreen } from '../screens/LockedScreen';
 import { NewMatchScreen } from '../screens/NewMatchScreen';
 import { ScoringScreen } from '../screens/ScoringScreen';
@@ -26,6 +27,7 @@ function Screens() {
         <>
           <Stack.Screen name="Board" component={BoardScreen} />
           <Stack.Screen name="NewMatch" component={NewMatchScreen} />
+          <Stack.Screen name="EnterResult" component={EnterResultScreen} />
           <Stack.Screen name="Scoring" component={ScoringScreen} options={{ gestureEnabled: false }} />
         </>
       )}

@@ -23,6 +23,7 @@ export const linking = {
             screens: { Players: 'players', Pools: 'pools', Courts: 'courts', Options: 'options' },
           },
           NewMatch: 'new-match',
+          EnterResult: 'enter-result',
           Scoring: 'match/:matchId',
           Results: 'results',
           Tablets: 'tablets',

@@ -10,6 +10,7 @@ import { Scroller } from '../ui/Screen';
 import { Stack } from '../ui/Stack';
 import { Stepper } from '../ui/Stepper';
 import { Type } from '../ui/Type';
+import { useBets } from './Bets';
 import { courtChoices, firstPlayerChoices, opponentChoices, playerTitles } from './choices';
 import { MatchSummary } from './MatchSummary';
 import { SteadyChoices } from './SteadyChoices';
@@ -25,9 +26,9 @@ const lapses = (session, court, a, b) => [
 export function MatchPicker({ courtId, onStarted }) {
   const state = useStateBetweenTaps();
   const [picks, setPicks] = useState([courtId]);
-  const [bets, setBets] = useState({});
   const [started, setStarted] = useState(false);
   const { session } = state;
+  const bets = useBets(session);
   const [court, a, b] = [courtOf(state, picks[0]), playerOf(state, picks[1]), playerOf(state, picks[2])];
   const reasons = started ? [] : lapses(session, court, a, b);
   const step = [0, 1, 2].find((index) => reasons[index]) ?? 3;
@@ -39,7 +40,9 @@ export function MatchPicker({ courtId, onStarted }) {
     step > 2 ? fullName(b) : 'Opponent',
     'Start',
   ];
-  const choices = [courtChoices, firstPlayerChoices, opponentChoices][step]?.(state, a);
+  const choices = [() => courtChoices(state), () => firstPlayerChoices(state), () => opponentChoices(state, a)][
+    step
+  ]?.();
 
   function choose(id) {
     const next = [...picks];
@@ -57,7 +60,7 @@ export function MatchPicker({ courtId, onStarted }) {
     <Stack gap={0.5} style={layout.fill}>
       <Stepper labels={labels} current={step} onBackTo={(index) => setPicks(picks.slice(0, index))} />
       <Scroller key={step}>
-        <Type variant="title">{titles[step]}</Type>
+        <Type variant="heading">{titles[step]}</Type>
         {picks[step] ? <Banner tone="warning" title={explain(reasons[step])} detail="Choose again." /> : null}
         {choices ? (
           <SteadyChoices choices={choices} keepOrder={step === 0} onChoose={choose} />
@@ -67,7 +70,7 @@ export function MatchPicker({ courtId, onStarted }) {
             courtId={picks[0]}
             players={[a, b]}
             bets={bets}
-            onBets={setBets}
+            started={started}
             onStarted={handOver}
           />
         )}

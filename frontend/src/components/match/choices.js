@@ -1,4 +1,4 @@
-// What New Match offers at each step. The checks are the ones that the host makes.
+// What New Match and Enter a result offer at each step. The checks are the ones that the host makes.
 import { busyRefusal, capRefusal, matchesLeft, pairRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { REFUSALS } from '@scorer/core/session/refusals';
@@ -17,28 +17,38 @@ export const courtChoices = ({ courts }) =>
       testID: `pick-court-${number}`,
     }));
 
-export function challengesNote(player, session) {
-  return session.format === 'challenger' && `${plural(matchesLeft(player, session), 'challenge')} left`;
+/** What a player has left of the cap, or null where no cap applies: to a challenged player, none does. */
+export function leftNote(player, side, session) {
+  const left = matchesLeft(player, session);
+  if (left === null) return null;
+  if (session.format === 'challenger') return side === 'A' ? `${plural(left, 'challenge')} left` : null;
+  return `${left} ${left === 1 ? 'match' : 'matches'} left`;
 }
 
-function playerChoice(state, player, side) {
+/** A choice has the same lines whatever its state, so that a result never changes its height. */
+function playerChoice(state, player, side, isPlayed) {
   const { session, pools } = state;
-  const busy = busyRefusal(player) && `On court ${courtOf(state, player.currentCourtId).number}`;
+  const busy = !isPlayed && busyRefusal(player) ? `On court ${courtOf(state, player.currentCourtId).number}` : null;
   const blocked = busy ?? REFUSALS[capRefusal(player, side, session)];
   const pool = side === 'A' && pools.length > 0 && poolLabelOf(pools, player.poolId);
-  const detail =
-    blocked ??
-    dotted(pool, `Rank ${player.rank}`, side === 'A' ? challengesNote(player, session) : `${player.points} points`);
-  return { id: player.id, title: fullName(player), detail, disabled: Boolean(blocked), testID: 'pick-player' };
+  return {
+    id: player.id,
+    title: fullName(player),
+    detail: dotted(`Rank ${player.rank}`, pool || `${player.points} points`),
+    note: blocked ?? leftNote(player, side, session) ?? `${player.matchesPlayed} played`,
+    disabled: Boolean(blocked),
+    testID: 'pick-player',
+  };
 }
 
-// Players are listed by name, so that nobody moves under a finger when a result comes in.
-export const firstPlayerChoices = (state) => playersByName(state).map((player) => playerChoice(state, player, 'A'));
+/** With `isPlayed`, the match is already over, so a player who is on a court now can be chosen. */
+export const firstPlayerChoices = (state, { isPlayed } = {}) =>
+  playersByName(state).map((player) => playerChoice(state, player, 'A', isPlayed));
 
-export const opponentChoices = (state, first) =>
+export const opponentChoices = (state, first, { isPlayed } = {}) =>
   playersByName(state)
     .filter((player) => !pairRefusal(first, player))
-    .map((player) => playerChoice(state, player, 'B'));
+    .map((player) => playerChoice(state, player, 'B', isPlayed));
 
 export const playerTitles = ({ format }) =>
   format === 'challenger' ? ['Who is challenging?', 'Challenge a player'] : ['Choose player 1', 'Choose the opponent'];

@@ -1,25 +1,21 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { drawRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
-import { previewResult } from '@scorer/core/session/preview';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { submitResult } from '../../stores/match.actions';
-import { explain } from '../../stores/outcome';
-import { useStateBetweenTaps } from '../../stores/session.store';
+import { unforeseenProblem, useForecast } from '../../stores/results.actions';
+import { useSessionPart } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
 import { READING_WIDTH } from '../../styles/tokens';
 import { Change } from '../board/ResultLine';
-import { Banner, Problem } from '../ui/Banner';
+import { ResultNotes, canSubmit } from '../match/ResultNotes';
+import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { useCardStyles } from '../ui/Card';
 import { Row, Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
-
-/** Submit appears where End match was, so the second half of a double tap must not press it. */
-const DOUBLE_TAP_MS = 400;
 
 const useStyles = themedStyles(({ colors }) => ({
   ground: {
@@ -43,24 +39,19 @@ const Backdrop = (props) => (
 );
 const Ground = () => <View style={useStyles().ground} />;
 
-/** The confirmation of a result. The points change follows the ranks for as long as it is open. */
+/** The confirmation of a result. What it says of Submit follows the session for as long as it is open. */
 export function ResultSheet({ match, players: [a, b], onClose }) {
   const styles = useStyles();
   const { divided } = useCardStyles();
   const { bottom, top } = useSafeAreaInsets();
-  const state = useStateBetweenTaps();
-  const { run, problem } = useAction();
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const draw = explain(drawRefusal(match));
-  const { deltaA, deltaB } = draw ? {} : previewResult(state, match, [a, b]);
-  const { winningScore } = state.session;
+  const winningScore = useSessionPart(({ session }) => session.winningScore);
+  const { run, outcome } = useAction();
+  const forecast = useForecast(match);
+  useBackHandler(onClose);
+  const draw = match.scoreA === match.scoreB;
   const sides = [
-    { player: a, score: match.scoreA, delta: deltaA },
-    { player: b, score: match.scoreB, delta: deltaB },
+    { player: a, score: match.scoreA, delta: forecast.deltaA },
+    { player: b, score: match.scoreB, delta: forecast.deltaB },
   ];
   return (
     <BottomSheet
@@ -85,14 +76,11 @@ export function ResultSheet({ match, players: [a, b], onClose }) {
                 {fullName(player)}
               </Type>
               <Type variant="figure">{score}</Type>
-              <View style={styles.change}>{!draw && <Change variant="figure" delta={delta} />}</View>
+              <View style={styles.change}>{delta !== null && <Change variant="figure" delta={delta} />}</View>
             </Row>
           ))}
-          {draw && <Banner tone="warning" title={draw} />}
-          {!draw && Math.max(match.scoreA, match.scoreB) < winningScore && (
-            <Banner title={`Nobody has reached ${winningScore}`} detail="You can still submit this score." />
-          )}
-          <Problem message={problem} />
+          <ResultNotes forecast={forecast} scores={match} winningScore={winningScore} />
+          <Problem message={unforeseenProblem(outcome)} />
           <Row>
             <Button grow large label="Keep playing" onPress={onClose} />
             <Button
@@ -100,7 +88,7 @@ export function ResultSheet({ match, players: [a, b], onClose }) {
               large
               kind="primary"
               label="Submit"
-              disabled={Boolean(draw) || !armed}
+              disabled={!canSubmit(forecast)}
               onPress={() => run(() => submitResult(match.id))}
             />
           </Row>

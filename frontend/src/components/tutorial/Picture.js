@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '../../styles/theme';
 
 const Box = ({ at: [x, y, width, height], ...props }) => (
@@ -65,6 +65,46 @@ const DRAWINGS = {
         </Words>
       </G>
     )),
+  pad: (colors) => (
+    <>
+      <Words at={[92, 114]} size={42}>
+        21–15
+      </Words>
+      {[...'123456789'].map((digit, index) => {
+        const [x, y] = [176 + (index % 3) * 42, 39 + Math.floor(index / 3) * 42];
+        return (
+          <G key={digit}>
+            <Box at={[x, y, 36, 36]} fill={colors.primary} />
+            <Words at={[x + 18, y + 25]} size={20}>
+              {digit}
+            </Words>
+          </G>
+        );
+      })}
+    </>
+  ),
+  lock: (colors) => (
+    <>
+      <Path d="M134 90V62a26 26 0 0 1 52 0v28" fill="none" stroke={colors.onNavyMuted} strokeWidth={10} />
+      <Box at={[104, 84, 112, 84]} fill={colors.primary} />
+      {[127, 149, 171, 193].map((x) => (
+        <Circle key={x} cx={x} cy={126} r={7} fill={colors.onSolid} />
+      ))}
+    </>
+  ),
+  classes: (colors) => (
+    <>
+      <Box at={[26, 62, 100, 76]} fill={colors.navyTile} stroke={colors.onNavyMuted} strokeWidth={2} />
+      <Words at={[76, 112]} size={34}>
+        8A
+      </Words>
+      <Path d="M142 100h34m-14-14 14 14-14 14" fill="none" stroke={colors.leading} strokeWidth={5} />
+      <Box at={[194, 62, 100, 76]} fill={colors.primary} />
+      <Words at={[244, 112]} size={34}>
+        9B
+      </Words>
+    </>
+  ),
   ladder: (colors) =>
     [
       [50, 92, '2'],

@@ -21,8 +21,23 @@ export const TUTORIAL_PAGES = [
     text: 'Tap a free court, choose two players and tap the points. If the Wi-Fi drops, play on: results wait on the tablet and are sent when it is back.',
   },
   {
+    picture: 'pad',
+    title: 'Short of tablets?',
+    text: 'A pair who played without one tap Enter a result and type the score. One tablet can also score two courts side by side. Lost count? Tap Set the score.',
+  },
+  {
+    picture: 'lock',
+    title: 'Lend your tablet',
+    text: 'Tap Hand to pupils and choose a PIN. They can score matches and enter results. Everything else needs the PIN.',
+  },
+  {
     picture: 'ladder',
     title: 'Watch the ladder',
     text: 'Everybody starts on 1000 points, so the first ranks are alphabetical. You can correct any result, and export the ranking at the end.',
+  },
+  {
+    picture: 'classes',
+    title: 'The next class walks in',
+    text: 'Open it from Home. If tablets are connected, the app asks first and offers to bring them along. They then join the new class by themselves.',
   },
 ];

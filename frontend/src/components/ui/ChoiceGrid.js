@@ -41,7 +41,7 @@ export function ChoiceGrid({ choices, inDialog, onChoose }) {
           >
             <Type variant="strong">{title}</Type>
             {detail ? (
-              <Type variant="small" color={disabled ? 'text' : 'muted'}>
+              <Type variant="small" color={disabled ? 'text' : 'muted'} numberOfLines={note ? 1 : undefined}>
                 {detail}
               </Type>
             ) : null}
