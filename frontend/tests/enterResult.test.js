@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { scoreRemark } from '../src/text/results';
 import * as app from './support/app';
+
+afterEach(app.uninstall);
 
 test('a typed result shows its points, and counts once however often Submit is pressed', async () => {
   await app.launch();
@@ -12,7 +15,21 @@ test('a typed result shows its points, and counts once however often Submit is p
   fireEvent.press(submit);
   await app.expectText('1013');
   expect(screen.getAllByTestId('result-row')).toHaveLength(1);
-  await app.uninstall();
+});
+
+test('Android’s Back closes the result sheet, and leaves the match on screen', async () => {
+  await app.launch();
+  await app.startSampleClass();
+  await app.press('New match');
+  await app.pressId('pick-court-1');
+  for (const name of [/Eve Egan/, /Ben Baird/, 'Start match']) await app.press(name);
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await app.press('End match');
+  await app.expectText('No winner yet');
+  const [, onBack] = listen.mock.lastCall;
+  expect(onBack()).toBe(true);
+  await app.expectSoon(() => screen.queryAllByTestId('result-sheet').length, 0);
+  expect(screen.getByTestId('score-a')).toBeTruthy();
 });
 
 test.each([

@@ -23,7 +23,7 @@ export const TUTORIAL_PAGES = [
   {
     picture: 'pad',
     title: 'Short of tablets?',
-    text: 'A pair who played without one tap Enter a result and type the score. One tablet can also score two courts side by side. Lost count? Tap Set the score.',
+    text: 'Pupils can play first, then tap Enter a result and type the score. One tablet can also score two courts side by side. A pair who lose count can use Set the score.',
   },
   {
     picture: 'lock',
