@@ -65,7 +65,7 @@ export default [
 
   // Core runs on every platform, so it gets no globals and no Node modules, and its imports run one way.
   { files: ['core/{sync,roster}/**/*.js'], rules: banImports('node:*', 'react*') },
-  { files: ['core/session/**/*.js'], rules: banImports('node:*', 'react*', '**/sync/*') },
+  { files: ['core/{session,storage}/**/*.js'], rules: banImports('node:*', 'react*', '**/sync/*') },
   { files: ['core/rules/**/*.js'], rules: banImports('node:*', 'react*', '**/sync/*', '**/session/*') },
 
   {

@@ -16,6 +16,8 @@ const FIRST_DELAY_MS = 100;
 const LONGEST_DELAY_MS = 2000;
 const SHORTEST_GRACE_MS = 200;
 const LONGEST_GRACE_MS = 8000;
+/** After this much silence TCP retries so seldom that even a socket that is alive is slower than a new one. */
+const HOPELESS_MS = 30_000;
 
 /** The one thing that a connection is waiting for, be it a time or an answer to a probe. Each replaces the last. */
 function createWait({ transport, clock, onDenied }) {
@@ -53,6 +55,7 @@ export function keepConnected({ transport, path, handlers }, { clock, randomByte
   /** The socket gets a last moment, which is longer on a slow link and after each mistake. */
   const replaceIfDead = () =>
     whenHubAnswers((tookMs) => {
+      if (phase === 'open' && clock.uptime() - heardAt > HOPELESS_MS) return redial(dial);
       after(Math.min(LONGEST_GRACE_MS, (SHORTEST_GRACE_MS + tookMs / 2) * 2 ** failures), () => redial(dial));
     });
 

@@ -1,11 +1,11 @@
 const QUICK_INTERVAL_MS = 250;
 const QUICK_PROBES = 240; // About a minute. After that the hub is probably off, and the battery matters more.
-const INTERVAL_MS = 1500;
+const INTERVAL_MS = 1000;
 /**
  * How many intervals each probe in turn may take. New ones find a link that has just come back, and the patient ones
  * get through a link that is merely slow. At most five are out at once, within a browser's six connections.
  */
-const LIFETIMES = [8, 1, 2, 1, 4, 1, 2, 1, 16, 1, 2, 1, 4, 1, 2, 1];
+const LIFETIMES = [8, 2, 2, 1, 4, 2, 2, 1, 24, 2, 2, 1, 4, 2, 2, 1];
 
 /**
  * Asks whether a new connection can reach the hub, until one does or the returned function is called.

@@ -8,6 +8,7 @@
 // Both offer:
 //   getView(), subscribe(listener)
 //   act(type, payload)   tries a command (see session/schemas.js), and returns an outcome
+//   ownRefusal(type, payload)   why the tablet itself would refuse it, before the session's rules are asked, or null
 //   saved()              resolves to whether everything so far is in storage
 //   now()                the time on the session's timeline
 //   connect(transport), wake(), stop(), yieldToOtherTab(), forgetLostChanges(), randomBytes(length)
@@ -86,8 +87,8 @@ export function submitMatch(tablet, match) {
 
 function verdictOn(tablet, type, payload) {
   const { state, deviceId } = tablet.getView();
-  const now = tablet.now();
-  return decide(state, { type, payload }, { actor: deviceId, at: now, now });
+  const [now, refusal] = [tablet.now(), tablet.ownRefusal(type, payload)];
+  return refusal ? { refusal } : decide(state, { type, payload }, { actor: deviceId, at: now, now });
 }
 
 /**

@@ -33,7 +33,7 @@ export const overlapsLiveMatch = (result, match) =>
 
 /** Whether two results look like one match recorded on two tablets. An ordinary rematch does not. */
 export const looksLikeSameMatch = (a, b) =>
-  samePair(a, b) &&
   a.deviceId !== b.deviceId &&
+  samePair(a, b) &&
   (overlap(a, b) ||
     (sameScore(a, b) && (typedAroundThen(a, b) || enteredWhileOnItsWay(a, b) || enteredWhileOnItsWay(b, a))));

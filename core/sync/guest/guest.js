@@ -83,8 +83,10 @@ export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, 
     needsBeat: messages.needsBeat,
   };
 
+  const ownRefusal = (type, payload) => localRefusal({ type, payload }, standing, own.replica.shown());
+
   function act(type, payload) {
-    const refusal = localRefusal({ type, payload }, standing, own.replica.shown());
+    const refusal = ownRefusal(type, payload);
     const command = !refusal && checkedMessage(COMMANDS, { type, payload });
     if (!command) return refused(refusal ?? 'invalid');
     const outcome = own.replica.attempt({ ...command, at: own.timeline.now() });
@@ -116,7 +118,7 @@ export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, 
   }
 
   return {
-    ...{ getView, subscribe, act, stop, yieldToOtherTab },
+    ...{ getView, subscribe, act, ownRefusal, stop, yieldToOtherTab },
     now: own.timeline.now,
     randomBytes: env.randomBytes,
     saved: own.autosave.settled,

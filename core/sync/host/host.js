@@ -108,8 +108,10 @@ export function createHost({ key, record, sessionStorage, env }) {
     stop();
   }
 
+  const ownRefusal = () => (isReadOnly() ? 'superseded' : null);
+
   function act(type, payload) {
-    if (isReadOnly()) return refused('superseded');
+    if (ownRefusal()) return refused(ownRefusal());
     const command = checkedMessage(COMMANDS, { type, payload });
     if (!command) return refused('invalid');
     if (type === 'scoreChanged') return outcomeOf(authority.judge([command], TEACHER)[0]);
@@ -123,7 +125,7 @@ export function createHost({ key, record, sessionStorage, env }) {
   }
 
   return {
-    ...{ getView, subscribe, act, stop, yieldToOtherTab },
+    ...{ getView, subscribe, act, ownRefusal, stop, yieldToOtherTab },
     now: authority.timeline.now,
     randomBytes: env.randomBytes,
     saved: authority.autosave.settled,

@@ -17,7 +17,7 @@ export function HandToPupilsDialog({ onClose }) {
   return (
     <Dialog
       title="Hand to pupils"
-      message="The board, New match and scoring stay. Everything else on this tablet needs the PIN."
+      message="The board, New match, Enter a result and scoring stay. Everything else on this tablet needs the PIN."
       onClose={onClose}
     >
       <PinEntry
