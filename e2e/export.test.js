@@ -37,7 +37,7 @@ test('names stay text in the document and in the file name, from a closed sessio
   await ui.openTab(page, 'Options');
   await ui.field(page, 'Session name').fill('../<i>8b</i>');
   await ui.startSession(page);
-  await ui.pressUnderMore(page, 'Close');
+  await ui.pressUnderMore(page, 'Close the session');
   await press(page, 'Close session');
   await press(page, 'Export');
   const document = await printed();

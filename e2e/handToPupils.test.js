@@ -5,7 +5,7 @@ const { button, byId, text } = ui;
 const gym = useGym();
 const TOUCH = { hasTouch: true };
 const PIN = '2580';
-const TEACHERS = /^(Home|Save|Export|Setup|Edit results|Pause sharing|Close|Review|Let in|Run it here)$|Tablets|QR/;
+const TEACHERS = /^(Home|Save|Export|More|Edit results|Pause sharing|Review|Let in|Run it here)$|Tablets|QR/;
 
 const touch = (page, name) => button(page, name).tap();
 

@@ -113,7 +113,7 @@ test('scenario 13: a pause holds a result until resume; a close names what is un
   await expectSoon(() => ui.feed(teacher), ['Eve Egan +13 3–0 Ben Baird −13']);
 
   await ui.startMatch(one, 2, 'Cleo', 'Dev');
-  await ui.pressUnderMore(teacher, 'Close');
+  await ui.pressUnderMore(teacher, 'Close the session');
   await expectShown(text(teacher, 'Court 2: Cleo Castro 0–0 Dev Dunn'));
   await press(teacher, 'Close session');
   await expectShown(text(one, 'Session closed'));

@@ -84,7 +84,7 @@ async function throughTeacherScreens(teacher, stop) {
   await visit('export', () => press(teacher, 'Export'), 'Back to the Live Board');
   await visit('hand-to-pupils', () => press(teacher, 'Hand to pupils'), 'Cancel');
   await visit('more', () => press(teacher, 'More'), 'Cancel');
-  await visit('close', () => ui.pressUnderMore(teacher, 'Close'), 'Cancel');
+  await visit('close', () => ui.pressUnderMore(teacher, 'Close the session'), 'Cancel');
 }
 
 export async function takeTour(gym, contextOptions, stop) {

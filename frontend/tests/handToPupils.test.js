@@ -26,7 +26,7 @@ async function enter(digits) {
 
 async function expectLockedBoard() {
   await expectText('Live Board · Handed to pupils');
-  expect(screen.queryAllByRole('button', { name: /^(Home|Save|Setup|Join|Edit results)$/ })).toEqual([]);
+  expect(screen.queryAllByRole('button', { name: /^(Home|Save|More|Join|Edit results)$/ })).toEqual([]);
 }
 
 /** Starts the app again, with nothing of the lock left in memory. */

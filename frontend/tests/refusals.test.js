@@ -73,7 +73,7 @@ test('a dialog whose action throws stays open, says so, and reports it', async (
   jest.spyOn(currentTablet(), 'act').mockImplementation(() => {
     throw new TypeError('Eve Egan has no court');
   });
-  await app.pressUnderMore('Close');
+  await app.pressUnderMore('Close the session');
   await press('Close session');
   await expectText('Something went wrong. Try again.');
   await expectText('Close the session?');

@@ -56,8 +56,9 @@ test('the hub runs through a pause and a close, and is back after a restart of t
   await app.quit();
   await app.launch();
   await ownOrigin();
-  await app.pressUnderMore('Close');
+  await app.pressUnderMore('Close the session');
   await press('Close session');
+  await expectSoon(() => screen.queryByTestId('session-code'), null);
   await press('Reopen');
   await expectText('Sharing');
   await app.quit();

@@ -3,11 +3,8 @@
 import { foldText, fullName, nameOrderKey } from '@scorer/core/rules/names';
 import { cutToFit, lettersOf, lettersWithin, textWidth } from './textWidth';
 
-/** What a reader takes in at a glance: no case, accents or marks of shortening. */
-const readingOf = (text) =>
-  foldText(text)
-    .replace(/[.…\s]+/g, ' ')
-    .trim();
+/** What a reader takes in at a glance: no case, accents, spaces or marks of shortening. */
+const readingOf = (text) => foldText(text).replace(/[.…\s]/g, '');
 
 function sharedLength(letters, others = []) {
   let length = 0;
@@ -85,6 +82,20 @@ function numbered({ full, place }, room, classSize, taken) {
   }
 }
 
+/** Each player's name in one form, unless it could be another's too, as "Léa Mart…" could be "Léa Martin". */
+function clearOffers(parts, form, room) {
+  const offers = parts
+    .map((part) => ({ part, name: form(part, room) }))
+    .filter(({ name }) => name !== null)
+    .map((offer) => ({ ...offer, reading: readingOf(offer.name) }))
+    .sort((a, b) => (a.reading < b.reading ? -1 : 1));
+  return offers.filter(({ name, reading }, index) => {
+    const [before, after] = [offers[index - 1]?.reading, offers[index + 1]?.reading];
+    const beginsAnother = name.endsWith('…') && after?.startsWith(reading);
+    return reading !== before && reading !== after && !beginsAnother;
+  });
+}
+
 /** Adds to `names` whoever lacks one. Each gets the first form that fits, and that could be nobody else's. */
 function addNames(names, players, room, forms) {
   const parts = partsOf(players);
@@ -96,14 +107,9 @@ function addNames(names, players, room, forms) {
 
   for (const form of forms) {
     if (names.size === parts.length) return;
-    const offers = parts.map((part) => ({ part, name: form(part, room) })).filter(({ name }) => name !== null);
-    const readings = offers.map(({ name }) => readingOf(name));
-    const counts = new Map();
-    for (const reading of readings) counts.set(reading, (counts.get(reading) ?? 0) + 1);
-    offers.forEach(({ part, name }, index) => {
-      const isOwn = counts.get(readings[index]) === 1 && !taken.has(readings[index]);
-      if (isOwn && !names.has(part.id) && textWidth(name) <= room) give(part, name);
-    });
+    for (const { part, name, reading } of clearOffers(parts, form, room)) {
+      if (!names.has(part.id) && !taken.has(reading) && textWidth(name) <= room) give(part, name);
+    }
   }
   for (const part of parts) if (!names.has(part.id)) give(part, numbered(part, room, parts.length, taken));
 }

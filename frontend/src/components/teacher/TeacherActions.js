@@ -57,7 +57,9 @@ function MoreDialog({ navigation, open, onClose }) {
   return (
     <Dialog title="More" onClose={onClose}>
       <Button label="Setup" onPress={() => goTo('Setup')} />
-      {!isClosed && <Button kind="danger" label="Close" disabled={readOnly} onPress={() => open(CloseDialog)} />}
+      {!isClosed && (
+        <Button kind="danger" label="Close the session" disabled={readOnly} onPress={() => open(CloseDialog)} />
+      )}
     </Dialog>
   );
 }
