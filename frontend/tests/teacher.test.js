@@ -58,7 +58,7 @@ test('the hub runs through a pause and a close, and is back after a restart of t
   await ownOrigin();
   await app.pressUnderMore('Close the session');
   await press('Close session');
-  await expectSoon(() => screen.queryByTestId('session-code'), null);
+  await expectSoon(() => screen.queryAllByTestId('session-code').length, 0);
   await press('Reopen');
   await expectText('Sharing');
   await app.quit();
