@@ -12,8 +12,9 @@ const MOST_HELD_MESSAGES = 200;
 export function createGuestCommands({ authority, outbox, connections, offerTurns }, { clock }) {
   const allowances = createAllowances(COMMAND_RATE, clock);
   const held = new Map();
-  /** For each connection, the number of its last tap whose outcome is published. */
-  const tapNumbers = new WeakMap();
+  /** For each connection, `{tapNumber, revision}` of its last tap whose outcome is published, and of those since. */
+  const judgedTaps = new WeakMap();
+  const isPublished = ({ revision }) => revision <= outbox.published().revision;
   const answer = (connection, message) => outbox.afterBroadcast(() => connection.send(message));
 
   function taps(connection, { numbers }) {
@@ -27,7 +28,9 @@ export function createGuestCommands({ authority, outbox, connections, offerTurns
     }
     const accepted = authority.judge(commands, actor).filter(({ event }) => event);
     const tapNumber = sent.at(-1)?.number ?? 0;
-    outbox.afterBroadcast(() => tapNumbers.set(connection, tapNumber));
+    const earlier = judgedTaps.get(connection) ?? [];
+    const kept = earlier.slice(Math.max(0, earlier.findLastIndex(isPublished)));
+    judgedTaps.set(connection, [...kept, { tapNumber, revision: authority.state().revision }]);
     if (accepted.length < sent.length) answer(connection, { type: 'tapsJudged', tapNumber });
   }
 
@@ -71,7 +74,7 @@ export function createGuestCommands({ authority, outbox, connections, offerTurns
   return {
     release,
     releaseAll: () => [...held.keys()].forEach(release),
-    tapNumberOf: (connection) => tapNumbers.get(connection) ?? 0,
+    tapNumberOf: (connection) => judgedTaps.get(connection)?.findLast(isPublished)?.tapNumber ?? 0,
     receive(connection, message) {
       if (!held.has(connection) && canJudge(connection)) return JUDGES[message.type](connection, message);
       held.set(connection, [...(held.get(connection) ?? []), message]);

@@ -79,3 +79,25 @@ test('a guest that the host answers, but that gets no broadcasts, notices and ca
   await room.pass(7000);
   expect([results(guest), guest.view().pending]).toEqual([['E 21-10 B'], 0]);
 });
+
+test('a tap that is published together with the catching up of its tablet does not stay pending', async () => {
+  const { teacher, pass } = room;
+  const guest = await room.addGuest();
+  const matchId = start(guest, 'C-D');
+  Object.assign(room.link, { roundTripMs: 600 });
+  await pass(20_000);
+  const setRemoved = (removed) =>
+    teacher.tablet.act('deviceChanged', { device: { ...teacher.state().devices[0], removed } });
+  setRemoved(true);
+  await room.clock.until(() => guest.view().connection === 'removed', 10_000);
+  score(guest, matchId, 1, 0);
+  setRemoved(false);
+  // The teacher's own taps keep the broadcasts spaced, so that the request and the tap fall into one.
+  const ownMatchId = start(teacher, 'A-B', 2);
+  for (let points = 1; points <= 100; points += 1) {
+    score(teacher, ownMatchId, points, 0);
+    await pass(100);
+  }
+  await pass(10_000);
+  expect([teacher.state().live[0].scoreA, guest.view().pending]).toEqual([1, 0]);
+});
