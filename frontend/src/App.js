@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { countFingers } from './components/ui/taps/useTaps';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ThemeProvider, layout } from './styles/theme';
 
 export function App() {
   return (
-    <GestureHandlerRootView style={layout.fill}>
+    <GestureHandlerRootView style={layout.fill} onTouchStartCapture={countFingers}>
       <SafeAreaProvider>
         <ThemeProvider>
           <StatusBar style="auto" />

@@ -12,6 +12,7 @@ import { TutorialScreen } from '../screens/TutorialScreen';
 import { loadLock, useIsLocked, watchLock } from '../stores/lock.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
+import { followScreen, startAddressBar } from './addressBar';
 import { linking } from './links';
 import { navigationRef } from './moves';
 import { SessionNavigator } from './SessionNavigator';
@@ -25,10 +26,14 @@ const TITLE = { formatter: () => 'Classroom Scorer' };
 
 const rememberScreen = (screen) => HAS_ADDRESS_BAR || useMemory.setState({ screen });
 
-/** Where a native app was when it last ran, unless a link opened it. Nothing is drawn before the lock is known. */
-async function lastScreen() {
+/**
+ * What a browser's address names, or where a native app was when it last ran unless a link opened it. Nothing is drawn
+ * before the lock is known.
+ */
+async function firstScreen() {
   await Promise.all([memoryLoaded, loadLock()]);
-  return HAS_ADDRESS_BAR || (await Linking.getInitialURL()) ? null : useMemory.getState().screen;
+  if (HAS_ADDRESS_BAR) return startAddressBar();
+  return (await Linking.getInitialURL()) ? null : useMemory.getState().screen;
 }
 
 export function AppNavigator() {
@@ -37,7 +42,7 @@ export function AppNavigator() {
   useEffect(watchLock, []);
   useEffect(() => void (locked && fetchTeacherCode()), [locked]);
   useBackgroundWork();
-  const initialState = useLoaded(lastScreen, 'last screen');
+  const initialState = useLoaded(firstScreen, 'first screen');
   if (initialState === undefined) return null;
   const base = dark ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: colors.background } };
@@ -45,9 +50,10 @@ export function AppNavigator() {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking}
+      linking={HAS_ADDRESS_BAR ? undefined : linking}
       documentTitle={TITLE}
       initialState={initialState ?? undefined}
+      onReady={HAS_ADDRESS_BAR ? followScreen : undefined}
       onStateChange={rememberScreen}
     >
       <Stack.Navigator {...STACK_PROPS}>

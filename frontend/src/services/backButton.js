@@ -5,3 +5,8 @@ export function onBack(listener) {
   const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
   return () => subscription.remove();
 }
+
+// A native app has no address bar, and its Back needs no help.
+export const takeOverBack = () => {};
+export const readAddress = () => '/';
+export const showAddress = () => {};

@@ -1,1 +1,1 @@
-export { onBack } from '../services/backButton';
+export { onBack, readAddress, showAddress, takeOverBack } from '../services/backButton';

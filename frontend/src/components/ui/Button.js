@@ -26,13 +26,12 @@ const useStyles = themedStyles(({ colors, scaled }) => ({
 }));
 
 /** With `iconOnly`, the label is for screen readers alone. */
-export function Button({ label, kind = 'secondary', icon, iconOnly, large, grow, style, onPress, ...props }) {
+export function Button({ label, kind = 'secondary', icon, iconOnly, large, grow, style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       {...props}
-      onPress={() => onPress()}
       style={[
         styles.button,
         layout.centred,

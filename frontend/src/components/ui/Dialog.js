@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { layout, themedStyles } from '../../styles/theme';
 import { READING_WIDTH } from '../../styles/tokens';
 import { Problem } from './Banner';
@@ -22,6 +23,7 @@ const useStyles = themedStyles(({ colors, gap }) => ({
 export function Dialog({ title, message, confirm, closeLabel = 'Cancel', roomy, onClose, children }) {
   const styles = useStyles();
   const { run, problem } = useAction();
+  useBackHandler(() => void onClose());
 
   function onConfirm() {
     run(confirm.run, (outcome) => {

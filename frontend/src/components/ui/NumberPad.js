@@ -25,6 +25,7 @@ export function NumberPad({ value, maxLength, disabled, onChange }) {
   const digitKey = (digit) => (
     <Touchable
       key={digit}
+      repeats
       aria-label={digit}
       disabled={disabled}
       style={styles.key}
@@ -34,7 +35,13 @@ export function NumberPad({ value, maxLength, disabled, onChange }) {
     </Touchable>
   );
   const eraseKey = (label, rest) => (
-    <Touchable aria-label={label} disabled={disabled || !value} style={styles.key} onPress={() => onChange(rest)}>
+    <Touchable
+      repeats
+      aria-label={label}
+      disabled={disabled || !value}
+      style={styles.key}
+      onPress={() => onChange(rest)}
+    >
       <Type variant="strong" color="info">
         {label}
       </Type>

@@ -20,6 +20,7 @@ export function Stepper({ labels, current, onBackTo }) {
       {labels.map((label, index) => {
         const Step = index < current ? Touchable : View;
         const tappable = index < current && {
+          repeats: true,
           'aria-label': `Back to step ${index + 1}: ${label}`,
           onPress: () => onBackTo(index),
         };
