@@ -33,11 +33,6 @@ async function exploreTwice(prepare, { never, lastOfAll }) {
     if (kind === null) return explorer.tried();
     after = `${kind} on ${view}`;
     const [first, second] = await Promise.all(pages.map((page) => page.evaluate(reach, kind)));
-    if (process.env.TRAIL)
-      (await import('node:fs')).appendFileSync(
-        process.env.TRAIL,
-        `${new Date().toISOString().slice(14, 19)} ${after}\n`,
-      );
     const repeats = first.onPad || COUNTS_EVERY_TAP.test(kind);
     const pointOf = ({ x, y }) => ({ x, y });
     await Promise.all([once.tap(pointOf(first)), twice[repeats ? 'tap' : 'doubleTap'](pointOf(second))]);
@@ -53,6 +48,8 @@ async function inSetup(page) {
 async function midLesson(page) {
   await ui.startSampleClass(page);
   await ui.playMatch(page, 1, 'Eve', 'Ben');
+  await ui.startMatch(page, 1, 'Finn', 'Ada');
+  await ui.tap(page, 5);
 }
 
 async function onHome(page) {
@@ -69,14 +66,18 @@ describe('a double tap on any control does what one tap does', () => {
   });
 
   test('in Setup', async () => {
-    const never = (view, kind) => view === '/board' || /^(Home|Tutorial)$/.test(kind);
+    // The header is the same on every tab, so Save is tried on one.
+    const isRepeated = (view, kind) => view !== '/setup/players' && kind === 'Save';
+    const never = (view, kind) => view === '/board' || /^(Home|Tutorial)$/.test(kind) || isRepeated(view, kind);
     const tried = await exploreTwice(inSetup, { never, lastOfAll: ['Start session'] });
     expect(tried).toContain('/setup/courts: Add court');
   }, 240_000);
 
   test('in a lesson', async () => {
-    const never = (view, kind) => /^(Home|Setup)$/.test(kind);
-    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Abandon match', 'Submit', 'Close session'] });
-    expect(tried).toEqual(expect.arrayContaining(['/board: Pause sharing', '/match: End match', '/match: Move court']));
+    const never = (view, kind) => /^(Home|Setup)$/.test(kind) || (/^Back to step/.test(kind) && view.endsWith('3'));
+    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Submit', 'Abandon match', 'Close session'] });
+    expect(tried).toEqual(
+      expect.arrayContaining(['/board: Pause sharing', '/match sheet: Submit', '/match: Move court']),
+    );
   }, 240_000);
 });

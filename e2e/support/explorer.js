@@ -14,6 +14,7 @@ export function look() {
   // The rows of a long list are one kind.
   function kindOf(control) {
     if (control.dataset.testid) return withoutNumbers(control.dataset.testid);
+    if (/^Back to step/.test(nameOf(control))) return 'Back to step';
     const [verb] = nameOf(control).split(' ');
     const hasLabel = control.hasAttribute('aria-label');
     const alike = all.filter((other) => other.className === control.className);
@@ -28,7 +29,7 @@ export function look() {
 
   const screen = location.pathname.replace(/^\/session\/\w+\/[^/]+/, '').replace(/match\/.+/, 'match');
   const title = layer ? (layer.getAttribute('aria-label') ?? 'sheet').split(' ')[0] : '';
-  const step = screen === '/new-match' ? [...controls.keys()].filter((kind) => /^Back to step/.test(kind)).length : '';
+  const step = screen === '/new-match' ? root.querySelectorAll('[aria-label^="Back to step"]').length : '';
   const fields = [...root.querySelectorAll('input')].filter(isShown).map((input) => input.value);
   const chosen = all.filter((control) => control.matches('[aria-checked=true], [aria-selected=true]')).map(nameOf);
   const isTyping = document.activeElement.matches('input, textarea');
@@ -46,6 +47,9 @@ export function reach(kind) {
   const { x, y, width, height } = control.getBoundingClientRect();
   return { x: x + width / 2, y: y + height / 2, onPad: control.closest('[aria-label="Number pad"]') !== null };
 }
+
+/** Tried after the rest of a view, which saves coming back. */
+const WAY_OUT = /^(Back|Board|Cancel|Done|Home|Keep playing|Players|Pools|Courts|Options)\b/;
 
 /** Chooses taps until each control that it can reach has had one. Those in `lastOfAll` wait, in that order. */
 export function createExplorer(lastOfAll) {
@@ -70,7 +74,7 @@ export function createExplorer(lastOfAll) {
 
   function next({ view, kinds }) {
     if (previous) leadsTo.set(previous, view);
-    views.set(view, kinds);
+    views.set(view, [...kinds.filter((kind) => !WAY_OUT.test(kind)), ...kinds.filter((kind) => WAY_OUT.test(kind))]);
     let kind = firstStep(view, (candidate) => !lastOfAll.includes(candidate));
     for (const last of lastOfAll) kind ??= firstStep(view, (candidate) => candidate === last);
     previous = key(view, kind);
