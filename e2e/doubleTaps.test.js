@@ -76,7 +76,7 @@ describe('a double tap on any control does what one tap does', () => {
 
   test('in a lesson', async () => {
     const never = (view, kind) => /^(Home|Setup)$/.test(kind) || (/^Back to step/.test(kind) && view.endsWith('3'));
-    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Submit', 'Abandon match', 'Close session'] });
+    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Abandon match', 'Close session'] });
     expect(tried).toEqual(
       expect.arrayContaining(['/board: Pause sharing', '/match sheet: Submit', '/match: Move court']),
     );
