@@ -9,7 +9,7 @@ import { env } from '../src/services/environment';
 import { sendReportsTo } from '../src/services/errorReports';
 import { hubConfig } from '../src/services/hubApi';
 import { keepAwake } from '../src/services/platform';
-import { setTrail } from '../src/stores/memory.store';
+import { setTrail } from '../src/stores/trails.store';
 
 const KEY = '0123456789abcdef'.repeat(2);
 let logged;
@@ -66,7 +66,7 @@ test('a failure to keep the screen awake is reported', async () => {
 
 test('a failure to save what the app remembers is reported', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('No space'));
-  setTrail('match', 'A');
+  setTrail('match', { scoreA: 1, scoreB: 0, steps: ['A'] });
   await expectLogged('[save memory] Error: No space');
 });
 

@@ -1,74 +1,39 @@
 import { useIsFocused } from '@react-navigation/native';
-import { courtOf, playersOf } from '@scorer/core/session/state';
-import { useCallback, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ResultSheet } from '../components/scoring/ResultSheet';
-import { ScoreZone } from '../components/scoring/ScoreZone';
-import { ScoringControls } from '../components/scoring/ScoringControls';
-import { ScoringHeader } from '../components/scoring/ScoringHeader';
+import { useEffect } from 'react';
+import { OneCourt } from '../components/scoring/OneCourt';
+import { TwoCourts } from '../components/scoring/TwoCourts';
+import { useOwnMatchBetweenTaps } from '../components/scoring/useOwnMatch';
 import { Screen } from '../components/ui/Screen';
-import { Row, Stack } from '../components/ui/Stack';
-import { useAction } from '../hooks/useAction';
-import { ownMatch, scorePoint, undoPoint } from '../stores/match.actions';
-import { useStateBetweenTaps, useView } from '../stores/session.store';
-import { layout } from '../styles/theme';
-import { dotted } from '../text/format';
-import { courtLabel } from '../text/labels';
 
-function noteFor(match, side, player) {
-  const bonus = match[`bonus${side}`];
-  const role = match.challengerId === player.id && 'Challenger';
-  return dotted(role, player.rank && `Rank ${player.rank}`, bonus && `${bonus} contract ${match[`contract${side}`]}`);
-}
+/** Stands for the second match until its pair is chosen. */
+const NOT_CHOSEN = 'new';
 
+/** With a `secondMatchId` it shows two courts. All of that is in the route, so that it survives a reload. */
 export function ScoringScreen({ navigation, route }) {
-  const { matchId } = route.params;
-  const { width, height } = useWindowDimensions();
-  const state = useStateBetweenTaps();
-  const { match, players: keptPlayers, reason } = useView((view) => ownMatch(view, matchId) ?? {});
-  const [confirming, setConfirming] = useState(false);
-  const { run, problem } = useAction();
-  const onPoint = useCallback((side) => run(() => scorePoint(matchId, side)), [run, matchId]);
-  const onUndo = useCallback(() => run(() => undoPoint(matchId)), [run, matchId]);
-  const over = useIsFocused() && !match;
-  useEffect(() => void (over && navigation.popTo('Board')), [over, navigation]);
-  if (!match) return <Screen />;
+  const { matchId, courtId, secondMatchId, secondCourtId } = route.params;
+  const match = useOwnMatchBetweenTaps(matchId);
+  const isOver = useIsFocused() && !match && !secondMatchId;
+  useEffect(() => void (isOver && navigation.popTo('Board')), [isOver, navigation]);
+  const onBoard = () => navigation.popTo('Board');
 
-  const { winningScore } = state.session;
-  const players = playersOf(state, match, keptPlayers);
-  const Zones = width > height ? Row : Stack;
-  return (
-    <>
-      <Screen>
-        <ScoringHeader
-          label={courtLabel(courtOf(state, match.courtId)?.number ?? null)}
-          title={`First to ${winningScore}`}
-          reason={reason}
-          problem={problem}
-          targetReached={Math.max(match.scoreA, match.scoreB) >= winningScore && match.scoreA !== match.scoreB}
-        />
-        <Zones {...(Zones === Row && { align: 'stretch' })} style={layout.fill}>
-          {['A', 'B'].map((side, index) => (
-            <ScoreZone
-              key={side}
-              side={side}
-              player={players[index]}
-              score={match[`score${side}`]}
-              note={noteFor(match, side, players[index])}
-              locked={Boolean(reason)}
-              onPoint={onPoint}
-            />
-          ))}
-        </Zones>
-        <ScoringControls
-          matchId={matchId}
-          rolledBack={reason ? match : null}
-          navigation={navigation}
-          onUndo={onUndo}
-          onConfirming={setConfirming}
-        />
-      </Screen>
-      {confirming && <ResultSheet match={match} players={players} onClose={() => setConfirming(false)} />}
-    </>
-  );
+  if (secondMatchId) {
+    const showOnly = (id) =>
+      navigation.setParams({ matchId: id, courtId: undefined, secondMatchId: undefined, secondCourtId: undefined });
+    const first = {
+      matchId,
+      courtId,
+      onChange: (pane) => navigation.setParams(pane),
+      onClose: () => showOnly(secondMatchId),
+    };
+    const second = {
+      matchId: secondMatchId,
+      courtId: secondCourtId,
+      onChange: (pane) => navigation.setParams({ secondMatchId: pane.matchId, secondCourtId: pane.courtId }),
+      onClose: () => showOnly(matchId),
+    };
+    return <TwoCourts first={first} second={second} onBoard={onBoard} />;
+  }
+  if (!match) return <Screen />;
+  const onTwoCourts = (otherId = NOT_CHOSEN) => navigation.setParams({ secondMatchId: otherId });
+  return <OneCourt key={matchId} match={match} onTwoCourts={onTwoCourts} onBoard={onBoard} />;
 }

@@ -3,8 +3,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { reportError } from '../services/errorReports';
 import { storage } from '../services/storage';
 
-const TRAILS_KEPT = 20;
-
 // None of this is a result, so a failure to save it is reported, and needs no banner of its own.
 const forgiving = {
   getItem: storage.get,
@@ -16,7 +14,7 @@ let markLoaded;
 /** Resolves once the store has been read from storage, or could not be. */
 export const memoryLoaded = new Promise((resolve) => (markLoaded = resolve));
 
-const persisted = (name, initial, onLoaded) =>
+export const persisted = (name, initial, onLoaded) =>
   create(
     persist(() => initial, {
       name,
@@ -36,16 +34,6 @@ const persisted = (name, initial, onLoaded) =>
  */
 export const useMemory = persisted('memory', { routes: {}, screen: null }, () => markLoaded());
 
-/** For each recent match, who won each point in turn, as a string of 'A' and 'B'. Undo reads it. */
-export const useTrails = persisted('trails', { trails: {} });
-
 export const routeOf = (name) => useMemory.getState().routes[name];
 
 export const setRoute = (name, route) => useMemory.setState(({ routes }) => ({ routes: { ...routes, [name]: route } }));
-
-export const trailOf = (matchId) => useTrails.getState().trails[matchId] ?? '';
-
-export function setTrail(matchId, trail) {
-  const others = Object.entries(useTrails.getState().trails).filter(([id]) => id !== matchId);
-  useTrails.setState({ trails: Object.fromEntries([...others.slice(1 - TRAILS_KEPT), [matchId, trail]]) });
-}

@@ -3,7 +3,7 @@ import { useStateBetweenTaps } from '../../stores/session.store';
 import { courtChoices } from '../match/choices';
 import { Problem } from '../ui/Banner';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
-import { Dialog } from '../ui/Dialog';
+import { PaneDialog } from './PaneDialog';
 
 /** `onChoose(courtId)` is an action. */
 export function MoveCourtDialog({ onChoose, onClose }) {
@@ -11,13 +11,13 @@ export function MoveCourtDialog({ onChoose, onClose }) {
   const { run, problem } = useAction();
   const choose = (courtId) => run(() => onChoose(courtId), onClose);
   return (
-    <Dialog
+    <PaneDialog
       title="Move to a free court"
       message={free.length === 0 && 'Every court is in use. One appears here as soon as it is free.'}
       onClose={onClose}
     >
       <ChoiceGrid inDialog choices={free} onChoose={choose} />
       <Problem message={problem} />
-    </Dialog>
+    </PaneDialog>
   );
 }

@@ -1,11 +1,17 @@
-import { fullName } from '@scorer/core/rules/names';
 import { memo } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useBriefly } from '../../hooks/useBriefly';
 import { useSize } from '../../hooks/useSize';
+import { ownMatch, scorePoint } from '../../stores/match.actions';
+import { useView } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
 import { Touchable } from '../ui/Touchable';
 import { Type } from '../ui/Type';
+import { LINE, zoneSizes } from './zoneSizes';
 
-const useStyles = themedStyles(({ colors, phone, scaled }) => ({
+const UNMEASURED = { width: 320, height: 260 };
+
+const useStyles = themedStyles(({ colors }) => ({
   zone: {
     flex: 1,
     minWidth: 0,
@@ -17,42 +23,43 @@ const useStyles = themedStyles(({ colors, phone, scaled }) => ({
   },
   A: { backgroundColor: colors.sideA },
   B: { backgroundColor: colors.sideB },
-  name: { maxWidth: '100%', fontSize: scaled(phone ? 24 : 38), lineHeight: scaled(phone ? 30 : 46) },
+  stopped: { backgroundColor: colors.sunken, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline },
 }));
 
-/** One player's half of the Scoring screen. All of it is the button. */
-export const ScoreZone = memo(function ScoreZone({ side, player, score, note, locked, onPoint }) {
+const font = (fontSize) => ({ maxWidth: '100%', fontSize, lineHeight: fontSize * LINE });
+
+/** One player's half of a match. All of it is the button, and it alone follows that player's score. */
+export const ScoreZone = memo(function ScoreZone({ matchId, side, name, note, isStopped }) {
   const styles = useStyles();
   const [size, onLayout] = useSize();
-  const digits = Math.max(2, String(score).length);
-  const fontSize = size
-    ? Math.round(Math.max(40, Math.min((size.width * 1.15) / digits, (size.height - 110) * 0.62)))
-    : 80;
+  const score = useView((view) => ownMatch(view, matchId)?.match[`score${side}`]);
+  const { run, outcome, problem } = useAction();
+  const refusal = useBriefly(problem && outcome)?.message;
+  const { nameSize, scoreSize, hasHint } = zoneSizes(size ?? UNMEASURED, name, score);
+  const ink = isStopped ? 'muted' : 'onSolid';
   return (
     <Touchable
       repeats
       testID={`score-${side.toLowerCase()}`}
-      disabled={locked}
+      disabled={isStopped}
       onLayout={onLayout}
-      onPress={() => onPoint(side)}
-      style={[styles.zone, layout.centred, styles[side]]}
+      onPress={() => run(() => scorePoint(matchId, side))}
+      style={[styles.zone, layout.centred, isStopped ? styles.stopped : styles[side]]}
     >
-      <Type variant="figure" color="onSolid" numberOfLines={1} style={styles.name}>
-        {fullName(player)}
+      <Type variant="figure" color={ink} centre maxFontSizeMultiplier={1.1} style={font(nameSize)}>
+        {name}
       </Type>
-      <Type color="onSolid" centre numberOfLines={2}>
-        {note}
+      <Type variant={refusal ? 'strong' : 'body'} color={ink} centre numberOfLines={2} aria-live="polite">
+        {refusal ?? note}
       </Type>
-      <Type
-        variant="figure"
-        color="onSolid"
-        testID={`points-${side.toLowerCase()}`}
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.15 }}
-      >
+      <Type variant="figure" color={ink} testID={`points-${side.toLowerCase()}`} allowFontScaling={false} style={font(scoreSize)}>
         {score}
       </Type>
-      <Type color="onSolid">{locked ? 'Scoring has stopped' : 'Tap to add a point'}</Type>
+      {hasHint && (
+        <Type color={ink} centre>
+          {isStopped ? 'Scoring has stopped' : 'Tap to add a point'}
+        </Type>
+      )}
     </Touchable>
   );
 });

@@ -1,14 +1,15 @@
 import { TEACHER, courtOf, liveMatchOf } from '@scorer/core/session/state';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { noteFormerScorer } from '../../stores/handOvers.store';
 import { abandonMatch, moveMatch } from '../../stores/match.actions';
 import { useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
 import { handOverMatch } from '../../stores/teacher.actions';
 import { matchLine, tabletName } from '../../text/labels';
+import { HandOverDialog } from '../scoring/HandOverDialog';
 import { MoveCourtDialog } from '../scoring/MoveCourtDialog';
 import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { Dialog } from '../ui/Dialog';
 
 /** What the teacher can do about a match that another tablet is scoring. */
@@ -20,14 +21,13 @@ export function CourtControlDialog({ matchId, navigation, onClose }) {
   const { run, problem } = useAction();
   if (!match) return <Dialog title="That match has ended" closeLabel="Done" onClose={onClose} />;
 
-  function handTo(deviceId) {
-    function onHandedOver() {
-      onClose();
-      if (deviceId === TEACHER) navigation.navigate('Scoring', { matchId });
-    }
-    run(() => handOverMatch(matchId, deviceId), onHandedOver);
+  function onTakenOver() {
+    noteFormerScorer(matchId, match.deviceId);
+    onClose();
+    navigation.navigate('Scoring', { matchId });
   }
 
+  if (step === 'hand') return <HandOverDialog matchId={matchId} onClose={onClose} />;
   if (step === 'move') return <MoveCourtDialog onChoose={(courtId) => moveMatch(matchId, courtId)} onClose={onClose} />;
   if (step === 'free') {
     const confirm = { label: 'Free the court', kind: 'danger', run: () => abandonMatch(matchId) };
@@ -35,7 +35,7 @@ export function CourtControlDialog({ matchId, navigation, onClose }) {
     return <Dialog title="Free the court?" message={message} confirm={confirm} onClose={onClose} />;
   }
 
-  const others = online.filter((id) => id !== match.deviceId).map((id) => ({ id, title: tabletName(state, id) }));
+  const hasOthers = online.some((id) => id !== match.deviceId);
   const scorer = `${tabletName(state, match.deviceId)}${online.includes(match.deviceId) ? '' : ', which is offline'}`;
   return (
     <Dialog
@@ -43,16 +43,10 @@ export function CourtControlDialog({ matchId, navigation, onClose }) {
       message={`${matchLine(state, match)}. Scored on ${scorer}.`}
       onClose={onClose}
     >
-      {step === 'hand' ? (
-        <ChoiceGrid inDialog choices={others} onChoose={handTo} />
-      ) : (
-        <>
-          <Button kind="primary" label="Take over" onPress={() => handTo(TEACHER)} />
-          <Button label="Hand to another tablet" disabled={others.length === 0} onPress={() => setStep('hand')} />
-          <Button label="Move court" onPress={() => setStep('move')} />
-          <Button kind="danger" label="Free the court" onPress={() => setStep('free')} />
-        </>
-      )}
+      <Button kind="primary" label="Take over" onPress={() => run(() => handOverMatch(matchId, TEACHER), onTakenOver)} />
+      <Button label="Hand to another tablet" disabled={!hasOthers} onPress={() => setStep('hand')} />
+      <Button label="Move court" onPress={() => setStep('move')} />
+      <Button kind="danger" label="Free the court" onPress={() => setStep('free')} />
       <Problem message={problem} />
     </Dialog>
   );
