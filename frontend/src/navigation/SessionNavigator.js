@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { HandedMatchNotice } from '../components/scoring/HandedMatchNotice';
 import { SessionGate } from '../components/session/SessionGate';
 import { HomeOrUnlock } from '../components/lock/LockButtons';
 import { useTeacherControls } from '../hooks/useTeacherControls';
@@ -51,6 +52,7 @@ export function SessionNavigator({ route: { params } }) {
   return (
     <SessionGate role={params.role} sessionId={params.sessionId}>
       <Screens />
+      <HandedMatchNotice />
     </SessionGate>
   );
 }

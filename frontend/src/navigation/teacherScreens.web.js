@@ -33,6 +33,7 @@ const onDemand = (name) =>
 export const CopiesScreen = onDemand('CopiesScreen');
 export const CourtControlDialog = onDemand('CourtControlDialog');
 export const ExportScreen = onDemand('ExportScreen');
+export const HandOverDialog = onDemand('HandOverDialog');
 export const HandToPupilsDialog = onDemand('HandToPupilsDialog');
 export const InviteDialog = onDemand('InviteDialog');
 export const ResultsScreen = onDemand('ResultsScreen');

@@ -6,6 +6,7 @@ import { MatchButtons } from '../components/board/MatchButtons';
 import { RankingCard } from '../components/board/RankingCard';
 import { ResultsFeed } from '../components/board/ResultsFeed';
 import { ForgottenPinBanner } from '../components/lock/ForgottenPinBanner';
+import { BothCourtsBanner } from '../components/scoring/BothCourtsBanner';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
 import { TeacherActions } from '../components/teacher/TeacherActions';
 import { TeacherAlerts } from '../components/teacher/TeacherAlerts';
@@ -45,6 +46,7 @@ export function BoardScreen({ navigation }) {
         <Scroller>
           <BoardHeader navigation={navigation} />
           {alerts}
+          <BothCourtsBanner navigation={navigation} />
           {actions}
           <CourtPlanCard navigation={navigation} />
           <RankingCard />
@@ -72,6 +74,7 @@ export function BoardScreen({ navigation }) {
           <ForgottenPinBanner />
           <ConnectionBanners />
           {alerts}
+          <BothCourtsBanner navigation={navigation} />
           <RankingCard fill />
           <MatchButtons navigation={navigation} />
         </Stack>

@@ -1,6 +1,7 @@
 // What only a teacher's tablet shows. Import it through navigation/teacherScreens.
 export { HandToPupilsDialog } from '../components/lock/HandToPupilsDialog';
 export { UnlockDialog } from '../components/lock/UnlockDialog';
+export { HandOverDialog } from '../components/scoring/HandOverDialog';
 export { CourtControlDialog } from '../components/teacher/CourtControlDialog';
 export { InviteDialog } from '../components/teacher/InviteDialog';
 export { CopiesScreen } from './CopiesScreen';

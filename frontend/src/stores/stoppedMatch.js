@@ -40,7 +40,11 @@ function obstacle(state, match, players) {
   const says = (step, detail) => ({ title: REFUSALS[refusal], detail, step });
   switch (refusal) {
     case null:
-      return { title: 'This match can carry on', detail: `Both players and ${courtName(state, match.courtId)} are free.`, step: 'resume' };
+      return {
+        title: 'This match can carry on',
+        detail: `Both players and ${courtName(state, match.courtId)} are free.`,
+        step: 'resume',
+      };
     case 'courtBusy': {
       const names = playersOf(state, matchOnCourt(state, match.courtId)).map(fullName).join(' and ');
       return says('move', `${names} are playing on ${courtName(state, match.courtId)}.`);
@@ -49,7 +53,10 @@ function obstacle(state, match, players) {
       return says('move', 'Carry on at this score on another court.');
     case 'playerBusy': {
       const busy = players.find((player) => player.currentCourtId);
-      return says('wait', `${fullName(busy)} is playing on ${courtName(state, busy.currentCourtId)}. Wait for that match to end.`);
+      return says(
+        'wait',
+        `${fullName(busy)} is playing on ${courtName(state, busy.currentCourtId)}. Wait for that match to end.`,
+      );
     }
     case 'paused':
       return says('wait', 'Wait for the teacher to share again.');

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useTeacherControls } from '../../hooks/useTeacherControls';
 import { useSessionPart } from '../../stores/session.store';
-import { layout, themedStyles, useTheme } from '../../styles/theme';
+import { themedStyles, useTheme } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
 import { courtLabel } from '../../text/labels';
 import { MatchPicker } from '../match/MatchPicker';
@@ -90,8 +90,8 @@ function NextPair({ courtId, onStarted, onClose }) {
   const court = useSessionPart((state) => courtOf(state, courtId));
   return (
     <>
-      <Bar title={court ? 'Next pair' : 'Another court'} command={{ label: 'Close', onPress: onClose }} />
-      <Stack gap={0.6} style={[styles.body, layout.shrink]}>
+      <Bar title={court ? 'Next pair' : 'Second court'} command={{ label: 'Close', onPress: onClose }} />
+      <Stack gap={0.6} style={styles.body}>
         <MatchPicker courtId={court?.id} onStarted={onStarted} />
       </Stack>
     </>

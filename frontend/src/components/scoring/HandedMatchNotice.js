@@ -14,7 +14,13 @@ import { Button } from '../ui/Button';
 
 const useStyles = themedStyles(({ colors, gap }) => ({
   layer: { position: 'absolute', left: 0, right: 0, padding: gap, alignItems: 'center', pointerEvents: 'box-none' },
-  notice: { width: '100%', maxWidth: READING_WIDTH, borderRadius: RADIUS.control + 2, borderWidth: 2, borderColor: colors.primary },
+  notice: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    borderRadius: RADIUS.control + 2,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
 }));
 
 /** A match that is being scored stays on the screen, with the new one beside it. */

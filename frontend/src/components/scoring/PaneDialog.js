@@ -34,7 +34,12 @@ function Panel({ title, message, confirm, closeLabel = 'Cancel', onClose, childr
         <Row wrap>
           <Button grow label={closeLabel} onPress={onClose} />
           {confirm && (
-            <Button grow kind={confirm.kind ?? 'primary'} label={confirm.label} onPress={() => run(confirm.run, onClose)} />
+            <Button
+              grow
+              kind={confirm.kind ?? 'primary'}
+              label={confirm.label}
+              onPress={() => run(confirm.run, onClose)}
+            />
           )}
         </Row>
       </Card>

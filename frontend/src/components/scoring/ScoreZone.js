@@ -52,7 +52,13 @@ export const ScoreZone = memo(function ScoreZone({ matchId, side, name, note, is
       <Type variant={refusal ? 'strong' : 'body'} color={ink} centre numberOfLines={2} aria-live="polite">
         {refusal ?? note}
       </Type>
-      <Type variant="figure" color={ink} testID={`points-${side.toLowerCase()}`} allowFontScaling={false} style={font(scoreSize)}>
+      <Type
+        variant="figure"
+        color={ink}
+        testID={`points-${side.toLowerCase()}`}
+        allowFontScaling={false}
+        style={font(scoreSize)}
+      >
         {score}
       </Type>
       {hasHint && (

@@ -20,7 +20,11 @@ function WhosePointDialog({ matchId, players, onClose }) {
     testID: `take-back-${side.toLowerCase()}`,
   }));
   return (
-    <PaneDialog title="Take back whose point?" message="This tablet does not know who won the last one." onClose={onClose}>
+    <PaneDialog
+      title="Take back whose point?"
+      message="This tablet does not know who won the last one."
+      onClose={onClose}
+    >
       <ChoiceGrid inDialog choices={choices} onChoose={(side) => run(() => takeBackPoint(matchId, side), onClose)} />
       <Problem message={problem} />
     </PaneDialog>

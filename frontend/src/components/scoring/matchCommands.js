@@ -1,7 +1,7 @@
 // What can be done to a live match besides scoring it. Each command is the props of a Button.
+import { HandOverDialog } from '../../navigation/teacherScreens';
 import { abandonMatch, moveMatch } from '../../stores/match.actions';
 import { Button } from '../ui/Button';
-import { HandOverDialog } from './HandOverDialog';
 import { MoveCourtDialog } from './MoveCourtDialog';
 import { PaneDialog } from './PaneDialog';
 import { ResultSheet } from './ResultSheet';

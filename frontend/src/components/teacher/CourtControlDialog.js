@@ -43,7 +43,11 @@ export function CourtControlDialog({ matchId, navigation, onClose }) {
       message={`${matchLine(state, match)}. Scored on ${scorer}.`}
       onClose={onClose}
     >
-      <Button kind="primary" label="Take over" onPress={() => run(() => handOverMatch(matchId, TEACHER), onTakenOver)} />
+      <Button
+        kind="primary"
+        label="Take over"
+        onPress={() => run(() => handOverMatch(matchId, TEACHER), onTakenOver)}
+      />
       <Button label="Hand to another tablet" disabled={!hasOthers} onPress={() => setStep('hand')} />
       <Button label="Move court" onPress={() => setStep('move')} />
       <Button kind="danger" label="Free the court" onPress={() => setStep('free')} />

@@ -1,5 +1,6 @@
 import add from '@iconify-icons/mdi/plus';
 import back from '@iconify-icons/mdi/arrow-left';
+import more from '@iconify-icons/mdi/dots-horizontal';
 import home from '@iconify-icons/mdi/home-outline';
 import players from '@iconify-icons/mdi/account-group-outline';
 import pools from '@iconify-icons/mdi/shape-outline';
@@ -31,6 +32,7 @@ import { useTheme } from '../../styles/theme';
 
 /** Material Design Icons by meaning. They are imported one by one: the font would double a guest's first load. */
 const ICONS = {
+  more,
   ...{ add, back, home, players, pools, courts, options, edit, remove, rotate },
   unfold,
   ...{ drag, file, download, join, help, tablet, offline, info, success },
