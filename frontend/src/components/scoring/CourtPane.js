@@ -1,6 +1,7 @@
 import { courtOf } from '@scorer/core/session/state';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useSize } from '../../hooks/useSize';
 import { useTeacherControls } from '../../hooks/useTeacherControls';
 import { useSessionPart } from '../../stores/session.store';
 import { themedStyles, useTheme } from '../../styles/theme';
@@ -12,7 +13,7 @@ import { Pill } from '../ui/Pill';
 import { Row, Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
 import { MoreDialog, matchCommands } from './matchCommands';
-import { InPane } from './PaneDialog';
+import { PaneHeight } from './PaneDialog';
 import { ScoreZones } from './ScoreZones';
 import { useIsTargetReached } from './ScoringMessages';
 import { StoppedControls } from './StoppedControls';
@@ -104,20 +105,21 @@ function NextPair({ courtId, onStarted, onClose }) {
  */
 export function CourtPane({ testID, matchId, courtId, zonesInRow, onChange, onClose }) {
   const styles = useStyles();
+  const [size, onLayout] = useSize();
   const match = useOwnMatchBetweenTaps(matchId);
   const playedOn = match?.courtId ?? courtId;
   useEffect(() => {
     if (playedOn !== courtId) onChange({ matchId, courtId: playedOn });
   }, [playedOn, courtId, matchId, onChange]);
   return (
-    <InPane value>
-      <View testID={testID} style={styles.pane}>
+    <PaneHeight value={size?.height ?? null}>
+      <View testID={testID} onLayout={onLayout} style={styles.pane}>
         {match ? (
           <Match key={matchId} match={match} zonesInRow={zonesInRow} onClose={onClose} />
         ) : (
           <NextPair courtId={courtId} onStarted={(id) => onChange({ matchId: id, courtId })} onClose={onClose} />
         )}
       </View>
-    </InPane>
+    </PaneHeight>
   );
 }

@@ -57,7 +57,7 @@ export function OneCourt({ match, onTwoCourts, onBoard }) {
           <StoppedControls {...shared} large={!phone} stopped={stopped} leave={board} />
         ) : (
           <Row wrap justify="space-between" align="stretch">
-            <Row wrap gap={0.5} align="stretch" style={{ flexGrow: 1, flexShrink: 1 }}>
+            <Row wrap gap={0.5} align="stretch" style={{ flexGrow: 1, flexShrink: 1, alignContent: 'stretch' }}>
               {buttonsFor([abandon, move, board, ...(phone ? [more] : extras)], { grow: true })}
             </Row>
             <Row style={{ flexGrow: 20, flexBasis: 260 }}>

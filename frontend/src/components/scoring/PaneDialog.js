@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { layout, themedStyles, useTheme } from '../../styles/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { layout, themedStyles } from '../../styles/theme';
 import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -9,8 +10,11 @@ import { Dialog } from '../ui/Dialog';
 import { Row, Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
 
-/** True inside one of two courts that share the screen. */
-export const InPane = createContext(false);
+/** Inside one of two courts that share the screen, its height. Elsewhere null. */
+export const PaneHeight = createContext(null);
+
+/** A lower pane, such as half a phone, would hide a dialog's buttons. */
+export const LEAST_PANE_HEIGHT = 380;
 
 const useStyles = themedStyles(({ colors, gap }) => ({
   scrim: { ...StyleSheet.absoluteFill, padding: gap, backgroundColor: colors.scrim },
@@ -21,6 +25,7 @@ const useStyles = themedStyles(({ colors, gap }) => ({
 function Panel({ title, message, confirm, closeLabel = 'Cancel', onClose, children }) {
   const styles = useStyles();
   const { run, problem } = useAction();
+  useBackHandler(() => void onClose());
   return (
     <View role="dialog" aria-label={title} style={[styles.scrim, layout.centred]}>
       <Card title={title} style={styles.panel}>
@@ -47,8 +52,8 @@ function Panel({ title, message, confirm, closeLabel = 'Cancel', onClose, childr
   );
 }
 
-/** A Dialog that covers only its own court, so that the other scores on. Half a phone has no room for one. */
-export function PaneDialog(props) {
-  const { phone } = useTheme();
-  return useContext(InPane) && !phone ? <Panel {...props} /> : <Dialog {...props} />;
+/** A Dialog that covers only its own court, so that the other scores on, if that has the `leastHeight` for it. */
+export function PaneDialog({ leastHeight = LEAST_PANE_HEIGHT, ...props }) {
+  const height = useContext(PaneHeight);
+  return height !== null && height >= leastHeight ? <Panel {...props} /> : <Dialog {...props} />;
 }

@@ -36,7 +36,7 @@ export const ScoreZone = memo(function ScoreZone({ matchId, side, name, note, is
   const { run, outcome, problem } = useAction();
   const refusal = useBriefly(problem && outcome)?.message;
   const { nameSize, scoreSize, hasHint } = zoneSizes(size ?? UNMEASURED, name, score);
-  const ink = isStopped ? 'muted' : 'onSolid';
+  const ink = isStopped ? 'text' : 'onSolid';
   return (
     <Touchable
       repeats

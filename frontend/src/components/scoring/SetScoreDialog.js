@@ -11,6 +11,8 @@ import { Type } from '../ui/Type';
 import { PaneDialog } from './PaneDialog';
 import { useOwnMatch } from './useOwnMatch';
 
+const HEIGHT_WITH_PAD = 500;
+
 const useStyles = themedStyles(({ colors }) => ({
   score: {
     flex: 1,
@@ -33,7 +35,12 @@ export function SetScoreDialog({ matchId, players, onClose }) {
   const scoreOf = (one) => (typed[one] === '' ? match[`score${one}`] : Number(typed[one]));
   const confirm = { label: 'Set the score', run: () => setScore(matchId, scoreOf('A'), scoreOf('B')) };
   return (
-    <PaneDialog title="Tap a player, then type their score" confirm={confirm} onClose={onClose}>
+    <PaneDialog
+      title="Tap a player, then type their score"
+      leastHeight={HEIGHT_WITH_PAD}
+      confirm={confirm}
+      onClose={onClose}
+    >
       <Row align="stretch" role="radiogroup" aria-label="Whose score">
         {['A', 'B'].map((one, index) => (
           <Touchable

@@ -2,15 +2,10 @@
 import { HandOverDialog } from '../../navigation/teacherScreens';
 import { abandonMatch, moveMatch } from '../../stores/match.actions';
 import { Button } from '../ui/Button';
+import { Confirmation } from './Confirmation';
 import { MoveCourtDialog } from './MoveCourtDialog';
 import { PaneDialog } from './PaneDialog';
-import { ResultSheet } from './ResultSheet';
 import { SetScoreDialog } from './SetScoreDialog';
-import { useOwnMatch } from './useOwnMatch';
-
-function Confirmation({ matchId, players, onClose }) {
-  return <ResultSheet match={useOwnMatch(matchId)} players={players} onClose={onClose} />;
-}
 
 /** `open` shows a dialog over the match. */
 export function matchCommands({ matchId, players, open }) {

@@ -8,7 +8,7 @@ export const LINE = 1.15;
 /** How many lines a name takes, and whether a word has to be broken. */
 function wrapped(name, fontSize, width) {
   const perLine = Math.max(1, Math.floor(width / (fontSize * LETTER)));
-  const words = name.split(' ');
+  const words = name.replace(/-/g, '- ').split(' ');
   let lines = 0;
   let used = perLine;
   for (const { length } of words) {
