@@ -60,7 +60,7 @@ test('two courts: each scores on while the other is set, confirmed or given its 
     await one.waitForTimeout(1000);
     await one.evaluate(() => window.redrawn.clear());
     await score(left, 'a');
-    await expectSoon(() => zones(one), [0, 0, 2, 1]);
+    await expectSoon(() => zones(one), [1, 0, 1, 1]);
   });
   expect(redrawn).toContain('points-a');
   expect(redrawn.filter((id) => /pane|-b$/.test(id))).toEqual([]);

@@ -1,11 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 import { stepsTo, useTrails } from '../src/stores/trails.store';
 import * as app from './support/app';
+import { stopOtherTablets } from './support/otherTablets';
 
 const { press, pressId, expectSoon } = app;
 const points = () => screen.getAllByTestId(/^points-[ab]$/).map((node) => node.props.children);
 
-afterEach(app.uninstall);
+afterEach(async () => {
+  await app.uninstall();
+  await stopOtherTablets();
+});
 
 async function choosePair(court, first, second) {
   await pressId(`pick-court-${court}`);

@@ -7,7 +7,10 @@ import { Button } from '../ui/Button';
 /** On the board of a tablet that is scoring two matches or more, the way to the first two side by side. */
 export function BothCourtsBanner({ navigation }) {
   const [matchId, first, secondMatchId, second] = useView((view) =>
-    ownLiveMatches(view).flatMap(({ id, courtId }) => [id, courtOf(view.state, courtId).number]),
+    ownLiveMatches(view)
+      .map(({ id, courtId }) => ({ id, number: courtOf(view.state, courtId).number }))
+      .sort((a, b) => a.number - b.number)
+      .flatMap(({ id, number }) => [id, number]),
   );
   if (!secondMatchId) return null;
   return (
