@@ -57,10 +57,12 @@ test('two courts: each scores on while the other is set, confirmed or given its 
   await touch(button(one, 'Board'));
   const redrawn = await redrawnDuring(one, async () => {
     await touch(button(one, 'Score both'));
+    // The first point also enables Undo.
+    await score(left, 'a');
     await one.waitForTimeout(1000);
     await one.evaluate(() => window.redrawn.clear());
     await score(left, 'a');
-    await expectSoon(() => zones(one), [1, 0, 1, 1]);
+    await expectSoon(() => zones(one), [2, 0, 1, 1]);
   });
   expect(redrawn).toContain('points-a');
   expect(redrawn.filter((id) => /pane|-b$/.test(id))).toEqual([]);
