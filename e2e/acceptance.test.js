@@ -82,7 +82,10 @@ test('check 7: Challenger cap', async () => {
   ]);
   await byId(teacher, 'court-1').click();
   const finn = byId(teacher, 'pick-player').filter({ hasText: 'Finn' });
-  expect([await finn.innerText(), await finn.isDisabled()]).toEqual(['Finn Farah\nNo challenges left', true]);
+  expect([await finn.innerText(), await finn.isDisabled()]).toEqual([
+    'Finn Farah\nRank 1 · 1033 points\nNo challenges left',
+    true,
+  ]);
   await ui.pickPlayer(teacher, 'Eve');
   await expectSoon(() => finn.isEnabled(), true);
 });
@@ -139,7 +142,7 @@ test('check 11: edit recalculation', async () => {
   await result('Finn').getByRole('button', { name: 'Edit' }).click();
   await ui.field(teacher, 'Ada Abbott').fill('3');
   await press(teacher, 'Save score');
-  await expectShown(text(teacher, 'A match needs a winner'));
+  await expectShown(text(teacher, 'A result needs a winner'));
   await ui.field(teacher, 'Ada Abbott').fill('21');
   await press(teacher, 'Save score');
   await expectSoon(() => ui.feed(guest), ['Ada Abbott +5 21–3 Finn Farah −5']);

@@ -1,6 +1,8 @@
 // Turns what format1.js reads into what format2.js reads. Like them it names its fields itself, and is frozen.
 
-const PARTS = 'session ancestors calendar pointValues pools roster plan devices decided refusedRemoved'.split(' ');
+const PARTS = 'session ancestors calendar breaks pointValues pools roster plan devices decided refusedRemoved'.split(
+  ' ',
+);
 
 const latestTime = ({ session, history, live }) =>
   [...history, ...live].reduce(
@@ -8,7 +10,12 @@ const latestTime = ({ session, history, live }) =>
     session.createdAt,
   );
 
-const upgradeResult = ({ ticket, ...result }, reopenCount) => ({ ...result, submissionId: ticket, reopenCount });
+const upgradeResult = ({ ticket, ...result }, reopenCount) => ({
+  ...result,
+  submissionId: ticket,
+  reopenCount,
+  isEdited: false,
+});
 
 /** Format 1 did not note when each thing changed, so all of it is taken to have changed last. */
 function upgradeSource(source) {
@@ -21,6 +28,7 @@ function upgradeSource(source) {
     ...source,
     session: { ...session, reopenCount },
     ancestors: [],
+    breaks: [],
     structureRevision: revision,
     changedAt: Object.fromEntries(PARTS.map((part) => [part, revision])),
     // Its times were dates, and the timeline carries on from them.

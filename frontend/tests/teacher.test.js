@@ -56,8 +56,9 @@ test('the hub runs through a pause and a close, and is back after a restart of t
   await app.quit();
   await app.launch();
   await ownOrigin();
-  await press('Close');
+  await app.pressUnderMore('Close the session');
   await press('Close session');
+  await expectSoon(() => screen.queryAllByTestId('session-code').length, 0);
   await press('Reopen');
   await expectText('Sharing');
   await app.quit();

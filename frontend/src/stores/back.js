@@ -1,0 +1,1 @@
+export { onBack, readAddress, showAddress, takeOverBack } from '../services/backButton';
