@@ -31,7 +31,7 @@ export const BREAKS = {
     wrap: () => () => false,
     complaint: /entered twice/,
   },
-  resendsNotRecognised: inDecide(/[1-9]\d* doubled/, ({ decide, state, command, context }) => {
+  resendsNotRecognised: inDecide(/[1-9]\d* doubled|for no cause: matchEnded/, ({ decide, state, command, context }) => {
     const history = state.history.map((entry) => ({ ...entry, submissionId: 'forgotten' }));
     return command.type === 'matchSubmitted' ? decide({ ...state, history }, command, context) : null;
   }),
