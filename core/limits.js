@@ -1,5 +1,6 @@
 /** Every stated limit of the product. Past one comes a quick refusal. */
 export const LIMITS = Object.freeze({
+  lessons: 200,
   pools: 7,
   courts: 14,
   players: 500,

@@ -1,9 +1,9 @@
 // Who may play whom. Each check returns a refusal code, or null.
 
-/** Matches that a player may still start (challenges, in Challenger format); null when there is no cap. */
-export function matchesLeft(player, { format, matchCap }) {
+/** Matches that a player may still start in this lesson (challenges, in Challenger format); null when there is no cap. */
+export function matchesLeft(player, { matchCap }) {
   if (matchCap === null) return null;
-  return Math.max(0, matchCap - (format === 'challenger' ? player.challengesUsed : player.matchesPlayed));
+  return Math.max(0, matchCap - player.capUsed);
 }
 
 /** Side A is the challenger, and a challenged player needs no challenges of their own. */
@@ -14,6 +14,9 @@ export function capRefusal(player, side, options) {
 }
 
 export const busyRefusal = (player) => (player.currentCourtId ? 'playerBusy' : null);
+
+/** It keeps a player from being chosen, and never refuses a finished result. */
+export const absenceRefusal = (player) => (player.isAbsent ? 'playerAbsent' : null);
 
 export function pairRefusal(a, b) {
   if (!a || !b || a.removed || b.removed) return 'playerGone';

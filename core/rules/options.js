@@ -12,7 +12,7 @@ export const DEFAULT_OPTIONS = Object.freeze({
   winningScore: 21,
 });
 
-/** The options that cannot change once the session has started. */
+/** The options that change only between lessons. */
 export const FIXED_OPTIONS = ['mode', 'format', 'winningScore'];
 
 export const OPTION_RANGES = Object.freeze({
@@ -26,8 +26,9 @@ export const OPTION_RANGES = Object.freeze({
 export const inRange = (value, { min, max, decimals }) =>
   value >= min && value <= max && Number(value.toFixed(decimals)) === value;
 
-/** The options that a match takes with it when it starts. */
-export const pointValuesOf = ({ basePoints, gapFactor, bonusValue }) => ({ basePoints, gapFactor, bonusValue });
+const POINT_VALUES = [...FIXED_OPTIONS, 'basePoints', 'gapFactor', 'bonusValue'];
 
-export const samePointValues = (a, b) =>
-  a.basePoints === b.basePoints && a.gapFactor === b.gapFactor && a.bonusValue === b.bonusValue;
+/** The options that a match takes with it when it starts: all that decide what it is worth. */
+export const pointValuesOf = (options) => Object.fromEntries(POINT_VALUES.map((name) => [name, options[name]]));
+
+export const samePointValues = (a, b) => POINT_VALUES.every((name) => a[name] === b[name]);

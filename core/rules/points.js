@@ -33,8 +33,9 @@ export function contractBonus(bonus, contract, score, bonusValue) {
 }
 
 /** What a match with a winner is worth to each player, given their ranks just before it. */
-export function pointsChange(match, rankA, rankB, { mode, winningScore }) {
+export function pointsChange(match, rankA, rankB) {
   const { scoreA, scoreB, options } = match;
+  const { mode, winningScore } = options;
   const wonByA = scoreA > scoreB;
   const [won, lost] = CHANGES[mode]({
     basePoints: options.basePoints,

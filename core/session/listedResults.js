@@ -6,7 +6,7 @@ import { STARTING_POINTS } from './replay.js';
 import { countedResults, playerOf } from './state.js';
 
 /** These say nothing against the results themselves, so that counting them all is the usual answer. */
-const HARMLESS_REASONS = ['missingFromCopy', 'closed', 'classLeft'];
+const HARMLESS_REASONS = ['missingFromCopy', 'closed', 'classLeft', 'lessonOver'];
 
 /** A pair who find their result missing enter it again within the lesson. */
 const SAME_LESSON_MS = 2 * 3_600_000;

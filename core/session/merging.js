@@ -17,7 +17,7 @@ import {
   withOccupancy,
 } from './state.js';
 
-const TEACHERS_PARTS = ['session', 'pools', 'roster', 'plan', 'decided'];
+const TEACHERS_PARTS = ['session', 'pools', 'roster', 'absent', 'plan', 'decided'];
 
 /** Whether anything has happened in `state` since it parted from `other`, apart from what guests would bring back. */
 function hasOwnChanges(state, other) {
@@ -56,6 +56,25 @@ function layoutCommands(merge) {
     other.changedAt.pools > shared && { type: 'rosterChanged', payload: { pools, players: [] } },
     isOnlyInOther(merge, 'plan') && { type: 'courtsChanged', payload: { courts: other.plan } },
   ].filter(Boolean);
+}
+
+/** Lessons that only `other` has begun. */
+function lessonCommands({ other, base }) {
+  const settings = { ...pointValuesOf(other.session), matchCap: other.session.matchCap };
+  return Array.from({ length: Math.max(0, other.session.lesson - base.session.lesson) }, (_, index) => ({
+    type: 'lessonStarted',
+    payload: { lesson: base.session.lesson + index + 1, settings },
+  }));
+}
+
+function registerCommands(merge) {
+  const { other, base, state } = merge;
+  const isNewer = other.session.lesson > base.session.lesson || isOnlyInOther(merge, 'absent');
+  if (!isNewer || other.session.lesson !== state.session.lesson) return [];
+  return state.players.map(({ id }) => ({
+    type: 'registerChanged',
+    payload: { playerId: id, isAbsent: other.absent.includes(id) },
+  }));
 }
 
 /** A pause changes the session too, so where both have changed it, the point values that each has known must tell. */
@@ -169,7 +188,7 @@ function resultCommands({ other, state }) {
 }
 
 const STEPS = [
-  ...[layoutCommands, optionCommands, tabletCommands, pupilCommands],
+  ...[layoutCommands, lessonCommands, optionCommands, tabletCommands, pupilCommands, registerCommands],
   ...[decisionCommands, correctionCommands, resultCommands, liveCommands],
 ];
 

@@ -8,5 +8,5 @@ export function previewResult(state, match, players = []) {
   const newcomers = players.filter(({ id }) => !playerOf(state, id)).map(newcomer);
   const ladder = createLadder([...state.players, ...newcomers]);
   const rankOf = (id) => ladder.rankOf(ladder.get(id));
-  return pointsChange(match, rankOf(match.playerAId), rankOf(match.playerBId), state.session);
+  return pointsChange(match, rankOf(match.playerAId), rankOf(match.playerBId));
 }

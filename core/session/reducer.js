@@ -40,12 +40,13 @@ function record(state, entries) {
   return withHistory(state, history);
 }
 
-/** A result never stands before the arrival of its own players. */
+/** A result never stands before the arrival of its own players, nor in a lesson that this copy has not reached. */
 function recordResults(state, results) {
   const founders = new Set(state.roster.map(({ id }) => id));
   const arrivalOf = (id) => (founders.has(id) ? 0 : state.history.find((entry) => entry.player?.id === id).at);
   const entries = results.map((result) => ({
     ...result,
+    lesson: Math.min(result.lesson, state.session.lesson),
     endedAt: Math.max(result.endedAt, arrivalOf(result.playerAId), arrivalOf(result.playerBId)),
   }));
   const matchIds = results.map(({ id }) => id);
@@ -161,6 +162,16 @@ const REDUCERS = {
     const reopenCount = state.session.reopenCount + (state.session.status === 'closed' ? 1 : 0);
     const unfinished = status === 'closed' ? state.live.map((match) => match.id) : [];
     return changeSession(abandon(state, unfinished), { status, reopenCount });
+  },
+
+  lessonStarted(state, { lesson, settings }) {
+    const unfinished = state.live.map((match) => match.id);
+    return replayed({ ...changeSession(abandon(state, unfinished), { ...settings, lesson }), absent: [] });
+  },
+
+  registerChanged(state, { playerId, isAbsent }) {
+    const others = state.absent.filter((id) => id !== playerId);
+    return { ...state, absent: isAbsent ? [...others, playerId] : others };
   },
 
   rosterChanged(state, { pools = state.pools, players, at }) {

@@ -15,8 +15,11 @@ export const newcomer = (player) => ({
   points: STARTING_POINTS,
   matchesPlayed: 0,
   challengesUsed: 0,
+  // Those of `matchesPlayed` that were in the present lesson.
+  capUsed: 0,
   rank: null,
   currentCourtId: null,
+  isAbsent: false,
 });
 
 function changeRoster(ladder, player) {
@@ -26,11 +29,12 @@ function changeRoster(ladder, player) {
 }
 
 /** With a `sign` of -1 the result is taken back. */
-function credit(ladder, row, delta, { challengerId }, sign = 1) {
+function credit(ladder, row, delta, { challengerId, lesson }, session, sign = 1) {
   const challenged = challengerId !== null && challengerId !== row.id;
   ladder.change(row, {
     points: row.points + sign * delta,
     matchesPlayed: row.matchesPlayed + (challenged ? 0 : sign),
+    capUsed: row.capUsed + (challenged || lesson < session.lesson ? 0 : sign),
     challengesUsed: row.challengesUsed + (challengerId === row.id ? sign : 0),
   });
 }
@@ -38,16 +42,16 @@ function credit(ladder, row, delta, { challengerId }, sign = 1) {
 function count(ladder, result, session) {
   const a = ladder.get(result.playerAId);
   const b = ladder.get(result.playerBId);
-  const deltas = pointsChange(result, ladder.rankOf(a), ladder.rankOf(b), session);
-  credit(ladder, a, deltas.deltaA, result);
-  credit(ladder, b, deltas.deltaB, result);
+  const deltas = pointsChange(result, ladder.rankOf(a), ladder.rankOf(b));
+  credit(ladder, a, deltas.deltaA, result, session);
+  credit(ladder, b, deltas.deltaB, result, session);
   return deltas;
 }
 
-function takeBack(ladder, result) {
+function takeBack(ladder, result, session) {
   if (result.status !== 'submitted') return;
-  credit(ladder, ladder.get(result.playerAId), result.deltaA, result, -1);
-  credit(ladder, ladder.get(result.playerBId), result.deltaB, result, -1);
+  credit(ladder, ladder.get(result.playerAId), result.deltaA, result, session, -1);
+  credit(ladder, ladder.get(result.playerBId), result.deltaB, result, session, -1);
 }
 
 const NO_CHANGE = { deltaA: 0, deltaB: 0 };
@@ -59,7 +63,7 @@ const NO_CHANGE = { deltaA: 0, deltaB: 0 };
  */
 export function replay(players, entries, session, undone = []) {
   const ladder = createLadder(players);
-  for (const result of undone) takeBack(ladder, result);
+  for (const result of undone) takeBack(ladder, result, session);
   const history = entries.map((entry) => {
     if (entry.player) {
       changeRoster(ladder, entry.player);

@@ -27,17 +27,19 @@ const courtNumber = whole(1, LIMITS.courts);
 const bonus = z.nullable(z.enum(BONUSES));
 const contract = z.nullable(whole(1, LIMITS.score));
 
+const lesson = whole(1, LIMITS.lessons);
+
 const pointValues = z.object({
+  mode: z.enum(MODES),
+  format: z.enum(FORMATS),
+  winningScore: option('winningScore'),
   basePoints: option('basePoints'),
   gapFactor: option('gapFactor'),
   bonusValue: option('bonusValue'),
 });
 const settings = z.extend(pointValues, {
   name: title,
-  mode: z.enum(MODES),
-  format: z.enum(FORMATS),
   matchCap: z.nullable(option('matchCap')),
-  winningScore: option('winningScore'),
 });
 const pool = z.object({ id, name: title });
 const player = z.object({ id, lastName: text(1), firstName: text(0), poolId: z.nullable(id), removed: z.boolean() });
@@ -58,6 +60,7 @@ const matchCard = z.object({
   contractA: contract,
   contractB: contract,
   options: pointValues,
+  lesson,
   reopenCount: count,
 });
 const match = z.extend(matchCard, { challengerId: z.nullable(id), deviceId: id, startedAt: time });
@@ -103,6 +106,8 @@ const PASSED_ON = {
   matchDeleted: z.object({ matchId: id }),
   matchRestored: z.object({ matchId: id }),
   settingsChanged: z.partial(settings),
+  lessonStarted: z.object({ lesson, settings: z.partial(settings) }),
+  registerChanged: z.object({ playerId: id, isAbsent: z.boolean() }),
   statusChanged: z.object({ status }),
   courtsChanged: z.object({ courts: z.array(court) }),
   deviceChanged: z.object({ device }),
@@ -153,6 +158,7 @@ export const wholeParts = z.object({
     createdAt: time,
     status,
     reopenCount: count,
+    lesson,
     needsApproval: z.boolean(),
   }),
   // The earlier epochs that this one carries on from, each with the last revision that it took.
@@ -165,6 +171,8 @@ export const wholeParts = z.object({
   pools: listOf(pool, LIMITS.pools),
   // The players when the session started. Later changes are in `history`.
   roster: listOf(player, LIMITS.players),
+  // The ids of the players who are absent from this lesson.
+  absent: z.array(id),
   plan: z.array(court),
   devices: z.array(device),
   // What is kept of refused results that the teacher has dealt with, so that a resent one is recognised.

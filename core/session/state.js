@@ -8,15 +8,18 @@ import { WHOLE_PARTS } from './schemas.js';
 /** The scoring tablet of matches refereed on the teacher's own. No guest's id can have this form. */
 export const TEACHER = 'teacher';
 
-/** Works out who is on which court. */
+/** Works out who is on which court, and who is absent. */
 export function withOccupancy(state) {
   const seats = new Map();
+  const absent = new Set(state.absent);
   for (const match of state.live) seats.set(match.playerAId, match.courtId).set(match.playerBId, match.courtId);
   return {
     ...state,
     players: state.players.map((player) => {
       const currentCourtId = seats.get(player.id) ?? null;
-      return player.currentCourtId === currentCourtId ? player : { ...player, currentCourtId };
+      const isAbsent = absent.has(player.id);
+      const isSame = player.currentCourtId === currentCourtId && player.isAbsent === isAbsent;
+      return isSame ? player : { ...player, currentCourtId, isAbsent };
     }),
     courts: state.plan.map((court) => ({ ...court, occupiedByMatchId: matchOnCourt(state, court.id)?.id ?? null })),
   };
@@ -53,6 +56,7 @@ export const emptySession = ({ id, name, createdAt }) =>
       createdAt,
       status: 'setup',
       reopenCount: 0,
+      lesson: 1,
       needsApproval: false,
     },
     epoch: 0,
@@ -65,6 +69,7 @@ export const emptySession = ({ id, name, createdAt }) =>
     pointValues: [],
     pools: [],
     roster: [],
+    absent: [],
     plan: [],
     devices: [],
     live: [],

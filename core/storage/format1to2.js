@@ -1,8 +1,7 @@
 // Turns what format1.js reads into what format2.js reads. Like them it names its fields itself, and is frozen.
 
-const PARTS = 'session ancestors calendar breaks pointValues pools roster plan devices decided refusedRemoved'.split(
-  ' ',
-);
+const PARTS =
+  'session ancestors calendar breaks pointValues pools roster absent plan devices decided refusedRemoved'.split(' ');
 
 const latestTime = ({ session, history, live }) =>
   [...history, ...live].reduce(
@@ -10,33 +9,37 @@ const latestTime = ({ session, history, live }) =>
     session.createdAt,
   );
 
-const upgradeResult = ({ ticket, ...result }, reopenCount) => ({
-  ...result,
-  submissionId: ticket,
-  reopenCount,
-  isEdited: false,
-});
+/** All of format 1 is lesson 1, and its matches had their mode, format and winning score from the session. */
+function upgradesFor({ mode, format, winningScore, term }) {
+  const values = (options) => ({ mode, format, winningScore, ...options });
+  const match = (old, reopenCount = term) => ({ ...old, options: values(old.options), lesson: 1, reopenCount });
+  const result = ({ ticket, ...old }) => ({ ...match(old), submissionId: ticket, isEdited: false });
+  return { values, match, result };
+}
 
 /** Format 1 did not note when each thing changed, so all of it is taken to have changed last. */
 function upgradeSource(source) {
   const { revision } = source;
   const { term: reopenCount, ...session } = source.session;
+  const upgrade = upgradesFor(source.session);
   const stamped = (entry) => ({ ...entry, revision });
   const [decided, undecided] = [true, false].map((wanted) => source.refused.filter((one) => one.decided === wanted));
   const recorded = new Set(source.history.map(({ ticket }) => ticket));
   return {
     ...source,
-    session: { ...session, reopenCount },
+    session: { ...session, reopenCount, lesson: 1 },
+    pointValues: source.pointValues.map(upgrade.values),
+    absent: [],
     ancestors: [],
     breaks: [],
     structureRevision: revision,
     changedAt: Object.fromEntries(PARTS.map((part) => [part, revision])),
     // Its times were dates, and the timeline carries on from them.
     calendar: [{ at: session.createdAt, date: session.createdAt }],
-    live: source.live.map((match) => stamped({ ...match, reopenCount })),
-    history: source.history.map((entry) => stamped(entry.player ? entry : upgradeResult(entry, reopenCount))),
+    live: source.live.map((match) => stamped(upgrade.match(match))),
+    history: source.history.map((entry) => stamped(entry.player ? entry : upgrade.result(entry))),
     refused: undecided.map(({ result, reason, strangers }) =>
-      stamped({ ...upgradeResult(result, reopenCount), reason, unknownPlayers: strangers }),
+      stamped({ ...upgrade.result(result), reason, unknownPlayers: strangers }),
     ),
     decided: decided
       .filter(({ result }) => !recorded.has(result.ticket))
@@ -45,11 +48,11 @@ function upgradeSource(source) {
   };
 }
 
-function upgradeCommand({ type, payload }, reopenCount) {
-  if (type === 'matchStarted') return { match: { ...payload.match, reopenCount } };
+function upgradeCommand({ type, payload }, upgrade) {
+  if (type === 'matchStarted') return { match: upgrade.match(payload.match) };
   if (type !== 'matchSubmitted') return payload;
   const { match, ticket, term, duration, players } = payload;
-  return { match: { ...match, reopenCount: term }, submissionId: ticket, duration, players };
+  return { match: upgrade.match(match, term), submissionId: ticket, duration, players };
 }
 
 /** Format 1 kept no names with a rolled-back match, so one whose player the session has lost has none to show. */
@@ -60,13 +63,13 @@ function playersOf({ playerAId, playerBId }, { roster, history }) {
 }
 
 function upgradeGuest(source, { queue, stranded, offset, pass, seal }) {
-  const reopenCount = source.session.term;
+  const upgrade = upgradesFor(source.session);
   const payloadsOf = (wanted) => queue.filter(({ type }) => type === wanted).map(({ payload }) => payload);
   const commands = queue
     .filter(({ type }) => type !== 'scoreChanged' && type !== 'resultOffered')
     .map((entry) => ({
       type: entry.type,
-      payload: upgradeCommand(entry, reopenCount),
+      payload: upgradeCommand(entry, upgrade),
       at: Math.max(0, entry.at + offset),
     }));
   const heardAt = latestTime(source);
@@ -74,10 +77,10 @@ function upgradeGuest(source, { queue, stranded, offset, pass, seal }) {
   const localState = {
     queue: commands,
     rolledBackMatches: stranded.map(({ match, reason }) => {
-      return { match: { ...match, reopenCount }, players: playersOf(match, source), reason };
+      return { match: upgrade.match(match), players: playersOf(match, source), reason };
     }),
     missingResults: payloadsOf('resultOffered').map(({ result, players }) => {
-      return { ...upgradeResult(result, reopenCount), reason: null, players };
+      return { ...upgrade.result(result), reason: null, players };
     }),
     admissionToken: pass,
     epochProof: seal,

@@ -50,7 +50,8 @@ export const refused = (refusal) => ({ status: 'refused', refusal });
 /** A match that begins now. `choices` are the court, the players and any bonuses or scores. */
 function newMatch(tablet, choices) {
   const { session } = tablet.getView().state;
-  const begun = { scoreA: 0, scoreB: 0, options: pointValuesOf(session), reopenCount: session.reopenCount };
+  const { lesson, reopenCount } = session;
+  const begun = { scoreA: 0, scoreB: 0, options: pointValuesOf(session), lesson, reopenCount };
   return { id: newId(tablet.randomBytes), ...begun, ...NO_BONUSES, ...choices };
 }
 

@@ -19,7 +19,11 @@ test('who is player 1 makes no difference, and a change is always a whole number
   });
   const property = fc.property(facts, ({ scores, ranks, options, ...session }) => {
     const change = (a, b) =>
-      pointsChange({ ...NO_BONUSES, options, scoreA: scores[a], scoreB: scores[b] }, ranks[a], ranks[b], session);
+      pointsChange(
+        { ...NO_BONUSES, options: { ...options, ...session }, scoreA: scores[a], scoreB: scores[b] },
+        ranks[a],
+        ranks[b],
+      );
     const { deltaA, deltaB } = change(0, 1);
     expect(change(1, 0)).toEqual({ deltaA: deltaB, deltaB: deltaA });
     for (const delta of [deltaA, deltaB]) expect(Number.isInteger(delta) && !Object.is(delta, -0)).toBe(true);

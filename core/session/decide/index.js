@@ -1,5 +1,6 @@
 import { TEACHER, deviceOf } from '../state.js';
 import { matchDeleted, matchEdited, matchRestored, refusalsDecided } from './corrections.js';
+import { lessonStarted, registerChanged } from './lessons.js';
 import { matchAbandoned, matchHandedOver, matchMoved, matchStarted, scoreChanged } from './liveMatches.js';
 import { matchSubmitted, resultsOffered } from './results.js';
 import {
@@ -28,6 +29,8 @@ const TEACHER_ONLY = {
   classLeft,
   classResumed,
   settingsChanged,
+  lessonStarted,
+  registerChanged,
   statusChanged,
   rosterChanged,
   courtsChanged,

@@ -1,6 +1,13 @@
 import { LIMITS } from '../../limits.js';
-import { busyRefusal, contractRefusal, courtRefusal, matchupRefusal, pairRefusal } from '../../rules/eligibility.js';
-import { samePointValues } from '../../rules/options.js';
+import {
+  absenceRefusal,
+  busyRefusal,
+  contractRefusal,
+  courtRefusal,
+  matchupRefusal,
+  pairRefusal,
+} from '../../rules/eligibility.js';
+import { FIXED_OPTIONS, samePointValues } from '../../rules/options.js';
 import { breakRefusal } from '../breaks.js';
 import {
   TEACHER,
@@ -24,18 +31,23 @@ export function fullRefusal(state, added = 1) {
   return isFull(state.history) && isFull(countedResults(state)) ? 'tooManyResults' : null;
 }
 
-/** A match that was begun before a close does not carry on after the reopening. */
-export const closedRefusal = ({ session }, match) => (match.reopenCount === session.reopenCount ? null : 'closed');
+/** A match that was begun before a close, or in another lesson, does not carry on. */
+export function closedRefusal({ session }, match) {
+  if (match.lesson !== session.lesson) return 'lessonOver';
+  return match.reopenCount === session.reopenCount ? null : 'closed';
+}
 
-export const optionsRefusal = (state, match) =>
-  state.pointValues.some((values) => samePointValues(values, match.options)) ? null : 'unknownOptions';
+export function optionsRefusal({ session, pointValues }, { options, lesson }) {
+  const fitsLesson = lesson !== session.lesson || FIXED_OPTIONS.every((name) => options[name] === session[name]);
+  return fitsLesson && pointValues.some((values) => samePointValues(values, options)) ? null : 'unknownOptions';
+}
 
 /** A player who is on a court has that match still to come off their cap. */
 function withLiveMatch(state, player) {
   const match = player?.currentCourtId && matchOnCourt(state, player.currentCourtId);
   if (!match) return player;
-  const challengesUsed = player.challengesUsed + (match.challengerId === player.id ? 1 : 0);
-  return { ...player, matchesPlayed: player.matchesPlayed + 1, challengesUsed };
+  const isChallenged = match.challengerId !== null && match.challengerId !== player.id;
+  return isChallenged ? player : { ...player, capUsed: player.capUsed + 1 };
 }
 
 /** A match has one scoring tablet. Only that tablet or the teacher's may touch it. */
@@ -51,9 +63,9 @@ export function entryRefusal(state, match) {
 }
 
 /** A match as a tablet describes it, with what only the host may say about it. */
-export const stamped = (match, { format }, deviceId, startedAt) => ({
+export const stamped = (match, deviceId, startedAt) => ({
   ...match,
-  challengerId: format === 'challenger' ? match.playerAId : null,
+  challengerId: match.options.format === 'challenger' ? match.playerAId : null,
   deviceId,
   startedAt,
   status: 'inProgress',
@@ -71,10 +83,12 @@ export function matchStarted(state, { match }, { actor, at }) {
     fullRefusal(state) ??
     courtRefusal(courtOf(state, match.courtId)) ??
     pairRefusal(a, b) ??
+    absenceRefusal(a) ??
+    absenceRefusal(b) ??
     busyRefusal(a) ??
     busyRefusal(b) ??
     entryRefusal(state, match);
-  return unlessRefused(refusal, 'matchStarted', { match: stamped(match, state.session, actor, at) });
+  return unlessRefused(refusal, 'matchStarted', { match: stamped(match, actor, at) });
 }
 
 export const scoreChanged = (state, payload, { actor }) =>

@@ -80,7 +80,7 @@ export function matchSubmitted(state, { match, submissionId, duration, players }
 
   const { courtId, scoreA, scoreB } = match;
   const live = liveMatchOf(state, match.id);
-  const { revision, ...begun } = live ?? stamped(match, state.session, actor, Math.max(0, at - duration));
+  const { revision, ...begun } = live ?? stamped(match, actor, Math.max(0, at - duration));
   const result = {
     ...begun,
     courtId,
@@ -116,7 +116,7 @@ export function resultsOffered(state, { results, players }, { actor, now }) {
     .filter((result) => !formRefusal(state, result, players))
     .map((result) => {
       const endedAt = Math.min(result.endedAt, now);
-      const offered = stamped(result, state.session, actor, Math.min(result.startedAt, endedAt));
+      const offered = stamped(result, actor, Math.min(result.startedAt, endedAt));
       // If the pair have entered it again meanwhile, it must not be counted along with the rest.
       const isRepeated = conflictRefusal({ ...state, live: [] }, { ...result, receivedAt: now });
       const reason = isRepeated ?? result.reason ?? 'missingFromCopy';

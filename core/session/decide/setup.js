@@ -8,14 +8,21 @@ import { planRefusal } from '../courtPlan.js';
 import { activePlayers, deviceOf, hasPlayed, isInKnownPool, playerOf, rankings, rosterEntry } from '../state.js';
 import { ALREADY_DONE, unlessRefused } from './verdicts.js';
 
+/** `{changes, refusal}`: the settings that are given, and why the session could not have them, or null. */
+export function settingsAfter(session, settings) {
+  const changes = Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined));
+  const { format, matchCap } = { ...session, ...changes };
+  return { changes, refusal: format === 'challenger' && matchCap === null ? 'capNeeded' : null };
+}
+
 export function settingsChanged({ session }, payload) {
-  const changes = Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== undefined));
-  const next = { ...session, ...changes };
-  if (session.status !== 'setup' && FIXED_OPTIONS.some((name) => next[name] !== session[name])) {
-    return { refusal: 'fixedWhileLive' };
-  }
-  const capMissing = next.format === 'challenger' && next.matchCap === null;
-  return unlessRefused(capMissing ? 'capNeeded' : null, 'settingsChanged', changes);
+  const { changes, refusal } = settingsAfter(session, payload);
+  const changesFixed = FIXED_OPTIONS.some((name) => name in changes && changes[name] !== session[name]);
+  return unlessRefused(
+    changesFixed && session.status !== 'setup' ? 'fixedWhileLive' : refusal,
+    'settingsChanged',
+    changes,
+  );
 }
 
 /** Everything that a session lacks before it can start, as refusal codes. */
@@ -50,15 +57,16 @@ function playersRefusal(state, players, hasPool) {
   let headcount = activePlayers(state).length;
   for (const player of players) {
     const before = playerOf(state, player.id);
-    if (before?.removed || (!before && player.removed)) return 'playerGone';
+    const wasThere = before !== undefined && !before.removed;
+    if (!wasThere && player.removed) return 'playerGone';
     if (before?.currentCourtId) return 'playerBusy';
     if (!player.removed && !hasPool(player)) return 'poolGone';
-    headcount += (before ? 0 : 1) - (player.removed ? 1 : 0);
+    headcount += (wasThere ? 0 : 1) - (player.removed ? 1 : 0);
   }
   return headcount > Math.max(LIMITS.players, activePlayers(state).length) ? 'tooManyPlayers' : null;
 }
 
-/** `players` are added or replaced. `pools`, if given, is the whole list; a dropped pool's players go to General. */
+/** `players` are added, replaced or brought back. `pools`, if given, is the whole list; a dropped pool's players go to General. */
 export function rosterChanged(state, payload, { at }) {
   const { pools = state.pools, players: named } = payload;
   const hasPool = (player) => isInKnownPool(player, pools);
@@ -71,6 +79,7 @@ export function rosterChanged(state, payload, { at }) {
 export function courtsChanged(state, payload) {
   const kept = (court) => payload.courts.some((next) => Object.keys(next).every((key) => next[key] === court[key]));
   const disturbsMatch = state.courts.some((court) => court.occupiedByMatchId && !kept(court));
+  if (payload.courts.length === 0 && state.session.status !== 'setup') return { refusal: 'lastCourt' };
   return unlessRefused(disturbsMatch ? 'courtBusy' : planRefusal(payload.courts), 'courtsChanged', payload);
 }
 

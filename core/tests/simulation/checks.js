@@ -5,7 +5,7 @@ import { pointsChange } from '../../rules/points.js';
 import { expectSound } from '../support/soundness.js';
 
 /** The standings by the slowest and plainest method, sharing only the formulas with the product. */
-function plainStandings({ roster, history, session }) {
+function plainStandings({ roster, history }) {
   const rows = new Map();
   const enter = (player) =>
     rows.set(player.id, { points: 1000, played: 0, ...rows.get(player.id), ...player, key: nameOrderKey(player) });
@@ -17,9 +17,9 @@ function plainStandings({ roster, history, session }) {
     if (entry.player) enter(entry.player);
     if (entry.status !== 'submitted') continue;
     const [a, b] = [rows.get(entry.playerAId), rows.get(entry.playerBId)];
-    const { deltaA, deltaB } = pointsChange(entry, rank(a), rank(b), session);
+    const { deltaA, deltaB } = pointsChange(entry, rank(a), rank(b));
     Object.assign(a, { points: a.points + deltaA, played: a.played + 1 });
-    Object.assign(b, { points: b.points + deltaB, played: b.played + (session.format === 'normal' ? 1 : 0) });
+    Object.assign(b, { points: b.points + deltaB, played: b.played + (entry.options.format === 'normal' ? 1 : 0) });
   }
   return new Map([...rows].map(([id, row]) => [id, [row.points, row.played, row.removed ? null : rank(row)]]));
 }

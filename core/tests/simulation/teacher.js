@@ -1,5 +1,6 @@
 // What the teacher does during a lesson. Each deed that can get a result refused goes into the diary.
 import { newId } from '../../ids.js';
+import { MODES } from '../../rules/options.js';
 import { nextCourt } from '../../session/courtPlan.js';
 import { TEACHER, activePlayers, countedResults, rosterEntry } from '../../session/state.js';
 import { player, saveFileOf } from '../support/classroom.js';
@@ -66,6 +67,18 @@ function interrupt({ random, diary }, _state, act) {
   act('statusChanged', { status });
 }
 
+/** The format stays, since the diary's check of the cap counts by it. */
+function nextLesson({ random, diary }, { session }, act) {
+  diary.noteDeed('lesson');
+  const settings = { mode: random.pick(MODES), winningScore: random.pick([11, 15, 21]) };
+  act('lessonStarted', { lesson: session.lesson + 1, settings });
+}
+
+function takeRegister({ random }, state, act) {
+  const pupil = random.pick(activePlayers(state));
+  if (pupil) act('registerChanged', { playerId: pupil.id, isAbsent: !pupil.isAbsent });
+}
+
 function removeTablet({ random, diary }, state, act) {
   const device = random.pick(state.devices);
   if (!device || (!device.removed && random.chance(0.5))) return;
@@ -77,7 +90,7 @@ const save = (world) => (world.file = saveFileOf(world.teacher));
 
 const DEEDS = [
   ...[correct, correct, decideRefused, decideRefused, rescueCourt, rescueCourt, changeRoster, changeRoster],
-  ...[changeCourts, changeValues, interrupt, removeTablet, save],
+  ...[changeCourts, changeValues, interrupt, removeTablet, save, nextLesson, takeRegister],
 ];
 
 /** The teacher lets in the class's own tablets, and no other. */

@@ -45,11 +45,12 @@ function causesOf({ diary, options }, entry) {
     .map(([, other]) => other);
   const pairPlayedElsewhere = others.some(({ pair }) => pair === pairOf(match));
   const wasHandedInTwice = diary.submissions.some((other) => other !== entry && other.match.id === match.id);
-  const wasTakenAway = did('ended', [match.id]) || did('closed', [null]) || wasHandedInTwice;
+  const wasTakenAway = did('ended', [match.id]) || did('closed', [null]) || did('lesson', [null]) || wasHandedInTwice;
   const isAtCap = (id) =>
     options.matchCap !== null && others.filter(({ players }) => players.includes(id)).length >= options.matchCap;
   return {
     closed: did('closed', [null]),
+    lessonOver: did('lesson', [null]),
     tabletRemoved: did('tablet', [device.id]),
     matchEnded: wasTakenAway,
     notYourMatch: wasTakenAway,
@@ -91,13 +92,15 @@ function checkNoneEnteredTwice(world, counted) {
   }
 }
 
-/** Only the teacher's own decision can take a player past the cap. */
+/** Only the teacher's own decision can take a player past the cap of a lesson. */
 function checkCap({ diary, options }, { history }) {
   if (options.matchCap === null) return;
   const used = new Map();
   for (const result of history.filter(({ status, id }) => status === 'submitted' && !diary.touched.has(id))) {
-    for (const id of playersIn(result).slice(0, options.format === 'normal' ? 2 : 1))
-      used.set(id, (used.get(id) ?? 0) + 1);
+    for (const id of playersIn(result).slice(0, options.format === 'normal' ? 2 : 1)) {
+      const key = `${id} ${result.lesson}`;
+      used.set(key, (used.get(key) ?? 0) + 1);
+    }
   }
   assert(Math.max(0, ...used.values()) <= options.matchCap, 'a player is over the cap');
 }
@@ -106,9 +109,9 @@ function checkClose({ diary }, counted) {
   for (const entry of counted.filter(({ submissionId }) => !diary.decided.has(submissionId))) {
     const { startedAt } = diary.matches.get(entry.match.id);
     const wasClosedMeanwhile = diary.deeds.some(
-      ({ kind, at }) => kind === 'closed' && at > startedAt && at < entry.arrivedAt,
+      ({ kind, at }) => ['closed', 'lesson'].includes(kind) && at > startedAt && at < entry.arrivedAt,
     );
-    assert(!wasClosedMeanwhile, 'a result that waited through a close counts');
+    assert(!wasClosedMeanwhile, 'a result that waited through a close or Next lesson counts');
   }
 }
 

@@ -28,7 +28,7 @@ export function largeSession({ players, results, seed = 1, now = Date.now() }) {
     const began = startedAt + index * 20_000;
     return {
       ...{ id: id(), submissionId: newShortId(random.bytes), status: 'submitted', deviceId: TEACHER, options },
-      ...{ reopenCount: 0, isEdited: false, revision: index + 1 },
+      ...{ lesson: 1, reopenCount: 0, isEdited: false, revision: index + 1 },
       ...{ courtId: court.id, courtNumber: court.number, playerAId: roster[first].id, playerBId: roster[second].id },
       ...{ challengerId: null, bonusA: null, bonusB: null, contractA: null, contractB: null },
       ...{ scoreA: 21, scoreB: random.between(0, 19), startedAt: began, endedAt: began + MATCH_MS, receivedAt: null },

@@ -28,7 +28,12 @@ function stepsFor(host, poolIdOf) {
   }
   return {
     play: (step) => play(host, step),
-    edit: ({ id, score }) => act('matchEdited', { matchId: id, scoreA: score[0], scoreB: score[1] }),
+    edit: ({ id, score: [scoreA, scoreB], a, b }) =>
+      act('matchEdited', { matchId: id, scoreA, scoreB, playerAId: a, playerBId: b }),
+    restore: ({ id }) => act('matchRestored', { matchId: id }),
+    lesson: ({ set }) => act('lessonStarted', { lesson: host.getView().state.session.lesson + 1, settings: set }),
+    absent: ({ id }) => act('registerChanged', { playerId: id, isAbsent: true }),
+    present: ({ id }) => act('registerChanged', { playerId: id, isAbsent: false }),
     delete: ({ id }) => act('matchDeleted', { matchId: id }),
     options: ({ set }) => act('settingsChanged', set),
     add: ({ player, players = [player] }) => act('rosterChanged', { players: players.map(entry) }),

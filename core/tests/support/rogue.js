@@ -55,7 +55,8 @@ export const madeUpSubmission = (name, fields) => ({
   match: {
     ...{ id: name, courtId: 'court-1', playerAId: 'E', playerBId: 'B', scoreA: 21, scoreB: 0, reopenCount: 0 },
     ...{ bonusA: null, bonusB: null, contractA: null, contractB: null },
-    options: { basePoints: 10, gapFactor: 1, bonusValue: 5 },
+    lesson: 1,
+    options: { mode: 'atp', format: 'normal', winningScore: 21, basePoints: 10, gapFactor: 1, bonusValue: 5 },
     ...fields,
   },
   submissionId: name,

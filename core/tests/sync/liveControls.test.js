@@ -118,7 +118,7 @@ test('a result that waited through a close is listed after the reopening', async
 });
 
 test('point values that the session never had are not counted', async () => {
-  const options = { basePoints: 1000, gapFactor: 1, bonusValue: 5 };
+  const options = { mode: 'atp', format: 'normal', winningScore: 21, basePoints: 1000, gapFactor: 1, bonusValue: 5 };
   await offline(one, () => {
     const matchId = start(one, 'E-B');
     score(one, matchId, 21, 0);
