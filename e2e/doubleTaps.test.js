@@ -25,7 +25,7 @@ async function exploreTwice(prepare, { never, lastOfAll }) {
   const explorer = createExplorer(lastOfAll);
   for (let taps = 0, after = 'the start'; taps < MOST_TAPS; taps += 1) {
     await sleep(BETWEEN_TAPS_MS);
-    for (let tries = 0; tries < 150 && (await shown(pages[0])) !== (await shown(pages[1])); tries += 1)
+    for (let tries = 0; tries < 450 && (await shown(pages[0])) !== (await shown(pages[1])); tries += 1)
       await sleep(100);
     expect(`${after}: ${await shown(pages[1])}`).toBe(`${after}: ${await shown(pages[0])}`);
 

@@ -31,13 +31,16 @@ test('so does one that cannot parse the app', async () => {
   expect(gym.pageErrors.splice(0)).toEqual([expect.stringContaining('token')]);
 });
 
+/** All three have had `\p{…}` for years. esbuild asks for the latest Unicode tables as well. */
+const supported = { 'regexp-unicode-property-escapes': true };
+
 test('no script has syntax that is newer than the browsers named', async () => {
   const scripts = filesUnder(inRoot('dist/web/_expo')).filter((file) => file.endsWith('.js'));
   expect(scripts.length).toBeGreaterThan(3);
   for (const file of scripts) {
     // esbuild rewrites whatever a target lacks, and may add brackets besides.
     const sizeFor = async (target) =>
-      (await transform(readFileSync(file), { target })).code.replace(/[()]/g, '').length;
+      (await transform(readFileSync(file), { target, supported })).code.replace(/[()]/g, '').length;
     expect([file, await sizeFor(['safari15.4', 'chrome98', 'firefox104'])]).toEqual([file, await sizeFor('esnext')]);
   }
 });

@@ -71,7 +71,7 @@ test('Back closes a dialog, goes back a screen, and leaves only from Home', asyn
   await expectSoon(path, expect.stringMatching(/\/board$/));
   const board = path();
 
-  await button(page, 'Close').tap();
+  await button(page, 'Save').tap();
   await expectShown(page.getByRole('dialog'));
   await backTo(board);
   await expectGone(page.getByRole('dialog'));

@@ -53,7 +53,7 @@ test('a dead tablet’s score need not end the match that was taken over', async
 
 test('after Close, an edit of who played, a delete and its undoing all reach the tablets', async () => {
   await ui.playMatch(guest, 1, 'Eve', 'Ben');
-  await ui.pressUnderMore(teacher, 'Close');
+  await ui.pressUnderMore(teacher, 'Close the session');
   await touch(teacher, 'Close session');
   await expectShown(text(guest, 'These are the final standings'));
   await touch(teacher, 'Edit results');

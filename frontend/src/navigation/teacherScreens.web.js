@@ -2,14 +2,16 @@
 import { Dialog } from '../components/ui/Dialog';
 import { useLoaded } from '../hooks/useLoaded';
 import { fetchClassListReader } from '../stores/classListReader';
-import { reportError } from '../stores/device';
+import { fetchHostCode, reportError } from '../stores/device';
 
 let loaded = null;
 const load = async () => (loaded ??= await import('../screens/teacherOnly'));
 
 /** Called as soon as a tablet may be a teacher's, so that it can do everything if the server then goes away. */
 export function fetchTeacherCode() {
-  Promise.all([load(), fetchClassListReader()]).catch((error) => reportError(error, 'teacher screens'));
+  Promise.all([load(), fetchHostCode(), fetchClassListReader()]).catch((error) =>
+    reportError(error, 'teacher screens'),
+  );
 }
 
 const onDemand = (name) =>

@@ -8,6 +8,9 @@ const TURN_MS = { first: 4000, longest: 30_000 };
 /** Android's resolver misses announcements, so a search starts over now and then. */
 const SEARCH_MS = 15_000;
 
+/** A hub's word that it is full or outdated is not proven, so the search goes on. */
+const LOST = [CONNECTION.offline, CONNECTION.unreachable, CONNECTION.full, CONNECTION.outdated];
+
 /** Looks for hubs that might have the session: those that announce it, and servers, which announce none. */
 function search(sessionId, onOrigins) {
   const onHubs = (hubs) =>
@@ -69,7 +72,7 @@ export function connectGuest(tablet, sessionId, getRoute, setOrigin) {
     const { connection } = tablet.getView();
     if (connection === CONNECTION.live && current !== knownOrigin()) setOrigin(current);
     const isFound = [CONNECTION.live, CONNECTION.catchingUp, CONNECTION.otherTab].includes(connection);
-    const isLost = [CONNECTION.offline, CONNECTION.unreachable].includes(connection) && tablet.knowsItsHost();
+    const isLost = LOST.includes(connection) && tablet.knowsItsHost();
     if (isFound) endHunt();
     else if (isLost && !hunt && !homeHub()) beginHunt();
   }

@@ -2,8 +2,8 @@
 import { InputError } from '@scorer/core/inputError';
 import { createSessionStorage } from '@scorer/core/storage/sessionStorage';
 import { createGuest } from '@scorer/core/sync/guest/guest';
-import { createHost } from '@scorer/core/sync/host/host';
 import { env } from './environment';
+import { fetchHostCode } from './hostCode';
 import { guestKey, sessionKeys } from './keys';
 import { claimSave } from './tabLock';
 
@@ -42,6 +42,7 @@ export async function eraseSaved(place) {
 /** Starts a host or a guest from storage, unconnected. A guest needs nothing saved. */
 export async function openTablet(place, code) {
   const { role, sessionId } = place;
+  const create = role === 'host' ? (await fetchHostCode()).createHost : createGuest;
   let tablet = null;
   const { storage, isNewestTab, release } = claimSave(saveName(place), () => tablet?.yieldToOtherTab());
   try {
@@ -50,7 +51,7 @@ export async function openTablet(place, code) {
     const key = await (role === 'host' ? sessionKeys.get(sessionId) : guestKey(sessionId));
     if (role === 'host' && !record) throw new InputError('This session is not saved on this tablet.');
     if (!key) throw new InputError('This session’s key is missing from this tablet. Open its save file from Home.');
-    tablet = (role === 'host' ? createHost : createGuest)({ key, sessionId, code, record, sessionStorage, env });
+    tablet = create({ key, sessionId, code, record, sessionStorage, env });
     return { tablet, isNewestTab, close: () => (tablet.stop(), release()) };
   } catch (error) {
     release();

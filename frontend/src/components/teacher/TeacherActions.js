@@ -20,7 +20,7 @@ function CloseDialog({ onClose }) {
   return (
     <Dialog
       title="Close the session?"
-      message="Sharing stops. You can still read and export it, and reopen it later."
+      message="No more matches can start. You can still correct and export it, and reopen it later."
       confirm={{ label: 'Close session', kind: 'danger', run: () => setStatus('closed') }}
       onClose={onClose}
     >
@@ -32,7 +32,7 @@ function CloseDialog({ onClose }) {
           tone="warning"
           icon="offline"
           title={`Offline: ${offline.map(({ name }) => name).join(', ')}`}
-          detail="Any results that they hold are listed for you when you reopen the session."
+          detail="Any results that they hold are listed for you when they reconnect."
         />
       )}
       {state.session.status === 'paused' && (

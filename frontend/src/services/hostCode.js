@@ -1,0 +1,4 @@
+import { createHost } from '@scorer/core/sync/host/host';
+
+/** A native app already holds all of its code. */
+export const fetchHostCode = async () => ({ createHost });
