@@ -10,7 +10,7 @@ import { createSessionStorage } from '../storage/sessionStorage.js';
 import { allAgree, createClassroom } from './support/classroom.js';
 import { fixtureBytes, fixtureJson } from './support/fixtures.js';
 import { largeSession, savedOf } from './support/largeSession.js';
-import { board, listed, play, results } from './support/moves.js';
+import { board, listed, play, points, results } from './support/moves.js';
 
 const SESSION_ID = '0b0a6907-7bf4-411f-87d0-0879f1c75215';
 const storageWith = (entries) => createMemoryStorage(new Map(Object.entries(entries)));
@@ -97,6 +97,36 @@ describe('format 1', () => {
       { match: { scoreA: 15, scoreB: 9 }, players: [{ lastName: 'Unknown player' }, { lastName: 'Ason' }] },
     ]);
     expect([allAgree(room.teacher, [guest]), room.errors]).toEqual([true, []]);
+  });
+});
+
+describe('format 2', () => {
+  test('a save file opens whole', () => {
+    const { state } = readSaveFile(fixtureBytes('saves/version-2.scorer.json').toString());
+    expect(activePlayers(state).map(({ id, points }) => `${id} ${points}`)).toEqual([
+      'E 1013',
+      'F 1013',
+      'C 1000',
+      'D 1000',
+      'A 987',
+      'B 987',
+    ]);
+    expect(state).toMatchObject({
+      history: [{ isEdited: false }, { courtId: null, isEdited: true, scoreB: 18 }, { status: 'deleted' }],
+      live: [{ scoreA: 4, scoreB: 2 }],
+      breaks: [{ to: expect.any(Number) }],
+    });
+  });
+
+  test('a class carries on from its storage in mid-lesson, with the guest’s queue', async () => {
+    const { guestKey, ...entries } = fixtureJson('saves/version-2.mid-lesson.json');
+    const [keyName, key] = Object.entries(entries).find(([name]) => name.startsWith('key.'));
+    const record = await open('host', storageWith(entries), keyName.slice(4)).read();
+    const room = await createClassroom({ saved: { key, record } });
+    const guest = await room.addGuest({ key: guestKey, code: undefined, stored: entries });
+    await room.pass(2000);
+    expect([results(guest), board(guest)]).toEqual([['E 21-10 B', 'F 21-18 A', 'D 21-5 C'], ['court-2: A 4-2 B']]);
+    expect([points(guest).D, allAgree(room.teacher, [guest]), room.errors]).toEqual([1011, true, []]);
   });
 });
 

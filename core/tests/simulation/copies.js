@@ -7,11 +7,11 @@ export function noteCopy({ laptop, sessionId, diary }) {
   if (laptop) diary.copies.push(laptop.readCopy(sessionId));
 }
 
-/** A corrected result may be counted, or may wait in the teacher's list after a merge. */
+/** A corrected result may be counted, or may wait in the teacher's list after a merge, beside another record of its match. */
 function showsCorrection({ history, refused }, matchId, score) {
   const counted = history.find(({ id }) => id === matchId);
   if (!score) return counted?.status === 'deleted';
-  const candidates = counted ? [counted] : refused.filter(({ id }) => id === matchId);
+  const candidates = [...(counted ? [counted] : []), ...refused.filter(({ id }) => id === matchId)];
   return candidates.some(({ scoreA, scoreB }) => scoreA === score.scoreA && scoreB === score.scoreB);
 }
 
