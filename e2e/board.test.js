@@ -21,6 +21,7 @@ function crowdedClass(columns) {
   const state = fromSource({
     ...saved.state,
     session: { ...session, format: 'challenger', matchCap: 9 },
+    pointValues: saved.state.pointValues.map((values) => ({ ...values, format: 'challenger' })),
     pools,
     roster: roster.map((player, index) => {
       const [firstName, lastName] = NAMES[index].split('|');

@@ -90,7 +90,9 @@ function spellingsOf(secret) {
     texts.push(hex, hex.toUpperCase(), ...base64Spellings(bytes, 'base64'), ...base64Spellings(bytes, 'base64url'));
   }
   const wide = [Buffer.from(secret, 'utf16le'), Buffer.from(secret, 'utf16le').swap16()];
-  return [...forms, ...wide, Buffer.from(secret, 'latin1'), ...texts.map((text) => Buffer.from(text))];
+  // Latin-1 would cut any other letter to one byte, and three such bytes turn up by chance in any ciphertext.
+  const narrow = /^[ -ÿ]*$/.test(secret) ? [Buffer.from(secret, 'latin1')] : [];
+  return [...forms, ...wide, ...narrow, ...texts.map((text) => Buffer.from(text))];
 }
 
 /** Those of the `secrets` that are in any of the `buffers`, however spelt. */
