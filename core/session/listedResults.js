@@ -30,13 +30,13 @@ export function clashOf(state, listed) {
   );
 }
 
+const pointsIn = (state, playerId) => playerOf(state, playerId)?.points ?? STARTING_POINTS;
+
 /** `{deltaA, deltaB}`: how counting it now would change its two players' points. `clash` is as in `refusalsDecided`. */
 export function pointsIfCounted(state, listed, clash) {
   const payload = { places: [state.refused.indexOf(listed)], counted: true, clash };
   const after = applyEvent(state, { type: 'refusalsDecided', payload });
-  const [deltaA, deltaB] = [listed.playerAId, listed.playerBId].map(
-    (id) => playerOf(after, id).points - (playerOf(state, id)?.points ?? STARTING_POINTS),
-  );
+  const [deltaA, deltaB] = [listed.playerAId, listed.playerBId].map((id) => pointsIn(after, id) - pointsIn(state, id));
   return { deltaA, deltaB };
 }
 

@@ -76,8 +76,8 @@ function countRefused(state, listedResults) {
   }
   const results = firsts.map(({ reason, unknownPlayers, ...result }) => result);
   let next = recordResults(addUnknownPlayers(state, firsts), results);
-  for (const { id, playerAId, playerBId, scoreA, scoreB } of replacements) {
-    next = changeResult(next, id, { ...sidesFor(next, id, playerAId, playerBId), scoreA, scoreB, status: 'submitted' });
+  for (const { id, scoreA, scoreB } of replacements) {
+    next = changeResult(next, id, { scoreA, scoreB, status: 'submitted' });
   }
   return withDecided(next, replacements);
 }

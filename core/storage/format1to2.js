@@ -12,7 +12,7 @@ const latestTime = ({ session, history, live }) =>
 /** All of format 1 is lesson 1, and its matches had their mode, format and winning score from the session. */
 function upgradesFor({ mode, format, winningScore, term }) {
   const values = (options) => ({ mode, format, winningScore, ...options });
-  const match = (old, reopenCount = term) => ({ ...old, options: values(old.options), lesson: 1, reopenCount });
+  const match = (old, reopenCount = term) => ({ ...old, options: values(old?.options), lesson: 1, reopenCount });
   const result = ({ ticket, ...old }) => ({ ...match(old), submissionId: ticket, isEdited: false });
   return { values, match, result };
 }

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { connectRogue, madeUpSubmission } from '../support/rogue.js';
 
 const MARK = 777;
-const ODD_OPTIONS = { basePoints: MARK, gapFactor: 1, bonusValue: 5 };
+const ODD_OPTIONS = { mode: 'atp', format: 'normal', winningScore: 21, basePoints: MARK, gapFactor: 1, bonusValue: 5 };
 
 const MISDEEDS = [
   (rogue) => rogue.command('settingsChanged', { bonusValue: MARK }),

@@ -120,6 +120,8 @@ export function checkLiveScores({ diary, teacher, hosts }) {
   for (const { id, scoreA, scoreB } of teacher.state().live) {
     const tap = diary.lastTaps.get(id);
     if (!tap || tap.tablet !== tap.device.tablet || (tap.device === hosts[0] && tap.device !== teacher)) continue;
+    // Both of the teacher's tablets may have scored this one, and a merge keeps the score that is further on.
+    if (hosts.length > 1 && diary.matches.get(id)?.device === hosts[0] && tap.device === teacher) continue;
     const wasTouched = diary.deeds.some(({ subject }) => subject === id || subject === tap.device.id);
     assert(
       wasTouched || tap.score.join() === [scoreA, scoreB].join(),

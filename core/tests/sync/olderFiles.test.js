@@ -79,10 +79,11 @@ test("30: a result that is offered in another's name is listed as the offering g
   const rogue = await addRogue(room);
   const { match } = madeUpSubmission('forged', {
     playerAId: 'F',
-    options: { basePoints: 1000, gapFactor: 100, bonusValue: 5 },
+    options: { mode: 'atp', format: 'normal', winningScore: 21, basePoints: 1000, gapFactor: 100, bonusValue: 5 },
   });
   const times = { startedAt: 8e15, endedAt: 8e15, receivedAt: null };
   const claims = {
+    isEdited: false,
     deviceId: 'teacher',
     challengerId: 'C',
     status: 'deleted',

@@ -16,7 +16,9 @@ beforeEach(() => openClassroom());
 afterEach(() => expect(room.errors).toEqual([]));
 
 const setStatus = (status) => teacher.tablet.act('statusChanged', { status });
-const ODD_OPTIONS = { options: { basePoints: 999, gapFactor: 1, bonusValue: 5 } };
+const ODD_OPTIONS = {
+  options: { mode: 'atp', format: 'normal', winningScore: 21, basePoints: 999, gapFactor: 1, bonusValue: 5 },
+};
 
 test.each([false, true])(
   '29: a tablet (removed: %s) submits 1,000 bad results; others play as before',
