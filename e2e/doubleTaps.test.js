@@ -10,10 +10,16 @@ const COUNTS_EVERY_TAP = /^(score-[ab]|Undo)$/;
 const BETWEEN_TAPS_MS = 430;
 const MOST_TAPS = 250;
 
-/** What a tablet shows, without the codes, addresses and times in which two tablets differ. */
-async function shown(page) {
-  const { says } = await page.evaluate(look);
-  return JSON.stringify(says).replace(/(?<=\b|\\n)[A-Z0-9]{6}\b|\d+:\d+|\d+ s\b/g, '…');
+/** What a tablet says, without the codes, addresses and times in which two tablets differ. */
+const wordsOf = ({ says }) => JSON.stringify(says).replace(/(?<=\b|\\n)[A-Z0-9]{6}\b|\d+:\d+|\d+ s\b/g, '…');
+
+/** Looks at both tablets until they agree, since one may be slower, or until it is plain that they will not. */
+async function lookAtBoth(pages) {
+  for (let tries = 0; ; tries += 1) {
+    const looks = await Promise.all(pages.map((page) => page.evaluate(look)));
+    if (wordsOf(looks[0]) === wordsOf(looks[1]) || tries === 200) return looks;
+    await sleep(100);
+  }
 }
 
 /** Two tablets go the same way, one by single taps and one by double taps. Returns the controls that they tried. */
@@ -25,11 +31,10 @@ async function exploreTwice(prepare, { never, lastOfAll }) {
   const explorer = createExplorer(lastOfAll);
   for (let taps = 0, after = 'the start'; taps < MOST_TAPS; taps += 1) {
     await sleep(BETWEEN_TAPS_MS);
-    for (let tries = 0; tries < 450 && (await shown(pages[0])) !== (await shown(pages[1])); tries += 1)
-      await sleep(100);
-    expect(`${after}: ${await shown(pages[1])}`).toBe(`${after}: ${await shown(pages[0])}`);
+    const looks = await lookAtBoth(pages);
+    expect(`${after}: ${wordsOf(looks[1])}`).toBe(`${after}: ${wordsOf(looks[0])}`);
 
-    const [{ view, kinds }] = await Promise.all(pages.map((page) => page.evaluate(look)));
+    const [{ view, kinds }] = looks;
     const kind = explorer.next({ view, kinds: kinds.filter((each) => !never(view, each)) });
     if (kind === null) return explorer.tried();
     after = `${kind} on ${view}`;
@@ -76,7 +81,7 @@ describe('a double tap on any control does what one tap does', () => {
 
   test('in a lesson', async () => {
     const never = (view, kind) => /^(Home|Setup)$/.test(kind) || (/^Back to step/.test(kind) && view.endsWith('3'));
-    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Abandon match', 'Close session'] });
+    const tried = await exploreTwice(midLesson, { never, lastOfAll: ['Two courts', 'Abandon match', 'Close session'] });
     expect(tried).toEqual(
       expect.arrayContaining(['/board: Pause sharing', '/match sheet: Submit', '/match: Move court']),
     );

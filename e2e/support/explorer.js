@@ -3,7 +3,7 @@
 /** Runs in the page. Returns the name of what is shown, what it says, and one control of each kind with its place. */
 export function look() {
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
-  const layer = [...document.querySelectorAll('[aria-modal], [data-testid=result-sheet]')].at(-1);
+  const layer = [...document.querySelectorAll('[aria-modal], [role=dialog], [data-testid=result-sheet]')].at(-1);
   const root = layer ?? document.getElementById('root');
   const all = [...root.querySelectorAll('button, [role=button], [role=tab], [role=radio], [role=switch]')].filter(
     (control) => isShown(control) && control.getAttribute('aria-disabled') !== 'true',
@@ -29,12 +29,14 @@ export function look() {
 
   const screen = location.pathname.replace(/^\/session\/\w+\/[^/]+/, '').replace(/match\/.+/, 'match');
   const title = layer ? (layer.getAttribute('aria-label') ?? 'sheet').split(' ')[0] : '';
-  const step = screen === '/new-match' ? root.querySelectorAll('[aria-label^="Back to step"]').length : '';
+  const panes = document.querySelector('[data-testid=second-pane]')?.checkVisibility() && !layer ? 'panes' : '';
+  const hasSteps = panes || ['/new-match', '/enter-result'].includes(screen);
+  const step = hasSteps ? root.querySelectorAll('[aria-label^="Back to step"]').length : '';
   const fields = [...root.querySelectorAll('input')].filter(isShown).map((input) => input.value);
   const chosen = all.filter((control) => control.matches('[aria-checked=true], [aria-selected=true]')).map(nameOf);
   const isTyping = document.activeElement.matches('input, textarea');
   return {
-    view: `${screen} ${title} ${step}`.trim(),
+    view: [screen, title, panes, step].filter((part) => part !== '').join(' '),
     kinds: [...controls.keys()],
     says: { screen, words: root.innerText, fields, chosen, isTyping },
   };
