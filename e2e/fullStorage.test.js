@@ -35,6 +35,7 @@ test('an unsaved result is not called saved, is in the file, and survives all th
   await expectShown(text(page, '24 players · 1 result'));
 
   const other = await gym.teacher();
+  await other.waitForLoadState('networkidle');
   await gym.backend.kill();
   await ui.upload(other, 'Open a save file', ui.textFile(bytes, name));
   await expectSoon(() => ui.feed(other), [EVE_BEATS_BEN]);

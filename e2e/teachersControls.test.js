@@ -1,3 +1,4 @@
+import { centreOf, fingersOn } from './support/fingers.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
@@ -83,4 +84,41 @@ test('a declined tablet can still be let in', async () => {
   await expectShown(text(teacher, /Tablet \w{4} was declined/));
   await touch(teacher, 'Let in');
   await expectShown(byId(other, 'court-1'));
+});
+
+test('a double tap lets in one tablet, opens a court without taking it over, and counts one result', async () => {
+  const fingers = await fingersOn(teacher);
+  async function doubleTap(control) {
+    await teacher.waitForTimeout(500);
+    await fingers.doubleTap(await centreOf(control));
+    await teacher.waitForTimeout(500);
+  }
+  for (const other of [await gym.visitor('/join'), await gym.visitor('/join')]) {
+    await byId(other, 'nearby-session').getByRole('button').first().click();
+  }
+  await expectShown(text(teacher, '1 more waiting'));
+  await doubleTap(ui.button(teacher, 'Let in'));
+  await expectShown(text(teacher, '2 of 2'));
+  await touch(teacher, 'Decline');
+
+  await ui.startMatch(guest, 5, 'Eve', 'Ben');
+  await expectSoon(() => ui.tile(teacher, 5), expect.stringContaining('Eve'));
+  await doubleTap(byId(teacher, 'court-5'));
+  await doubleTap(ui.button(teacher, 'Take over'));
+  expect(await ui.zones(teacher)).toEqual([0, 0]);
+  await touch(teacher, 'Board');
+
+  await ui.press(guest, 'Board');
+  guest.wifi.cut('reset');
+  await ui.playMatch(guest, 1, 'Finn', 'Ada');
+  await ui.playMatch(guest, 1, 'Gia', 'Dev');
+  await ui.pressUnderMore(teacher, 'Close the session');
+  await touch(teacher, 'Close session');
+  guest.wifi.restore();
+  await expectShown(text(teacher, '2 results to check'));
+  await touch(teacher, 'Review');
+  await doubleTap(byId(teacher, 'refused-result').first().getByRole('button', { name: 'Count it' }));
+  expect([await byId(teacher, 'refused-result').count(), await byId(teacher, 'counted-result').count()]).toEqual([
+    1, 1,
+  ]);
 });
