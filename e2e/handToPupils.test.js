@@ -33,6 +33,8 @@ async function expectLockedBoard(page) {
 }
 
 async function unlock(page) {
+  // Unlock lies where Submit was, so a tap this soon after that would be the second half of a double tap.
+  await page.waitForTimeout(500);
   await touch(page, 'Unlock');
   await enter(page, PIN);
 }
