@@ -25,6 +25,7 @@ function fromSteps(steps) {
 }
 
 function packColumn(column) {
+  if (column.every((value) => value === column[0])) return { same: column[0] };
   const values = [];
   const places = new Map();
   const picks = column.map((value) => {

@@ -1,6 +1,7 @@
 import { createLadder } from '../rules/ladder.js';
 import { nameOrderKey } from '../rules/names.js';
 import { pointsChange } from '../rules/points.js';
+import { fieldsOf, recordedResult } from './schemas.js';
 
 export const STARTING_POINTS = 1000;
 
@@ -56,6 +57,16 @@ function takeBack(ladder, result, session) {
 
 const NO_CHANGE = { deltaA: 0, deltaB: 0 };
 
+const RESULT_FIELDS = fieldsOf(recordedResult);
+const BLANK_RESULT = Object.fromEntries([...RESULT_FIELDS, ...Object.keys(NO_CHANGE)].map((field) => [field, null]));
+
+/** Results that are all filled in from one blank share a hidden class, which makes searching the history far quicker. */
+function withDeltas(result, deltaA, deltaB) {
+  const filled = { ...BLANK_RESULT, deltaA, deltaB };
+  for (const field of RESULT_FIELDS) filled[field] = result[field];
+  return filled;
+}
+
 /**
  * The one fold behind all standings: plays `entries` (results and roster changes, in time order) on from `players`.
  * `undone` are results that `players` already include, and that are taken back first.
@@ -70,7 +81,7 @@ export function replay(players, entries, session, undone = []) {
       return entry;
     }
     const { deltaA, deltaB } = entry.status === 'submitted' ? count(ladder, entry, session) : NO_CHANGE;
-    return entry.deltaA === deltaA && entry.deltaB === deltaB ? entry : { ...entry, deltaA, deltaB };
+    return entry.deltaA === deltaA && entry.deltaB === deltaB ? entry : withDeltas(entry, deltaA, deltaB);
   });
   return { players: ladder.ranked(), history };
 }

@@ -182,7 +182,7 @@ export const WHOLE_PARTS = Object.keys(wholeParts.shape);
 
 // An entry of a long list has the revision at which it last changed, which tells who lacks it.
 const stamp = { revision: count };
-const recordedResult = z.extend(result, stamp);
+export const recordedResult = z.extend(result, stamp);
 const rosterChange = z.object({ at: time, player, ...stamp });
 const listedResult = z.extend(refusedResult, stamp);
 const stampedLiveMatch = z.extend(liveMatch, stamp);
