@@ -1,7 +1,7 @@
 // What a copy of the session lacks. It is worked out from the revisions that the state itself carries, so it needs no
 // log, survives a restart, and holds only the last of each match's taps.
 import * as z from '../libraries/zod.js';
-import { commonRevision } from './epochs.js';
+import { commonRevision, versionOf } from './epochs.js';
 import { latestAbandoned } from './reducer.js';
 import { historyIsPlayable, referencesAreValid, soundStateOf } from './references.js';
 import { WHOLE_PARTS, checked, count, id, score, sessionSource, wholeParts } from './schemas.js';
@@ -12,7 +12,8 @@ const { changedAt, live, history, refused, abandoned } = sessionSource.shape;
 const changesSchema = z.object({
   epoch: count,
   revision: count,
-  scores: z.array(score),
+  // Missing if nothing has happened.
+  scores: z.optional(z.array(score)),
   // Missing if only taps have happened.
   structure: z.optional(
     z.object({
@@ -62,7 +63,8 @@ function structureSince(state, since, isWhole) {
 export function changesSince(state, held) {
   const since = held && commonRevision(state, held);
   const isWhole = since === null || since < held.revision;
-  const changes = { epoch: state.epoch, revision: state.revision, scores: liveScoresOf(state) };
+  if (!isWhole && since === state.revision) return versionOf(state);
+  const changes = { ...versionOf(state), scores: liveScoresOf(state) };
   if (!isWhole && state.structureRevision <= since) return changes;
   return { ...changes, structure: structureSince(state, since, isWhole) };
 }
@@ -107,6 +109,7 @@ export function applyChanges(held, unchecked) {
   const changes = checked(changesSchema, unchecked);
   if (!changes || (!held && !(changes.structure?.since === null && changes.structure.isWhole))) return null;
   const { epoch, revision, scores, structure } = changes;
+  if (!scores) return !structure && revision === held.revision ? { ...held, epoch } : null;
   const state = structure ? withStructure(held, structure) : held;
   if (!state || scores.length !== 2 * state.live.length) return null;
   return { ...withLiveScores(state, scores), epoch, revision };

@@ -22,7 +22,7 @@ test('it announces itself with no code or name and keeps the screen on, until it
     name: expect.stringMatching(/^classroom-scorer-\w{6}$/),
     port: portOf(hub.origin),
   };
-  expect(announced()).toEqual([{ ...record, txt: { v: '2', s: sessionId } }]);
+  expect(announced()).toEqual([{ ...record, txt: { v: '3', s: sessionId } }]);
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('hub');
   await stopOtherTablets();
   expect(announced()).toEqual([]);
@@ -68,7 +68,7 @@ test('bytes that are not HTTP, a broken handshake and a reset harm nobody', asyn
   const hub = await listeningHub();
   const connect = () => net.connect(portOf(hub.origin), '127.0.0.1');
   const upgrade =
-    'GET /socket/2/lookup HTTP/1.1\r\nConnection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n\r\n';
+    'GET /socket/3/lookup HTTP/1.1\r\nConnection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n\r\n';
   for (const bytes of ['\x16\x03\x01 hello\r\n\r\n', upgrade]) {
     const socket = connect();
     socket.write(bytes);

@@ -1,12 +1,11 @@
 import { applyEvent } from '../../session/reducer.js';
 import { referencesAreValid } from '../../session/references.js';
 import { sameOr } from '../observable.js';
-import { hexToBytes } from '../wire/bytes.js';
 import { createChannel } from '../wire/channel.js';
 import { PULSE_MS } from '../wire/envelope.js';
 import { INCOMPLETE } from '../wire/fragments.js';
 import { BROADCASTS, idsOf, tapsIn } from '../wire/messages.js';
-import { createCipher } from '../wire/noise.js';
+import { createCipher, keyFrom } from '../wire/noise.js';
 
 /** The host broadcasts at every pulse. A guest that gets this many answers and no broadcast is not being sent them. */
 const MOST_ANSWERS_ALONE = 4;
@@ -72,7 +71,7 @@ export function createSubscription({ confirmed, timeline, link, onState, onLost 
     /** Follows on from a `caughtUp`. */
     begin({ groupKey, groupCount, away: awayBits }) {
       channel = createChannel({
-        ciphers: { receiving: createCipher(hexToBytes(groupKey), groupCount) },
+        ciphers: { receiving: createCipher(keyFrom('group', groupKey), groupCount) },
         incoming: BROADCASTS,
       });
       answersAlone = 0;

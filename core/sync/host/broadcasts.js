@@ -1,9 +1,9 @@
+import { newKey } from '../../ids.js';
 import { TEACHER } from '../../session/state.js';
-import { bytesToHex } from '../wire/bytes.js';
 import { createChannel } from '../wire/channel.js';
 import { FRAME, frameOf } from '../wire/envelope.js';
 import { BROADCASTS, idsOf } from '../wire/messages.js';
-import { createCipher } from '../wire/noise.js';
+import { createCipher, keyFrom } from '../wire/noise.js';
 
 const SHORTEST_BEAT_GAP_MS = 1000;
 /** Broadcasts are a sixth of the class's round trip apart, which nobody notices, or not spaced at all on a fast link. */
@@ -30,8 +30,8 @@ export function createBroadcasts({ send, connections, now }, { clock, randomByte
   let lastBeatAt = -Infinity;
 
   function newGroup() {
-    const key = randomBytes(32);
-    const ciphers = { sending: createCipher(key) };
+    const key = newKey(randomBytes);
+    const ciphers = { sending: createCipher(keyFrom('group', key)) };
     const write = (bytes) => send(frameOf(FRAME.broadcast, bytes));
     return { key, cipher: ciphers.sending, channel: createChannel({ ciphers, incoming: BROADCASTS, write }) };
   }
@@ -58,7 +58,7 @@ export function createBroadcasts({ send, connections, now }, { clock, randomByte
     /** What a guest needs to follow on from the published `state`. */
     joiningFields(state) {
       group ??= newGroup();
-      return { groupKey: bytesToHex(group.key), groupCount: group.cipher.count(), away: awayBits(state) };
+      return { groupKey: group.key, groupCount: group.cipher.count(), away: awayBits(state) };
     },
     /** Nobody can read on until they have been given the new key. */
     changeKey: () => (group = newGroup()),

@@ -2,7 +2,7 @@
 // a host, a frame about one guest has that guest's two-byte socket id next. docs/sync.md describes the conversation.
 import { NO_BYTES, joinBytes } from './bytes.js';
 
-export const PROTOCOL = 2;
+export const PROTOCOL = 3;
 
 export const FRAME = Object.freeze({
   /** From the relay to every socket, every PULSE_MS, so that a tablet needs no timer of its own. It is answered. */

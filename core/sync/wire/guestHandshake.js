@@ -2,11 +2,10 @@
 //   [0]             a newcomer. The handshake is NN, and the tablet names itself once the channel is open.
 //   [1, deviceId]   an admitted tablet. The handshake is NNpsk0 on its admission token, which only the session's own
 //                   hosts can work out, so a hub that merely claims the session can neither read nor answer it.
-import { sha256 } from '../../libraries/noble.js';
 import { admissionTokenFor } from '../../ids.js';
 import { bytesOfText, bytesToHex, hexToBytes, joinBytes } from './bytes.js';
 import { PROTOCOL } from './envelope.js';
-import { beginHandshake, readHandshake } from './noise.js';
+import { beginHandshake, keyFrom, readHandshake } from './noise.js';
 
 const DEVICE_ID_BYTES = 12;
 
@@ -14,7 +13,7 @@ const DEVICE_ID_BYTES = 12;
 const prologueOf = (sessionId, challenge, header) =>
   joinBytes(bytesOfText(`classroom-scorer ${PROTOCOL} ${sessionId}`), challenge, header);
 
-const sharedKeyOf = (admissionToken) => admissionToken && sha256(bytesOfText(`handshake ${admissionToken}`));
+const sharedKeyOf = (admissionToken) => admissionToken && keyFrom('handshake', admissionToken);
 
 /** As `beginHandshake`. Without an `admissionToken` there must be no `payload`, for it would be readable. */
 export function beginGuestHandshake({ sessionId, challenge, deviceId, admissionToken, payload }, env) {

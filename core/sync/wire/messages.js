@@ -82,7 +82,7 @@ export const TO_GUEST = {
     caughtUp: z.object({
       round: count,
       ...changesMessage,
-      groupKey: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+      groupKey: secret,
       groupCount: count,
       away: count,
       tapNumber: count,

@@ -2,7 +2,7 @@
 // BLAKE2b. Both are `-> e` then `<- e, ee`, and give each direction a key that is never used again.
 //   NN      hides everything from a listener. Its first message is not encrypted.
 //   NNpsk0  also proves to each end that the other holds the shared key, and encrypts the first message with it.
-import { chacha20poly1305, x25519, blake2b, hkdf } from '../../libraries/noble.js';
+import { chacha20poly1305, x25519, blake2b, hkdf, sha256 } from '../../libraries/noble.js';
 import { NO_BYTES, bytesOfText, joinBytes } from './bytes.js';
 
 const KEY_BYTES = 32;
@@ -22,6 +22,9 @@ function aead(key, count, associatedData) {
   for (let rest = count, place = 4; rest > 0; rest = Math.floor(rest / 256), place += 1) nonce[place] = rest % 256;
   return chacha20poly1305(key, nonce, associatedData);
 }
+
+/** A cipher's key from one of the session's secrets (see ids.js). Each `purpose` gives another. */
+export const keyFrom = (purpose, secret) => sha256(bytesOfText(`${purpose} ${secret}`));
 
 /** One direction of a conversation. It opens only the very next message, so none can be altered, repeated or moved. */
 export function createCipher(key, firstCount = 0) {

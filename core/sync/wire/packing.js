@@ -28,10 +28,10 @@ const COMMON_WORDS = bytesOfText(
     '"bonusValue":5},"lesson":1,"reopenCount":0,"challengerId":null,',
     '"deviceId":"","startedAt":1,"status":"inProgress"}},"revision":,"status":"submitted","isEdited":false,"submissionId":"',
     '","courtNumber":,"endedAt":1,"receivedAt":null}},"revision":}],"taps":[]}',
-    '{"type":"caughtUp","round":1,"from":,"changes":{"epoch":0,"revision":,"scores":[0,0,0,0]},"epochProof":null,',
+    ',"scores":[0,0,0,0]{"type":"caughtUp","round":2,"from":,"changes":{"epoch":0,"revision":},"epochProof":null,',
     '"groupKey":"","groupCount":,"away":0,"tapNumber":0}',
     '{"type":"admission","status":"admitted","now":1,"resumedFrom":1,"admissionToken":null}',
-    '{"type":"join","instanceId":"","attempt":1,"time":1,"round":1,"held":{"epoch":0,"revision":},"resume":null,"taps":[]}',
+    '{"type":"join","instanceId":"","attempt":2,"time":1,"round":2,"held":{"epoch":0,"revision":},"resume":null,"taps":[]}',
   ].join(''),
 );
 

@@ -136,7 +136,7 @@ export function relayContract(start) {
 
 /** What the two hubs that speak HTTP must also do. Call it beside `relayContract`. */
 export function httpContract() {
-  test.each(['/socket/guest', '/socket/3/host'])(
+  test.each(['/socket/guest', '/socket/2/host'])(
     'an app of another version, at %s, is told to update',
     async (path) => {
       const heard = await rawSocket(path, []);

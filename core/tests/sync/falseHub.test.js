@@ -55,7 +55,7 @@ function lies() {
   const state = { ...real, epoch: 99, revision: 9999, session: { ...real.session, name: 'Forged' } };
   const now = room.clock.now();
   const snapshot = { from: null, changes: packChanges(changesSince(state, null)), epochProof: GUESSED_KEY };
-  const group = { groupKey: GUESSED_KEY.repeat(2), groupCount: 0, away: 0, tapNumber: 9999 };
+  const group = { groupKey: GUESSED_KEY, groupCount: 0, away: 0, tapNumber: 9999 };
   return [
     { type: 'admission', status: 'admitted', now, resumedFrom: now, admissionToken: null },
     { type: 'verdicts', revision: 0, refusals: [null] },
