@@ -1,56 +1,66 @@
-import { tidyText } from '@scorer/core/rules/names';
-import { OPTION_RANGES } from '@scorer/core/rules/options';
 import { create } from 'zustand';
-import { readNumber } from '../text/numbers';
-import { FIELDS_INVALID, done, isRefused } from './outcome';
-import { currentState } from './session.store';
+import { capFor, readDraft } from './optionDrafts';
+import { done, isRefused } from './outcome';
+import { currentSession, currentState } from './session.store';
 import { actAsTeacher } from './teacher.actions';
 
-const FIRST_CHALLENGER_CAP = 5;
+const UNTOUCHED = { drafts: {}, isOwnCap: false };
 
-/** What is typed in the Options tab, by option. It may not be valid, or not applied yet. */
-export const useOptionDrafts = create(() => ({}));
-
-export const clearDrafts = () => useOptionDrafts.setState({}, true);
-
-/** `{value}` or `{error}` for what was typed in one field. */
-export function readDraft(name, text, { format }) {
-  if (name === 'name') return tidyText(text) ? { value: tidyText(text) } : { error: 'Enter a name' };
-  if (name === 'matchCap' && format === 'normal' && text.trim() === '') return { value: null };
-  return readNumber(text, OPTION_RANGES[name]);
-}
+/**
+ * The Options tab's own state.
+ *   drafts    by option, `{text, before}` for each field that is being typed in or is not valid, with the value that the
+ *             option had until then
+ *   isOwnCap  whether the cap is known to be one that the teacher typed
+ */
+export const useOptionForm = create(() => UNTOUCHED);
 
 const readDrafts = () =>
-  Object.entries(useOptionDrafts.getState()).map(([name, text]) => [
+  Object.entries(useOptionForm.getState().drafts).map(([name, { text }]) => ({
     name,
-    readDraft(name, text, currentState().session),
-  ]);
+    ...readDraft(name, text, currentState().session),
+  }));
 
-export const draftsAreValid = () => readDrafts().every(([, { error }]) => !error);
+export const draftsAreValid = () => readDrafts().every(({ error }) => !error);
 
-export function applyDrafts() {
-  const outcome = actAsTeacher(
-    'settingsChanged',
-    Object.fromEntries(readDrafts().map(([name, { value }]) => [name, value])),
-  );
-  if (!isRefused(outcome)) clearDrafts();
+/** Applies `changes`, whose fields then show the session's values again. */
+function applyChanges(changes) {
+  const outcome = actAsTeacher('settingsChanged', changes);
+  const others = Object.entries(useOptionForm.getState().drafts).filter(([name]) => !(name in changes));
+  if (!isRefused(outcome)) useOptionForm.setState({ drafts: Object.fromEntries(others) });
   return outcome;
 }
 
-/** Before the start, a valid value applies as it is typed. After it, half-typed values would reach live matches. */
+/** For when typing has ended, however it ends. What is not valid stays in its field, with its error. */
+export function applyValidDrafts() {
+  const valid = currentSession() ? readDrafts().filter(({ error }) => !error) : [];
+  return valid.length > 0 ? applyChanges(Object.fromEntries(valid.map(({ name, value }) => [name, value]))) : done();
+}
+
+export function leaveOptionForm() {
+  applyValidDrafts();
+  useOptionForm.setState(UNTOUCHED);
+}
+
+/**
+ * After the start nothing applies yet, for the 1 of 15 would reach a match. Before it, the option follows the field, and
+ * goes back to its old value while the field is not valid, so that the 6 of a refused 60 is not left behind.
+ */
 export function typeOption(name, text) {
   const { session } = currentState();
+  const { drafts, isOwnCap } = useOptionForm.getState();
+  const { before } = drafts[name] ?? { before: session[name] };
   const { value, error } = readDraft(name, text, session);
-  useOptionDrafts.setState({ [name]: text });
-  if (error) return FIELDS_INVALID;
-  return session.status === 'setup' ? actAsTeacher('settingsChanged', { [name]: value }) : done();
+  useOptionForm.setState({
+    drafts: { ...drafts, [name]: { text, before } },
+    isOwnCap: name === 'matchCap' ? !error : isOwnCap,
+  });
+  return session.status === 'setup' ? actAsTeacher('settingsChanged', { [name]: error ? before : value }) : done();
 }
 
-export const chooseMode = (mode) => actAsTeacher('settingsChanged', { mode });
+export const chooseMode = (mode) => applyChanges({ mode });
 
 export function chooseFormat(format) {
-  const matchCap = currentState().session.matchCap ?? (format === 'challenger' ? FIRST_CHALLENGER_CAP : null);
-  const outcome = actAsTeacher('settingsChanged', { format, matchCap });
-  if (!isRefused(outcome)) useOptionDrafts.setState({ matchCap: String(matchCap ?? '') });
-  return outcome;
+  const { format: old, matchCap } = currentState().session;
+  if (old === 'normal') useOptionForm.setState({ isOwnCap: matchCap !== null });
+  return applyChanges({ format, matchCap: capFor(format, matchCap, useOptionForm.getState().isOwnCap) });
 }

@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { TO_HOME, toBoard } from '../../navigation/moves';
 import { STACK_PROPS } from '../../navigation/stackOptions';
-import { clearDrafts, draftsAreValid, useOptionDrafts } from '../../stores/options.store';
+import { draftsAreValid, leaveOptionForm, useOptionForm } from '../../stores/options.store';
 import { explain } from '../../stores/outcome';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { startSession } from '../../stores/teacher.actions';
@@ -30,11 +30,11 @@ const Tabs = createBottomTabNavigator();
 
 export function SetupScreen({ navigation }) {
   const state = useStateBetweenTaps();
-  const optionsValid = useOptionDrafts(draftsAreValid);
+  const optionsValid = useOptionForm(draftsAreValid);
   const [tried, setTried] = useState(false);
   const { run, problem } = useAction();
   const [dialog, open] = useDialog();
-  useEffect(() => clearDrafts, []);
+  useEffect(() => leaveOptionForm, []);
 
   const { session } = state;
   const started = session.status !== 'setup';
