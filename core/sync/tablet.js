@@ -80,10 +80,13 @@ function submissionOf(tablet, match) {
   return { match, submissionId: newShortId(tablet.randomBytes), duration, players };
 }
 
-/** Hands in a whole match: live, rolled back or typed. Returns the outcome, with `submissionId`. */
-export function submitMatch(tablet, match) {
+/**
+ * Hands in a whole match: live, rolled back or typed. Returns the outcome, with `submissionId`. A host may say that it
+ * ended earlier than now.
+ */
+export function submitMatch(tablet, match, endedAt) {
   const payload = submissionOf(tablet, match);
-  return { ...tablet.act('matchSubmitted', payload), submissionId: payload.submissionId };
+  return { ...tablet.act('matchSubmitted', payload, endedAt), submissionId: payload.submissionId };
 }
 
 function verdictOn(tablet, type, payload) {

@@ -33,6 +33,8 @@ function expectTheSample(state) {
     live: [{ scoreA: 7, scoreB: 5, bonusA: 'offensive', contractA: 15 }],
     refused: [{ reason: 'playerGone', scoreA: 21, scoreB: 19, submissionId: 'g5Wz7GhfX' }],
   });
+  const lessons = [state.session, ...countedResults(state), ...state.live].map(({ lesson }) => lesson);
+  expect(new Set(lessons)).toEqual(new Set([1]));
   expect(dateOf(state, state.history[0].endedAt)).toBe(1799658200042);
 }
 

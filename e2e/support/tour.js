@@ -83,6 +83,8 @@ async function throughTeacherScreens(teacher, stop) {
   await visit('tablets', () => teacher.getByRole('button', { name: /^Tablets/ }).click(), 'Back to the Live Board');
   await visit('export', () => press(teacher, 'Export'), 'Back to the Live Board');
   await visit('hand-to-pupils', () => press(teacher, 'Hand to pupils'), 'Cancel');
+  await visit('next-lesson', () => press(teacher, 'Next lesson'), 'Cancel');
+  await visit('register', () => ui.pressUnderMore(teacher, 'Register'), 'Back to the Live Board');
   await visit('more', () => press(teacher, 'More'), 'Cancel');
   await visit('close', () => ui.pressUnderMore(teacher, 'Close the session'), 'Cancel');
 }

@@ -7,7 +7,7 @@ import { ALREADY_DONE, unlessRefused } from './verdicts.js';
 const goneRefusal = (state, id) => (resultOf(state, id)?.status === 'submitted' ? null : 'resultGone');
 
 /** Other players must have been in the class, and in one pool, when the result was played. */
-function playersRefusal(state, result, { playerAId, playerBId }) {
+export function editedPlayersRefusal(state, result, { playerAId, playerBId }) {
   if (playerAId === result.playerAId && playerBId === result.playerBId) return null;
   const roster = rosterAt(state, result);
   const [a, b] = [playerAId, playerBId].map((id) => roster.find((player) => player.id === id));
@@ -20,7 +20,7 @@ export function matchEdited(state, { matchId, scoreA, scoreB, ...named }) {
   const { playerAId = result.playerAId, playerBId = result.playerBId } = named;
   const fields = { scoreA, scoreB, playerAId, playerBId };
   if (Object.keys(fields).every((field) => fields[field] === result[field])) return ALREADY_DONE;
-  const refusal = (drawRefusal(fields) && 'editedDraw') ?? playersRefusal(state, result, fields);
+  const refusal = (drawRefusal(fields) && 'editedDraw') ?? editedPlayersRefusal(state, result, fields);
   return unlessRefused(refusal, 'matchEdited', { matchId, ...fields });
 }
 

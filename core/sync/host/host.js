@@ -110,13 +110,14 @@ export function createHost({ key, record, sessionStorage, env }) {
 
   const ownRefusal = () => (isReadOnly() ? 'superseded' : null);
 
-  function act(type, payload) {
+  /** `at` is for something that happened earlier. */
+  function act(type, payload, at) {
     if (ownRefusal()) return refused(ownRefusal());
     const command = checkedMessage(COMMANDS, { type, payload });
     if (!command) return refused('invalid');
     if (type === 'scoreChanged') return outcomeOf(authority.judge([command], TEACHER)[0]);
     authority.noteDate();
-    const [verdict] = authority.judge([command], TEACHER);
+    const [verdict] = authority.judge([{ ...command, at }], TEACHER);
     if (type === 'deviceChanged') guests.onDeviceChanged(command.payload.device);
     guests.judgeHeldCommands();
     relay.greet();

@@ -1,10 +1,11 @@
 // The ways in which a teacher's tablet comes by a record (see storage/records.js).
 import { newCode, newKey, sessionIdOf } from '../../ids.js';
+import { pointValuesOf } from '../../rules/options.js';
 import { decide } from '../../session/decide/index.js';
 import { inNewEpoch } from '../../session/epochs.js';
 import { mergedCopy } from '../../session/merging.js';
 import { applyEvent } from '../../session/reducer.js';
-import { TEACHER, emptySession } from '../../session/state.js';
+import { TEACHER, activePlayers, emptySession, fromSource, rosterEntry } from '../../session/state.js';
 
 const localStateOf = (code, fields) => ({
   ...{ code, supersededBy: null, isClaiming: false, lostRecentChanges: false, origin: null },
@@ -20,6 +21,20 @@ export function newHostRecord(name, { clock, randomBytes }, commands = []) {
     emptySession({ id: sessionIdOf(key), name, createdAt: date }),
   );
   return { key, record: recordOfCopy({ code: newCode(randomBytes), clock: { time: date, date }, state }) };
+}
+
+/** A new session with the hall and the options of `original`, its class too if wanted, and none of its results. */
+export function hostRecordLike(original, { name, withClass }, env) {
+  const { key, record } = newHostRecord(name, env);
+  const options = { ...pointValuesOf(original.session), matchCap: original.session.matchCap };
+  const state = fromSource({
+    ...record.state,
+    session: { ...record.state.session, ...options },
+    plan: original.plan,
+    pools: withClass ? original.pools : [],
+    roster: withClass ? activePlayers(original).map(rosterEntry) : [],
+  });
+  return { key, record: { ...record, state } };
 }
 
 /** A record as a copy: `{code, clock, state}`, which is what a save file holds beside the key. */

@@ -12,7 +12,14 @@ import { ScoringScreen } from '../screens/ScoringScreen';
 import { useLock } from '../stores/lock.store';
 import { useSessionPart } from '../stores/session.store';
 import { stackProps } from './stackOptions';
-import { ExportScreen, ResultsScreen, SetupScreen, TabletsScreen, fetchTeacherCode } from './teacherScreens';
+import {
+  ExportScreen,
+  RegisterScreen,
+  ResultsScreen,
+  SetupScreen,
+  TabletsScreen,
+  fetchTeacherCode,
+} from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
 const STACK_PROPS = stackProps(HomeOrUnlock);
@@ -35,6 +42,7 @@ function Screens() {
       {started && teacher && (
         <>
           <Stack.Screen name="Results" component={ResultsScreen} />
+          <Stack.Screen name="Register" component={RegisterScreen} />
           <Stack.Screen name="Tablets" component={TabletsScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
         </>

@@ -26,6 +26,7 @@ export const linking = {
           EnterResult: 'enter-result',
           Scoring: 'match/:matchId',
           Results: 'results',
+          Register: 'register',
           Tablets: 'tablets',
           Export: 'export',
         },

@@ -1,4 +1,5 @@
 // In a browser the teacher's screens are a download of their own, which keeps a guest's first load small.
+import { Banner } from '../components/ui/Banner';
 import { Dialog } from '../components/ui/Dialog';
 import { useLoaded } from '../hooks/useLoaded';
 import { fetchClassListReader } from '../stores/classListReader';
@@ -14,31 +15,42 @@ export function fetchTeacherCode() {
   );
 }
 
-const onDemand = (name) =>
+const MissingScreen = ({ onClose, navigation }) => (
+  <Dialog
+    title="This screen is not downloaded yet"
+    message="The server could not be reached. Try again when it is back."
+    closeLabel="Back"
+    onClose={onClose ?? navigation.goBack}
+  />
+);
+
+const MissingButtons = () => (
+  <Banner
+    tone="warning"
+    title="Your buttons are not downloaded yet"
+    detail="Open the session again when the server is back."
+  />
+);
+
+/** `Missing` stands in if the download fails. */
+const onDemand = (name, Missing = MissingScreen) =>
   function OnDemand(props) {
     const outcome = useLoaded(load, 'teacher screens');
-    const Component = loaded?.[name];
-    if (Component) return <Component {...props} />;
-    const message = 'The server could not be reached. Try again when it is back.';
-    return (
-      outcome === null && (
-        <Dialog
-          title="This screen is not downloaded yet"
-          message={message}
-          closeLabel="Back"
-          onClose={props.onClose ?? props.navigation.goBack}
-        />
-      )
-    );
+    const Component = loaded?.[name] ?? (outcome === null && Missing);
+    return Component && <Component {...props} />;
   };
 
 export const CopiesScreen = onDemand('CopiesScreen');
+export const CopySessionDialog = onDemand('CopySessionDialog');
 export const CourtControlDialog = onDemand('CourtControlDialog');
 export const ExportScreen = onDemand('ExportScreen');
 export const HandOverDialog = onDemand('HandOverDialog');
 export const HandToPupilsDialog = onDemand('HandToPupilsDialog');
 export const InviteDialog = onDemand('InviteDialog');
+export const NextLessonOffer = onDemand('NextLessonOffer', null);
+export const RegisterScreen = onDemand('RegisterScreen');
 export const ResultsScreen = onDemand('ResultsScreen');
 export const SetupScreen = onDemand('SetupScreen');
+export const TeacherActions = onDemand('TeacherActions', MissingButtons);
 export const TabletsScreen = onDemand('TabletsScreen');
 export const UnlockDialog = onDemand('UnlockDialog');

@@ -8,13 +8,13 @@ import { ResultsFeed } from '../components/board/ResultsFeed';
 import { ForgottenPinBanner } from '../components/lock/ForgottenPinBanner';
 import { BothCourtsBanner } from '../components/scoring/BothCourtsBanner';
 import { ConnectionBanners } from '../components/session/ConnectionBanners';
-import { TeacherActions } from '../components/teacher/TeacherActions';
 import { TeacherAlerts } from '../components/teacher/TeacherAlerts';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen, Scroller } from '../components/ui/Screen';
 import { Row, Stack } from '../components/ui/Stack';
 import { goHome } from '../navigation/moves';
+import { NextLessonOffer, TeacherActions } from '../navigation/teacherScreens';
 import { useIsLocked } from '../stores/lock.store';
 import { useIsTeacher, useSessionPart, useView } from '../stores/session.store';
 import { layout, useTheme } from '../styles/theme';
@@ -38,6 +38,7 @@ export function BoardScreen({ navigation }) {
   }
 
   const alerts = teacher ? <TeacherAlerts navigation={navigation} /> : <GuestAlerts navigation={navigation} />;
+  const offer = teacher && !locked && <NextLessonOffer />;
   const actions = teacher && !locked && <TeacherActions navigation={navigation} />;
 
   if (!wide) {
@@ -46,6 +47,7 @@ export function BoardScreen({ navigation }) {
         <Scroller>
           <BoardHeader navigation={navigation} />
           {alerts}
+          {offer}
           <BothCourtsBanner navigation={navigation} />
           {actions}
           <CourtPlanCard navigation={navigation} />
@@ -74,6 +76,7 @@ export function BoardScreen({ navigation }) {
           <ForgottenPinBanner />
           <ConnectionBanners />
           {alerts}
+          {offer}
           <BothCourtsBanner navigation={navigation} />
           <RankingCard fill />
           <MatchButtons navigation={navigation} />

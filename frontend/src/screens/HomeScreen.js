@@ -48,6 +48,22 @@ export function HomeScreen({ navigation }) {
           />
           <Button grow large icon="join" label="Join session" onPress={() => navigation.navigate('Join')} />
         </Row>
+        <Row wrap>
+          <Button
+            grow
+            icon="ranking"
+            label="Try a sample class"
+            onPress={() => create('Sample class', sampleClassCommands())}
+          />
+          <Button
+            grow
+            icon="file"
+            label="Open a save file"
+            disabled={busy}
+            onPress={() => run(() => enterSaved(chooseSaveFile))}
+          />
+          <Button grow icon="help" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
+        </Row>
         {saveFailure && <Banner {...NOTICES[saveFailure]} />}
         <Problem message={problem ?? listProblem} />
         {entries?.length === 0 && (
@@ -66,22 +82,6 @@ export function HomeScreen({ navigation }) {
             onEnter={() => run(() => enter(() => done(entry.place), entry.place))}
           />
         ))}
-        <Row wrap>
-          <Button
-            grow
-            icon="ranking"
-            label="Try a sample class"
-            onPress={() => create('Sample class', sampleClassCommands())}
-          />
-          <Button
-            grow
-            icon="file"
-            label="Open a save file"
-            disabled={busy}
-            onPress={() => run(() => enterSaved(chooseSaveFile))}
-          />
-          <Button grow icon="help" label="Tutorial" onPress={() => navigation.navigate('Tutorial')} />
-        </Row>
       </Scroller>
       {dialog}
     </Screen>

@@ -2,7 +2,7 @@ import { dateOf } from '@scorer/core/session/calendar';
 import { activePlayers, countedResults } from '@scorer/core/session/state';
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { unsentIn } from '@scorer/core/sync/guest/guestRecord';
-import { newHostRecord } from '@scorer/core/sync/host/newRecords';
+import { hostRecordLike, newHostRecord } from '@scorer/core/sync/host/newRecords';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hideNames } from '../services/crashScrubbing';
@@ -110,6 +110,17 @@ export const createSession = (name, commands = []) =>
   changeLibrary('create a session', async () => {
     const { key, record } = newHostRecord(name, env, commands);
     await saveHostRecord(key, record);
+    return done(hostPlace(record));
+  });
+
+/** `choices` are `{name, withClass}`. The value is the copy's place. */
+export const copySession = (place, choices) =>
+  changeLibrary('copy a session', async () => {
+    const original = runningAt(place)?.tablet.getView() ?? (await readSaved(place));
+    if (!original) return refused('This session is no longer on this tablet.');
+    const { key, record } = hostRecordLike(original.state, choices, env);
+    await saveHostRecord(key, record);
+    await runUntilSent(hostPlace(record));
     return done(hostPlace(record));
   });
 

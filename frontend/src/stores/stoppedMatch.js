@@ -65,6 +65,8 @@ function obstacle(state, match, players) {
       const capped = players.find((player, index) => capRefusal(player, 'AB'[index], state.session));
       return says('send', capped ? `${fullName(capped)} cannot start another match.` : 'It cannot carry on.');
     }
+    case 'playerAbsent':
+      return says('wait', `${fullName(players.find((player) => player.isAbsent))} is marked absent. Ask the teacher.`);
     case 'playerGone':
       return says('send', `${fullName(players.find((player) => player.removed) ?? players[0])} can no longer play.`);
     default:

@@ -64,6 +64,7 @@ export function BoardHeader({ navigation }) {
   const pills = (
     <>
       <Pill {...useView(statusPill)} />
+      <Pill label={`Lesson ${session.lesson}`} />
       <Pill label={MODE_TEXT[session.mode].label} />
       <Pill label={formatLabel(session)} />
       <Pill label={`To ${session.winningScore}`} />

@@ -26,7 +26,7 @@ const useStyles = themedStyles(({ colors, scaled }) => {
   };
 });
 
-const RankingRow = memo(function RankingRow({ rank, name, court, points, played, left }) {
+const RankingRow = memo(function RankingRow({ rank, name, court, isAbsent, points, played, left }) {
   const styles = useStyles();
   const spoken = dotted(
     `Rank ${rank}`,
@@ -35,12 +35,16 @@ const RankingRow = memo(function RankingRow({ rank, name, court, points, played,
     `${played} played`,
     left !== null && `${left} left`,
     court && `on court ${court}`,
+    isAbsent && 'absent',
   );
   return (
     <View testID="ranking-row" role="listitem" accessible aria-label={spoken} style={[styles.row, styles.ruled]}>
       <Type style={styles.rank}>{rank}</Type>
       <View style={[styles.row, styles.name, styles.nameAndCourt]}>
-        <Type style={layout.shrink}>{name}</Type>
+        <Type color={isAbsent ? 'muted' : 'text'} style={layout.shrink}>
+          {name}
+        </Type>
+        {isAbsent && <Pill tone="warning" label="Absent" />}
         {court ? <Pill label={`C${court}`} /> : null}
       </View>
       <Type variant="strong" style={styles.points}>
@@ -85,6 +89,7 @@ export function RankingCard({ fill }) {
             rank={player.rank}
             name={names.get(player.id)}
             court={courtOf(state, player.currentCourtId)?.number}
+            isAbsent={player.isAbsent}
             points={player.points}
             played={player.matchesPlayed}
             left={matchesLeft(player, state.session)}

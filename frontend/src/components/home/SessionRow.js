@@ -1,3 +1,4 @@
+import { CopySessionDialog } from '../../navigation/teacherScreens';
 import { classWithTablets } from '../../stores/classChange.actions';
 import { deleteSession, hasServer, renameSession } from '../../stores/library.store';
 import { day, dotted, plural } from '../../text/format';
@@ -60,6 +61,15 @@ export function SessionRow({ entry, open, onEnter }) {
           onPress={() =>
             open(NameDialog, { title: 'Rename the session', name, onSave: (text) => renameSession(place, text) })
           }
+        />
+      )}
+      {own && !problem && (
+        <Button
+          kind="plain"
+          iconOnly
+          icon="copy"
+          label={`Copy ${name}`}
+          onPress={() => open(CopySessionDialog, { place, name })}
         />
       )}
       {!queued && (

@@ -1,4 +1,4 @@
-import { busyRefusal, courtRefusal, matchupRefusal, sideRefusal } from '@scorer/core/rules/eligibility';
+import { absenceRefusal, busyRefusal, courtRefusal, matchupRefusal, sideRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { courtOf, playerOf } from '@scorer/core/session/state';
 import { useState } from 'react';
@@ -18,8 +18,8 @@ import { SteadyChoices } from './SteadyChoices';
 /** For each of the three picks, why it no longer holds: other tablets take courts and players meanwhile. */
 const lapses = (session, court, a, b) => [
   courtRefusal(court),
-  sideRefusal(a, 'A', session) ?? busyRefusal(a),
-  matchupRefusal(a, b, session) ?? busyRefusal(b),
+  sideRefusal(a, 'A', session) ?? absenceRefusal(a) ?? busyRefusal(a),
+  matchupRefusal(a, b, session) ?? absenceRefusal(b) ?? busyRefusal(b),
 ];
 
 /** The steps of New Match, from the court to Start match. It fills its parent, and scrolls. `courtId` is optional. */

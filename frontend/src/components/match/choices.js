@@ -1,5 +1,5 @@
 // What New Match and Enter a result offer at each step. The checks are the ones that the host makes.
-import { busyRefusal, capRefusal, matchesLeft, pairRefusal } from '@scorer/core/rules/eligibility';
+import { absenceRefusal, busyRefusal, capRefusal, matchesLeft, pairRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { REFUSALS } from '@scorer/core/session/refusals';
 import { courtOf, playersByName } from '@scorer/core/session/state';
@@ -29,7 +29,7 @@ export function leftNote(player, side, session) {
 function playerChoice(state, player, side, isPlayed) {
   const { session, pools } = state;
   const busy = !isPlayed && busyRefusal(player) ? `On court ${courtOf(state, player.currentCourtId).number}` : null;
-  const blocked = busy ?? REFUSALS[capRefusal(player, side, session)];
+  const blocked = busy ?? REFUSALS[absenceRefusal(player) ?? capRefusal(player, side, session)];
   const pool = side === 'A' && pools.length > 0 && poolLabelOf(pools, player.poolId);
   return {
     id: player.id,

@@ -1,6 +1,7 @@
 import { LIMITS } from '@scorer/core/limits';
-import { drawRefusal, pairRefusal } from '@scorer/core/rules/eligibility';
+import { drawRefusal } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
+import { editedPlayersRefusal } from '@scorer/core/session/decide/corrections';
 import { playerOf, resultOf, rosterAt } from '@scorer/core/session/state';
 import { useState } from 'react';
 import { FIELDS_INVALID, explain } from '../../stores/outcome';
@@ -30,12 +31,10 @@ const choicesFrom = (state, roster) =>
       testID: 'pick-player',
     }));
 
-function problemWith({ result, roster, playerIds, scores }) {
+function problemWith(state, result, [playerAId, playerBId], scores) {
   const [scoreA, scoreB] = scores.map(({ value }) => value);
   if (!scores.some(({ error }) => error) && drawRefusal({ scoreA, scoreB })) return 'editedDraw';
-  if (playerIds[0] === result.playerAId && playerIds[1] === result.playerBId) return null;
-  const [a, b] = playerIds.map((id) => roster.find((player) => player.id === id));
-  return a && b ? pairRefusal(a, b) : 'notInClassThen';
+  return editedPlayersRefusal(state, result, { playerAId, playerBId });
 }
 
 export function EditResultDialog({ result, onClose }) {
@@ -46,7 +45,7 @@ export function EditResultDialog({ result, onClose }) {
   const roster = rosterAt(state, resultOf(state, result.id));
   const names = playerIds.map((id) => fullName(playerOf(state, id)));
   const scores = texts.map((text) => readNumber(text, { min: 0, max: LIMITS.score }));
-  const problem = problemWith({ result, roster, playerIds, scores });
+  const problem = problemWith(state, resultOf(state, result.id), playerIds, scores);
 
   function save() {
     if (problem || scores.some(({ error }) => error)) return FIELDS_INVALID;

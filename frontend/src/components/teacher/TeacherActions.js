@@ -1,50 +1,15 @@
 import { isReadOnly } from '@scorer/core/sync/connectionStates';
-import { courtOf } from '@scorer/core/session/state';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
-import { useSessionPart, useStateBetweenTaps, useView } from '../../stores/session.store';
+import { useSessionPart, useView } from '../../stores/session.store';
 import { setStatus } from '../../stores/teacher.actions';
-import { matchLine } from '../../text/labels';
-import { Banner, Problem } from '../ui/Banner';
+import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Stack';
+import { CloseDialog } from './CloseDialog';
+import { NextLessonDialog } from './NextLessonDialog';
 import { SaveDialog } from './SaveDialog';
-
-function CloseDialog({ onClose }) {
-  const state = useStateBetweenTaps();
-  const live = useSessionPart((current) => current.live);
-  const online = useView((view) => view.online);
-  const offline = state.devices.filter(({ id, removed }) => !removed && !online.includes(id));
-  const matches = live.map((match) => `Court ${courtOf(state, match.courtId).number}: ${matchLine(state, match)}`);
-  return (
-    <Dialog
-      title="Close the session?"
-      message="No more matches can start. You can still correct and export it, and reopen it later."
-      confirm={{ label: 'Close session', kind: 'danger', run: () => setStatus('closed') }}
-      onClose={onClose}
-    >
-      {live.length > 0 && (
-        <Banner tone="warning" title="These matches will end without a result" detail={matches.join('\n')} />
-      )}
-      {offline.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="offline"
-          title={`Offline: ${offline.map(({ name }) => name).join(', ')}`}
-          detail="Any results that they hold are listed for you when they reconnect."
-        />
-      )}
-      {state.session.status === 'paused' && (
-        <Banner
-          tone="warning"
-          title="Sharing is paused"
-          detail="Results played during the pause are still on their tablets. Resume first to count them."
-        />
-      )}
-    </Dialog>
-  );
-}
 
 /** The teacher's less frequent actions. An entry leads to a screen, or `open`s a dialog in this one's place. */
 function MoreDialog({ navigation, open, onClose }) {
@@ -56,6 +21,7 @@ function MoreDialog({ navigation, open, onClose }) {
   }
   return (
     <Dialog title="More" onClose={onClose}>
+      <Button label="Register" onPress={() => goTo('Register')} />
       <Button label="Setup" onPress={() => goTo('Setup')} />
       {!isClosed && (
         <Button kind="danger" label="Close the session" disabled={readOnly} onPress={() => open(CloseDialog)} />
@@ -84,7 +50,8 @@ export function TeacherActions({ navigation }) {
         <Button grow label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
         <Button grow label="Save" onPress={() => open(SaveDialog)} />
         <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
-        <Button grow label="More" onPress={() => open(MoreDialog, { navigation, open })} />
+        <Button grow label="Next lesson" disabled={readOnly} onPress={() => open(NextLessonDialog)} />
+        <Button grow iconOnly icon="more" label="More" onPress={() => open(MoreDialog, { navigation, open })} />
         {dialog}
       </Row>
     </>

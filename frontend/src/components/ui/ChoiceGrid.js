@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
@@ -24,33 +25,42 @@ const useStyles = themedStyles(({ colors, phone }) => ({
     backgroundColor: colors.surface,
   },
   unavailable: { borderColor: colors.outline, backgroundColor: colors.border },
+  marked: { borderColor: colors.warning, backgroundColor: colors.warningSoft },
 }));
 
-/** Large choices in as many columns as fit. Each is `{id, title, detail, note, disabled, testID}`. */
+const Choice = memo(function Choice({ id, title, detail, note, disabled, isMarked, testID, onChoose }) {
+  const styles = useStyles();
+  const isTinted = disabled || isMarked;
+  return (
+    <Touchable
+      testID={testID}
+      disabled={disabled}
+      onPress={() => onChoose(id)}
+      style={[styles.choice, disabled && styles.unavailable, isMarked && styles.marked]}
+    >
+      <Type variant="strong">{title}</Type>
+      {detail ? (
+        <Type variant="small" color={isTinted ? 'text' : 'muted'} numberOfLines={note ? 1 : undefined}>
+          {detail}
+        </Type>
+      ) : null}
+      {note ? (
+        <Type variant="small" color={isTinted ? 'text' : 'info'} numberOfLines={1}>
+          {note}
+        </Type>
+      ) : null}
+    </Touchable>
+  );
+});
+
+/** Large choices in as many columns as fit. Each is `{id, title, detail, note, disabled, isMarked, testID}`. */
 export function ChoiceGrid({ choices, inDialog, onChoose }) {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {choices.map(({ id, title, detail, note, disabled, testID }) => (
-        <View key={String(id)} style={[styles.cell, inDialog && styles.half]}>
-          <Touchable
-            testID={testID}
-            disabled={disabled}
-            onPress={() => onChoose(id)}
-            style={[styles.choice, disabled && styles.unavailable]}
-          >
-            <Type variant="strong">{title}</Type>
-            {detail ? (
-              <Type variant="small" color={disabled ? 'text' : 'muted'} numberOfLines={note ? 1 : undefined}>
-                {detail}
-              </Type>
-            ) : null}
-            {note ? (
-              <Type variant="small" color={disabled ? 'text' : 'info'} numberOfLines={1}>
-                {note}
-              </Type>
-            ) : null}
-          </Touchable>
+      {choices.map((choice) => (
+        <View key={String(choice.id)} style={[styles.cell, inDialog && styles.half]}>
+          <Choice {...choice} onChoose={onChoose} />
         </View>
       ))}
       {!inDialog && FILLERS.map((key) => <View key={`filler-${key}`} style={[styles.cell, styles.filler]} />)}

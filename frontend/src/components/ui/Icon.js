@@ -7,6 +7,7 @@ import pools from '@iconify-icons/mdi/shape-outline';
 import courts from '@iconify-icons/mdi/view-grid-outline';
 import options from '@iconify-icons/mdi/tune-variant';
 import edit from '@iconify-icons/mdi/pencil-outline';
+import copy from '@iconify-icons/mdi/content-copy';
 import remove from '@iconify-icons/mdi/trash-can-outline';
 import rotate from '@iconify-icons/mdi/rotate-right';
 import drag from '@iconify-icons/mdi/drag-vertical';
@@ -33,7 +34,7 @@ import { useTheme } from '../../styles/theme';
 /** Material Design Icons by meaning. They are imported one by one: the font would double a guest's first load. */
 const ICONS = {
   more,
-  ...{ add, back, home, players, pools, courts, options, edit, remove, rotate },
+  ...{ add, back, home, players, pools, courts, options, edit, copy, remove, rotate },
   unfold,
   ...{ drag, file, download, join, help, tablet, offline, info, success },
   ...{ warning, danger, ranking, results, image, document, paused },
