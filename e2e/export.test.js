@@ -62,9 +62,26 @@ test('a long result list comes out whole, printed and as images', async () => {
   expect((await inspect(first.bytes)).height).toBeGreaterThan(100 * 28);
 });
 
-test('the court plan comes out drawn', async () => {
+test('Back stops a run of images, and the screen stays to say how far it got', async () => {
+  await openLargeSession(page, { players: 36, results: 1000 });
+  await press(page, 'Export');
+  await ui.choose(page, 'Result list');
+  let files = 0;
+  page.on('download', () => (files += 1));
+  await ui.download(page, 'Save image');
+  await page.goBack();
+  const stopped = text(page, 'Stopped:');
+  await expectShown(stopped, 60_000);
+  await expectSoon(() => `Stopped: ${files} of 10 images saved to your downloads`, await stopped.innerText());
+});
+
+test('with the server down, the marks are saved and the court plan comes out drawn', async () => {
   await ui.startSampleClass(page);
   await press(page, 'Export');
+  await ui.button(page, 'Save CSV').waitFor();
+  page.wifi.cut('reset');
+  const { name, bytes } = await ui.download(page, 'Save CSV');
+  expect([name, bytes.toString().split(',')[0]]).toEqual(['Sample-class-Ranking.csv', '\ufeffLast name']);
   await ui.choose(page, 'Court plan');
   expect((await inspect((await ui.download(page, 'Save image')).bytes)).blue).toBeGreaterThan(0.3);
   expect(await (await printed()).locator('svg text').allTextContents()).toEqual([...'123456']);

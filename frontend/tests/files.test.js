@@ -50,6 +50,13 @@ test('an image goes to the photo library, with add-only permission', async () =>
   expect(saveToLibraryAsync).toHaveBeenCalledWith('file:///cache/capture.png');
 });
 
+test('the marks go to the share sheet', async () => {
+  await app.startSampleClass();
+  await press('Export');
+  await press('Save CSV');
+  expect(await sharedFile('Sample-class-Ranking.csv', 'text/csv')).toMatch(/\r\nYoung,Zed,.*,1000,0,0,0,0\r\n/);
+});
+
 test('Save hands a file that opens again to the share sheet', async () => {
   const code = await app.startSampleClass();
   await press('Save');

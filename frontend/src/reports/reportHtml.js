@@ -1,7 +1,7 @@
-import { footprint, planBounds } from '@scorer/core/session/courtPlan';
 import { PALETTES } from '../styles/tokens';
+import { planSvg } from './planSvg';
 
-const { text, muted, border, primary, onSolid } = PALETTES.light;
+const { text, muted, border, warning } = PALETTES.light;
 
 const STYLE = `
   @page { margin: 15mm; }
@@ -9,11 +9,12 @@ const STYLE = `
   h1 { margin: 0; font-size: 18pt; overflow-wrap: anywhere; }
   h2 { margin: 16pt 0 4pt; font-size: 13pt; break-after: avoid; }
   p, th { color: ${muted}; }
+  .warning { color: ${warning}; font-weight: bold; }
   table { width: 100%; table-layout: fixed; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 4pt; border-bottom: 1px solid ${border}; text-align: left; overflow-wrap: anywhere; }
   .numeric { text-align: right; white-space: nowrap; }
-  svg { width: 100%; max-height: 200mm; }`;
+  svg { width: 100%; height: auto; max-height: 200mm; }`;
 
 const escaped = (value) => String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
@@ -29,18 +30,15 @@ function tableHtml({ heading, columns, rows }) {
   return `${heading ? `<h2>${escaped(heading)}</h2>` : ''}<table><thead><tr>${head.join('')}</tr></thead><tbody>${body.join('')}</tbody></table>`;
 }
 
-function planHtml(plan) {
-  const CELL = 100;
-  const inPixels = (box) => [box.x, box.y, box.width, box.height].map((cells) => cells * CELL);
-  const courts = plan.map((court) => {
-    const [x, y, width, height] = inPixels(footprint(court));
-    return `<rect x="${x + 8}" y="${y + 8}" width="${width - 16}" height="${height - 16}" rx="16" fill="${primary}"/>
-      <text x="${x + width / 2}" y="${y + height / 2 + 25}" font-size="70" font-weight="bold" text-anchor="middle" fill="${onSolid}">${court.number}</text>`;
-  });
-  return `<svg viewBox="${inPixels(planBounds(plan)).join(' ')}">${courts.join('')}</svg>`;
-}
-
 /** A report as a document to print. Everything that a person typed is escaped. */
-export const reportHtml = ({ title, subtitle, tables, plan }) =>
-  `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escaped(title)}</title><style>${STYLE}</style></head>
-  <body><h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p>${tables.map(tableHtml).join('')}${plan ? planHtml(plan) : ''}</body></html>`;
+export function reportHtml({ title, subtitle, warnings, tables, plan, footnote }) {
+  const body = [
+    `<h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p>`,
+    ...warnings.map((sentence) => `<p class="warning">${escaped(sentence)}</p>`),
+    ...tables.map(tableHtml),
+    plan ? planSvg(plan) : '',
+    footnote ? `<p>${escaped(footnote)}</p>` : '',
+  ];
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${escaped(title)}</title><style>${STYLE}</style></head>
+  <body>${body.join('')}</body></html>`;
+}

@@ -5,7 +5,7 @@ async function fetchCanvasKit() {
   await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
 }
 
-/** CanvasKit is several megabytes, so only the Courts tab and the export of a court plan ever fetch it. */
+/** CanvasKit is several megabytes, so only the Courts tab ever fetches it. */
 export async function loadSkia() {
   try {
     await (loading ??= fetchCanvasKit());

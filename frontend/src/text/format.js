@@ -23,8 +23,10 @@ export const moment = formatter({ day: 'numeric', month: 'short', hour: '2-digit
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** A name that every file system accepts, whatever the session is called. */
-export function fileName(title, extension) {
-  const safe = title.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
-  return `${[...safe].slice(0, 50).join('') || 'session'}.${extension}`;
+const hyphenated = (text) => text.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+
+/** A name that every file system accepts, whatever the session is called. A long `title` is cut, and `part` never. */
+export function fileName(title, extension, part = '') {
+  const start = [...hyphenated(title)].slice(0, 50).join('') || 'session';
+  return `${hyphenated(`${start} ${part}`)}.${extension}`;
 }

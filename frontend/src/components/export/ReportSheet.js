@@ -1,10 +1,10 @@
 import { planBounds } from '@scorer/core/session/courtPlan';
-import { useMemo } from 'react';
-import { Image, View } from 'react-native';
-import { ThemeProvider, layout, themedStyles, useTheme } from '../../styles/theme';
-import { CourtNumber, courtBox } from '../setup/CourtNumber';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider, themedStyles, useTheme } from '../../styles/theme';
 import { Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
+import { PlanPicture } from './PlanPicture';
 
 const PADDING = 24;
 
@@ -45,42 +45,38 @@ function Table({ table: { heading, columns, rows } }) {
   );
 }
 
-function Plan({ plan, drawings, width }) {
-  const { colors } = useTheme();
-  const bounds = planBounds(plan);
-  const cell = Math.min(100, Math.floor(width / bounds.width));
-  const uri = useMemo(() => drawings.planImage(plan, 2 * cell, colors), [drawings, plan, cell, colors]);
-  const size = { width: bounds.width * cell, height: bounds.height * cell };
-  return (
-    <View style={size}>
-      <Image aria-label="The court plan" source={{ uri }} fadeDuration={0} style={size} />
-      {plan.map((court) => (
-        <View key={court.id} style={[courtBox(court, cell, bounds), layout.centred]}>
-          <CourtNumber number={court.number} cell={cell} />
-        </View>
-      ))}
-    </View>
-  );
-}
+const cellFor = (plan, width) => Math.min(100, Math.floor(width / planBounds(plan).width));
 
-function Sheet({ ref, report: { title, subtitle, tables, plan }, drawings }) {
+function Sheet({ ref, report: { title, subtitle, warnings, tables, plan, footnote } }) {
   const { sheet } = useStyles();
   const width = widthFor({ tables }, useTheme().phone);
   return (
     <Stack ref={ref} collapsable={false} style={[sheet, { width }]}>
       <Type variant="title">{title}</Type>
       <Type color="muted">{subtitle}</Type>
+      {warnings.map((sentence) => (
+        <Type key={sentence} variant="strong" color="warning">
+          {sentence}
+        </Type>
+      ))}
       {tables.map((table, index) => (
         <Table key={index} table={table} />
       ))}
-      {plan && drawings && <Plan plan={plan} drawings={drawings} width={width - 2 * PADDING} />}
+      {plan && <PlanPicture plan={plan} cell={cellFor(plan, width - 2 * PADDING)} />}
+      {footnote ? (
+        <Type variant="small" color="muted">
+          {footnote}
+        </Type>
+      ) : null}
     </Stack>
   );
 }
 
 /** A report as views, on white in either scheme. It is both the preview and what an image captures. */
-export const ReportSheet = (props) => (
-  <ThemeProvider scheme="light">
-    <Sheet {...props} />
-  </ThemeProvider>
-);
+export const ReportSheet = memo(function ReportSheet(props) {
+  return (
+    <ThemeProvider scheme="light">
+      <Sheet {...props} />
+    </ThemeProvider>
+  );
+});
