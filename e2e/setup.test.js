@@ -1,4 +1,3 @@
-import { fixturePath } from '../core/tests/support/fixtures.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
@@ -10,8 +9,6 @@ beforeEach(async () => {
   await press(page, 'New session');
 });
 
-const names = async () => (await ui.rowsOf(page, 'player-row')).map((row) => row.replace(/^\S+ /, ''));
-
 async function drag(source, [dx, dy]) {
   const { x, y, width, height } = await source.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
@@ -19,46 +16,6 @@ async function drag(source, [dx, dy]) {
   await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 40 });
   await page.mouse.up();
 }
-
-test('a refused list changes nothing, until its pool column is ignored', async () => {
-  await ui.upload(page, 'Import CSV', ui.textFile('%PDF-1.7', 'class.pdf'));
-  await expectShown(text(page, 'This file is a PDF'));
-  await ui.upload(page, 'Import CSV', fixturePath('rosters/eight-pools.csv'));
-  await expectShown(text(page, 'at most 7'));
-  expect([await ui.button(page, 'Import 8 players').isDisabled(), await names()]).toEqual([true, []]);
-  await press(page, 'Change columns');
-  await page.getByRole('radiogroup', { name: 'Pool' }).getByText('None').click();
-  await press(page, 'Import 8 players');
-  await expectSoon(async () => (await names()).length, 8);
-});
-
-test.each([
-  ['excel-french.csv', 'Marie Lou Benoît Pool 2'],
-  ['excel-unicode-text.txt', 'José García'],
-  ['names-stay-text.csv', 'Amy <b>Bold</b>'],
-])('%s is read in the browser', async (file, first) => {
-  await ui.importClass(page, fixturePath(`rosters/${file}`));
-  await expectSoon(async () => (await names())[0], first);
-});
-
-test('players are added, edited and deleted by hand', async () => {
-  for (let time = 0; time < 2; time += 1) {
-    await press(page, 'Add player');
-    await press(page, 'Save player');
-    await expectShown(text(page, 'Enter a last name'));
-    await ui.field(page, 'Last name').fill(' Ito ');
-    await ui.field(page, 'First name').fill('Iris');
-    await press(page, 'Save player');
-  }
-  await expectSoon(names, ['Iris Ito', 'Iris (2) Ito']);
-  await press(page, 'Edit Iris (2) Ito');
-  await ui.field(page, 'First name').fill('Ian');
-  await press(page, 'Save player');
-  await press(page, 'Delete Iris Ito');
-  await press(page, 'Delete player');
-  await page.reload();
-  await expectSoon(names, ['Ian Ito']);
-});
 
 test('players move between pools by drag and by tap, and a removed pool empties into General', async () => {
   await ui.importClass(page, ui.textFile('Ito,Iris,A\nLund,Leo,\nKhan,Kira,'));

@@ -1,61 +1,97 @@
-import { foldText } from '../rules/names.js';
+import {
+  columnOf,
+  couldBeName,
+  countFilled,
+  hasDigit,
+  hasSeveralWords,
+  isData,
+  mostly,
+  repeats,
+  wordsOf,
+} from './cells.js';
+import { HEADERS, JOINING_WORDS, PEOPLE } from './headerWords.js';
+import { readsAsRemark } from './remarks.js';
 
-const words = (list) => list.split(' ');
+const SEARCHED_ROWS = 50;
+/** Shorter headers, such as Last, Nome and Ime, are also people's names. */
+const UNMISTAKABLE_LENGTH = 6;
 
-/** Headers without case, accents or spacing, best first. English, French, German, Spanish, Italian and Dutch. */
-const HEADERS = {
-  last: words(
-    'lastname surname familyname longname langname nomfamille nomusage nachname familienname zuname ' +
-      'apellidos apellido primerapellido apellido1 apellidopaterno cognome achternaam lname last',
+const halves = [...HEADERS.last, ...HEADERS.first, ...HEADERS.name];
+const MEANINGS = new Map(
+  Object.entries(HEADERS).flatMap(([role, keys]) =>
+    keys.map((key, rank) => [key, { role, rank, isSure: role === 'team' || key.length >= UNMISTAKABLE_LENGTH }]),
   ),
-  secondLast: words('segundoapellido apellido2 apellidomaterno'),
-  first: words(
-    'firstname forename givenname firstnames forenames givennames christianname prenom prenoms prenomusuel vorname ' +
-      'vornamen rufname nombrepila primernombre voornaam fname first',
-  ),
-  // A whole name when it stands alone, and otherwise whichever half is missing.
-  name: words('name nom nombre nome naam names noms namen nombres'),
-  whole: words(
-    'fullname nomcomplet nombrecompleto nomprenom nomsprenoms namevorname nachnamevorname apellidosnombre ' +
-      'apellidonombre lastfirst lastnamefirstname surnameforename',
-  ),
-  team: words('team teams teamname equipe equipes nomequipe mannschaft equipo equipos'),
-  pool: words('pool pools poule poules poolname group groupe gruppe grupo girone groep'),
-};
+);
 
-const PEOPLE =
-  /^(students?|pupils?|players?|eleves?|joueurs?|schuler(in|innen)?|schulers|spieler|alumn[oa]s?|estudiantes?|jugador(es)?)$/;
-const FILLERS = new Set(words('s a in innen de d l du des del la et y and und of legal preferred'));
+/** "Nom et prénom", "Last, First". */
+const namesBothHalves = (key) => halves.some((half) => key.startsWith(half) && halves.includes(key.slice(half.length)));
 
-/** `{role, rank}` for a header that names one of our columns, where a lower rank is a surer match. Else null. */
+/** `{role, rank, isSure}` for a header, or null. A lower rank is a better match, and a sure one is nobody's name. */
 function headerMeaning(cell) {
-  const parts = foldText(cell.replace(/\(.*?\)/g, '')).match(/[a-z0-9]+/g) ?? [];
-  const telling = parts.filter((part) => !FILLERS.has(part));
+  const words = wordsOf(cell.replace(/\(.*?\)|[/*:_](a|in|innen)\b|['’]s\b|ʼ/gi, ''));
+  // The last word joins nothing: "Team A" is a team.
+  const telling = words.filter((word, index) => index === words.length - 1 || !JOINING_WORDS.has(word));
+  if (telling.length === 0) return null;
   const key = telling
-    .filter((part) => !PEOPLE.test(part))
+    .filter((word) => !PEOPLE.has(word))
     .join('')
     .replace(/^(student|pupil|player|schuler)/, '');
-  if (key === '') return telling.length > 0 ? { role: 'whole', rank: HEADERS.whole.length } : null;
-  const role = Object.keys(HEADERS).find((name) => HEADERS[name].includes(key));
-  return role ? { role, rank: HEADERS[role].indexOf(key), key } : null;
+  if (MEANINGS.has(key)) return MEANINGS.get(key);
+  if (namesBothHalves(key)) return { role: 'whole', rank: 0, isSure: true };
+  return key === '' ? { role: 'whole', rank: HEADERS.whole.length, isSure: false } : null;
 }
 
-/** The columns that a row names, as `{role: index}`, or null if the row is no header. */
-export function columnsNamedBy(cells) {
-  const meanings = cells.map(headerMeaning);
+/** The columns that a row's meanings name, as `{role: index}`, or null if none holds a name. */
+function columnsNamedBy(meanings) {
   const best = (role) =>
     meanings
-      .map((meaning, index) => ({ ...meaning, index }))
-      .filter((meaning) => meaning.role === role)
+      .flatMap((meaning, index) => (meaning?.role === role ? [{ rank: meaning.rank, index }] : []))
       .sort((a, b) => a.rank - b.rank)[0];
-  const [last, secondLast, first, name, whole, team, pool] = Object.keys(HEADERS).map(best);
+  const [last, secondLast, prefix, first, name, whole, team, pool] = Object.keys(HEADERS).map(best);
   const indexes = (columns) =>
     Object.fromEntries(Object.entries({ ...columns, pool }).flatMap(([role, at]) => (at ? [[role, at.index]] : [])));
 
-  if (last && (first ?? name)) return indexes({ last, secondLast, first: first ?? name });
-  if (first && name) return indexes({ last: name, first });
-  // "Last" and "First" by themselves are also people's names.
-  const lone = whole ?? name ?? [last, first].find((half) => half && !['last', 'first'].includes(half.key));
+  if (last && (first ?? name)) return indexes({ last, secondLast, prefix, first: first ?? name });
+  if (first && name) return indexes({ last: name, prefix, first });
+  const lone = whole ?? name ?? last ?? first;
   if (lone) return indexes({ whole: lone });
   return team ? indexes({ team }) : null;
+}
+
+/** Whether a row is a header wherever it stands: no pupil has two cells that both read as one. */
+export function isPlainlyHeader(cells) {
+  const meanings = cells.map(headerMeaning);
+  return countFilled(meanings) >= 2 && columnsNamedBy(meanings) !== null;
+}
+
+/** A row with one header word may be a pupil, such as Tim Schuler. The rows around it decide. */
+function standsAsHeader(rows, index, meaning, column) {
+  const { cells } = rows[index];
+  const below = rows.slice(index + 1, index + SEARCHED_ROWS);
+  const headsWholeNames = mostly(columnOf(below, column), hasSeveralWords);
+  const headsData = cells.some((cell, at) => {
+    const values = columnOf(below, at);
+    return (
+      couldBeName(cell) && !hasDigit(cell) && !values.includes(cell) && (mostly(values, isData) || repeats(values))
+    );
+  });
+  const isName = (cell) => couldBeName(cell) && !readsAsRemark(cell) && (!headsWholeNames || hasSeveralWords(cell));
+  const standsAlone = cells.filter(couldBeName).length === 1;
+  const namesInARow = standsAlone || headsWholeNames ? 1 : 2;
+  const pupilsAbove = rows.slice(0, index).filter((row) => row.cells.filter(isName).length >= namesInARow).length;
+  const isSure = meaning.isSure || (meaning.role === 'name' && standsAlone && headsWholeNames);
+  return isSure ? pupilsAbove <= 1 : pupilsAbove === 0 && (standsAlone || headsWholeNames || headsData);
+}
+
+/** `{index, columns, strength}` for the row that heads the list, or null. Of two, the stronger names more columns. */
+export function findHeader(rows) {
+  const candidates = rows.slice(0, SEARCHED_ROWS).flatMap(({ cells }, index) => {
+    const meanings = cells.map(headerMeaning);
+    const columns = columnsNamedBy(meanings);
+    if (!columns) return [];
+    const column = meanings.findIndex(Boolean);
+    if (!isPlainlyHeader(cells) && !standsAsHeader(rows, index, meanings[column], column)) return [];
+    return [{ index, columns, strength: Object.keys(columns).length * 1000 + countFilled(cells) }];
+  });
+  return candidates.sort((a, b) => b.strength - a.strength)[0] ?? null;
 }

@@ -1,30 +1,66 @@
-const inCapitals = (word) => word === word.toUpperCase() && word !== word.toLowerCase();
+import { foldText } from '../rules/names.js';
+import { mostly, wordList } from './cells.js';
 
-/** `[last, first]` for "LAST First" or "First LAST", else null. */
+/** Words that begin a surname, such as the Dutch tussenvoegsel. */
+const PREFIXES = new Set(
+  wordList(`van de den der het 't ten ter te in op aan uit bij onder over voor vd v.d. v/d vande vanden vander
+    von vom zu zur da das do dos di del della du des le la los las el al bin af av`),
+);
+
+export const isSurnamePrefix = (text) => text.split(' ').every((word) => PREFIXES.has(foldText(word)));
+
+const isSmallPrefix = (word) => word === word.toLowerCase() && isSurnamePrefix(word);
+const inCapitals = (word) => word === word.toUpperCase() && word !== word.toLowerCase();
+const cut = (words, at) => [words.slice(0, at).join(' '), words.slice(at).join(' ')];
+
+// Each way to split a name gives `[last, first]`, or null if the name is not written that way.
+
+/** "LAST First" or "First LAST". */
 function splitByCapitals(text) {
   const words = text.split(' ');
-  const leading = inCapitals(words[0]);
-  const turn = words.findIndex((word) => inCapitals(word) !== leading);
+  const isOfSurname = (word) => inCapitals(word) || isSmallPrefix(word);
+  const leading = isOfSurname(words[0]);
+  const turn = words.findIndex((word) => isOfSurname(word) !== leading);
   if (turn < 0) return null;
-  const halves = [words.slice(0, turn).join(' '), words.slice(turn).join(' ')];
-  const [last, first] = leading ? halves : halves.reverse();
-  return last.replace(/\./g, '').length > 1 && last === last.toUpperCase() ? [last, first] : null;
+  const [last, first] = leading ? cut(words, turn) : cut(words, turn).reverse();
+  return /\p{Lu}{2}/u.test(last) && last.split(' ').every(isOfSurname) ? [last, first] : null;
 }
 
 function splitByComma(text) {
-  const comma = text.indexOf(',');
+  const comma = text.search(/[,;]/);
   return comma < 0 ? null : [text.slice(0, comma).trim(), text.slice(comma + 1).trim()];
 }
 
-const mostly = (values, test) => values.filter(test).length * 2 > values.filter(Boolean).length;
+function splitFirstLast(text) {
+  const words = text.split(' ');
+  const prefix = words.findIndex((word, index) => index > 0 && isSurnamePrefix(word));
+  const lastWord = words.length - (words.length > 1 && /\(\S*\)$/.test(text) ? 2 : 1);
+  return cut(words, prefix > 0 ? prefix : lastWord).reverse();
+}
+
+function splitLastFirst(text) {
+  const words = text.split(' ');
+  const stem = words.findIndex((word) => !isSurnamePrefix(word));
+  return cut(words, Math.max(1, Math.min(stem + 1, words.length - 1)));
+}
 
 export const holdsWholeNames = (values) => mostly(values, (text) => splitByComma(text) ?? splitByCapitals(text));
 
 /**
- * How to split this column's values into `[last, first]`. Capitals count only where most of the column uses them,
- * so a team called "FC Otters" stays whole.
+ * Each whole name of a column as `[last, first]`. Capitals count only where most of the column uses them, so a team
+ * called "FC Otters" stays whole. `order` is for names that show none: 'firstLast', 'lastFirst', or null to keep them whole.
  */
-export function nameSplitterFor(values) {
+export function splitWholeNames(values, order) {
   const byCapitals = mostly(values, splitByCapitals) ? splitByCapitals : () => null;
-  return (text) => splitByComma(text) ?? byCapitals(text) ?? [text, ''];
+  const byOrder = { firstLast: splitFirstLast, lastFirst: splitLastFirst }[order] ?? ((text) => [text, '']);
+  return values.map((text) => splitByComma(text) ?? byCapitals(text) ?? byOrder(text));
+}
+
+/** "Dijk, Pim van" is Pim van Dijk. */
+export function withPrefixOnSurname([last, first]) {
+  const words = first.split(' ');
+  let end = words.length;
+  while (end > 1 && isSmallPrefix(words[end - 1])) end -= 1;
+  const [given, prefix] = cut(words, end);
+  return last && prefix ? [`${prefix} ${last}`, given] : [last, first];
 }

@@ -11,7 +11,7 @@ import { changeLock, isLocked, loadLock } from '../src/stores/lock.store';
 import { abandonMatch, moveMatch } from '../src/stores/match.actions';
 import { chooseMode } from '../src/stores/options.store';
 import { currentState } from '../src/stores/session.store';
-import { addPool } from '../src/stores/setup.actions';
+import { addPool } from '../src/stores/roster.actions';
 import * as teacher from '../src/stores/teacher.actions';
 import * as app from './support/app';
 import { otherGuest, stopOtherTablets } from './support/otherTablets';

@@ -1,7 +1,7 @@
 import { distinct } from '../../distinct.js';
 import { LIMITS } from '../../limits.js';
 import { FIXED_OPTIONS } from '../../rules/options.js';
-import { GENERAL_POOL } from '../../rules/pools.js';
+import { GENERAL_POOL, poolKey } from '../../rules/pools.js';
 import { isLeft } from '../breaks.js';
 import { isNewReading } from '../calendar.js';
 import { planRefusal } from '../courtPlan.js';
@@ -46,10 +46,14 @@ export const classLeft = ({ session }, payload, { at }) =>
 export const classResumed = (state, _payload, { at }) =>
   isLeft(state) ? unlessRefused(null, 'classResumed', { at }) : ALREADY_DONE;
 
-function poolsRefusal(pools) {
+/** Only a new or renamed pool is refused for its label: an older save may hold both "A" and "Pool A". */
+function poolsRefusal(state, pools) {
   if (pools.length > LIMITS.pools) return 'tooManyPools';
   if (!distinct(pools.map((pool) => pool.id))) return 'invalid';
-  return distinct([GENERAL_POOL, ...pools].map((pool) => pool.name.toLowerCase())) ? null : 'poolNameTaken';
+  const isUnchanged = (pool) => state.pools.some(({ id, name }) => id === pool.id && name === pool.name);
+  const sharesLabel = (pool) =>
+    [GENERAL_POOL, ...pools].some((other) => other !== pool && poolKey(other) === poolKey(pool));
+  return pools.some((pool) => !isUnchanged(pool) && sharesLabel(pool)) ? 'poolNameTaken' : null;
 }
 
 function playersRefusal(state, players, hasPool) {
@@ -72,7 +76,7 @@ export function rosterChanged(state, payload, { at }) {
   const hasPool = (player) => isInKnownPool(player, pools);
   const displaced = activePlayers(state).filter((one) => !hasPool(one) && !named.some(({ id }) => id === one.id));
   const players = [...named, ...displaced.map((player) => ({ ...rosterEntry(player), poolId: null }))];
-  const refusal = poolsRefusal(pools) ?? playersRefusal(state, players, hasPool);
+  const refusal = poolsRefusal(state, pools) ?? playersRefusal(state, players, hasPool);
   return unlessRefused(refusal, 'rosterChanged', { ...payload, players, at });
 }
 

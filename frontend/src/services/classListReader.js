@@ -7,3 +7,5 @@ export async function readClassList(file) {
   checkClassListSize(file.size);
   return findTable(classListText(await file.bytes()));
 }
+
+export { findTable as readClassListText };

@@ -1,47 +1,8 @@
-import { importPayload } from '@scorer/core/roster/classList';
-import { createNamer } from '@scorer/core/roster/uniqueNames';
 import { nextCourt, snapped } from '@scorer/core/session/courtPlan';
-import { activePlayers, playerOf, rosterEntry } from '@scorer/core/session/state';
 import { uuid } from '../services/environment';
-import { pickFile } from '../services/files';
-import { attempt } from './attempt';
-import { fetchClassListReader } from './classListReader';
-import { done, refusedAs } from './outcome';
+import { refusedAs } from './outcome';
 import { currentState } from './session.store';
 import { actAsTeacher } from './teacher.actions';
-
-/** Reads a class list that the user picks. The value is its table, or null if they cancel. */
-export const chooseClassList = () =>
-  attempt('read a class list', 'The file could not be read.', async () => {
-    const file = await pickFile();
-    if (!file) return done();
-    const { readClassList } = await fetchClassListReader();
-    return done(await readClassList(file));
-  });
-
-export const importClassList = (preview) =>
-  actAsTeacher('rosterChanged', importPayload(preview, currentState().pools, uuid));
-
-export const changePlayer = (id, fields) =>
-  actAsTeacher('rosterChanged', { players: [{ ...rosterEntry(playerOf(currentState(), id)), ...fields }] });
-
-/** Adds a player, or replaces the one with that id. A name that is taken gets a number. */
-export function savePlayer({ id = uuid(), ...fields }) {
-  const unique = createNamer(activePlayers(currentState()).filter((other) => other.id !== id));
-  return actAsTeacher('rosterChanged', { players: [unique({ id, ...fields, removed: false })] });
-}
-
-const setPools = (pools) => actAsTeacher('rosterChanged', { pools, players: [] });
-
-export function addPool() {
-  const { pools } = currentState();
-  const name = [...'ABCDEFGH'].find((letter) => !pools.some((pool) => pool.name.toUpperCase() === letter));
-  return setPools([...pools, { id: uuid(), name }]);
-}
-
-export const renamePool = (id, name) =>
-  setPools(currentState().pools.map((pool) => (pool.id === id ? { id, name } : pool)));
-export const removePool = (id) => setPools(currentState().pools.filter((pool) => pool.id !== id));
 
 export const removeCourt = (id) =>
   actAsTeacher('courtsChanged', { courts: currentState().plan.filter((court) => court.id !== id) });

@@ -1,5 +1,5 @@
 import { fullName } from '@scorer/core/rules/names';
-import { GENERAL_POOL } from '@scorer/core/rules/pools';
+import { GENERAL_POOL, poolLabel } from '@scorer/core/rules/pools';
 import { TEACHER, deviceOf, playersOf } from '@scorer/core/session/state';
 import { scoreLine } from './format';
 
@@ -25,8 +25,7 @@ export function formatLabel({ format, matchCap }) {
   return matchCap === null ? label : `${label} · ${matchCap} each`;
 }
 
-/** "Pool A" for a pool called "A"; a longer name stands by itself. */
-export const poolLabel = ({ name }) => (name.length <= 2 ? `Pool ${name}` : name);
+export { poolLabel };
 
 export const poolLabelOf = (pools, poolId) => poolLabel(pools.find(({ id }) => id === poolId) ?? GENERAL_POOL);
 

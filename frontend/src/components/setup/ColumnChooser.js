@@ -7,6 +7,7 @@ import { Type } from '../ui/Type';
 const ROLES = {
   last: 'Last name',
   secondLast: 'Second last name',
+  prefix: 'Surname prefix',
   first: 'First name',
   whole: 'Whole name',
   team: 'Team',
@@ -18,17 +19,19 @@ const MOST_COLUMNS = 60;
 /** One column has one role, and a whole name excludes its halves. */
 function withRole(columns, role, index) {
   const rivals =
-    { whole: ['last', 'secondLast', 'first', 'team'], last: ['whole', 'team', 'secondLast'], first: ['whole', 'team'] }[
-      role
-    ] ?? [];
+    {
+      whole: ['last', 'secondLast', 'prefix', 'first', 'team'],
+      last: ['whole', 'team', 'secondLast'],
+      first: ['whole', 'team'],
+    }[role] ?? [];
   const kept = Object.entries(columns).filter(
     ([other, at]) => other !== role && at !== index && (index === null || !rivals.includes(other)),
   );
   return Object.fromEntries(index === null ? kept : [...kept, [role, index]]);
 }
 
-/** Says which column was taken for what, and lets the teacher change it. */
-export function ColumnChooser({ table: { headers, rows }, columns, onChange }) {
+/** Says which column was taken for what, and lets the teacher change it. `headers` may be missing. */
+export function ColumnChooser({ rows, headers, columns, onChange }) {
   const [editing, setEditing] = useState(false);
   const width = Math.min(MOST_COLUMNS, Math.max(...rows.map(({ cells }) => cells.length)));
   const nameOf = (index) => headers?.[index] || `Column ${index + 1}`;

@@ -1,66 +1,92 @@
-import { previewClassList } from '@scorer/core/roster/classList';
-import { activePlayers } from '@scorer/core/session/state';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { firstChoices, previewClassList, withoutHeader } from '@scorer/core/roster/classList';
+import { useCallback, useMemo, useState } from 'react';
+import { importClassList } from '../../stores/roster.actions';
 import { useStateBetweenTaps } from '../../stores/session.store';
-import { importClassList } from '../../stores/setup.actions';
-import { layout } from '../../styles/theme';
-import { plural } from '../../text/format';
-import { poolLabel } from '../../text/labels';
+import { dotted, plural } from '../../text/format';
 import { Banner, Problem } from '../ui/Banner';
-import { useCardStyles } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
 import { Dialog } from '../ui/Dialog';
-import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Stack';
+import { Segments } from '../ui/Segments';
+import { Stack } from '../ui/Stack';
 import { Type } from '../ui/Type';
 import { ColumnChooser } from './ColumnChooser';
+import { PreviewRows } from './PreviewRows';
 
-function PreviewRow({ row: { line, lastName, firstName, pool, error } }) {
-  const { divided } = useCardStyles();
+const NAME_ORDERS = [
+  { value: null, label: 'As written' },
+  { value: 'firstLast', label: 'First Last' },
+  { value: 'lastFirst', label: 'Last First' },
+];
+
+/** It is always there, so that the first untick does not move the rows under the finger. */
+function Summary({ preview: { rows, players, skipped } }) {
+  const known = rows.filter((row) => row.known && !row.isTicked).length;
+  const leftOut = dotted(
+    known > 0 && `${known} already in the class`,
+    skipped > 0 && `${plural(skipped, 'row')} skipped`,
+  );
   return (
-    <Row testID="preview-row" gap={0.7} style={[divided, { minHeight: 36 }]}>
-      <Type variant="small" color="muted" style={{ minWidth: 26, textAlign: 'right' }}>
-        {line}
-      </Type>
-      <Type numberOfLines={2} style={layout.grow}>
-        <Type variant="strong">{lastName}</Type> {firstName}
-      </Type>
-      {error ? (
-        <Pill tone="danger" label={error} />
-      ) : (
-        pool && <Pill label={poolLabel({ name: pool })} style={{ maxWidth: '40%' }} />
-      )}
-    </Row>
+    <Banner
+      tone={skipped > 0 ? 'warning' : 'info'}
+      title={`${plural(players.length, 'row')} ticked`}
+      detail={leftOut || 'Tap a row to tick or untick it.'}
+    />
   );
 }
 
 /** The preview of a class list. Nothing changes until the teacher confirms it. */
 export function ImportDialog({ table, onImported, onClose }) {
   const state = useStateBetweenTaps();
-  const [columns, setColumns] = useState(table.columns);
-  const preview = previewClassList(table, columns, {
-    players: activePlayers(state),
-    pools: state.pools.map(({ name }) => name),
-  });
-  const { rows, players, skipped, refusal } = preview;
+  const [choices, setChoices] = useState(() => firstChoices(table));
+  const preview = useMemo(() => previewClassList(table, choices, state), [table, choices, state]);
+  const { rows, players, movable, moves, refusal } = preview;
+  const choose = (changes) => setChoices((now) => ({ ...now, ...changes }));
+  const tick = useCallback(
+    (index, isTicked) => setChoices((now) => ({ ...now, ticks: { ...now.ticks, [index]: isTicked } })),
+    [],
+  );
+  const setNoHeader = (hasNone) =>
+    choose(hasNone ? withoutHeader(table) : { headerIndex: table.headerIndex, columns: table.columns });
+
+  const onlyMoves = players.length === 0 && moves.length > 0;
   const confirm = {
-    label: `Import ${plural(players.length, 'player')}`,
-    disabled: Boolean(refusal),
+    label: onlyMoves ? `Move ${plural(moves.length, 'player')}` : `Import ${plural(players.length, 'player')}`,
+    disabled: Boolean(refusal) || players.length + moves.length === 0,
     run: () => importClassList(preview),
     onAccepted: () => onImported(preview),
   };
   return (
     <Dialog roomy title="Check the class list" confirm={confirm} onClose={onClose}>
       <Problem message={refusal} />
-      {skipped > 0 && (
-        <Banner tone="warning" title={`${plural(skipped, 'row')} skipped`} detail="Each is marked below." />
+      <Summary preview={preview} />
+      <ColumnChooser
+        rows={table.rows}
+        headers={table.rows[choices.headerIndex]?.cells}
+        columns={choices.columns}
+        onChange={(columns) => choose({ columns })}
+      />
+      {choices.columns.last === undefined && (
+        <Stack gap={0.3}>
+          <Type variant="tag">Split whole names</Type>
+          <Segments
+            label="Split whole names"
+            options={NAME_ORDERS}
+            value={choices.nameOrder}
+            onChange={(nameOrder) => choose({ nameOrder })}
+          />
+        </Stack>
       )}
-      <ColumnChooser table={table} columns={columns} onChange={setColumns} />
-      <View>
-        {rows.map((row) => (
-          <PreviewRow key={row.line} row={row} />
-        ))}
-      </View>
+      {table.headerIndex !== null && (
+        <Checkbox label="This list has no header" checked={choices.headerIndex === null} onChange={setNoHeader} />
+      )}
+      {movable > 0 && (
+        <Checkbox
+          label={`Take the list’s pools for ${plural(movable, 'player')} already in the class`}
+          checked={choices.bringsPools}
+          onChange={(bringsPools) => choose({ bringsPools })}
+        />
+      )}
+      <PreviewRows rows={rows} bringsPools={choices.bringsPools} onTick={tick} />
     </Dialog>
   );
 }

@@ -1,10 +1,10 @@
 import { LIMITS } from '@scorer/core/limits';
 import { tidyText } from '@scorer/core/rules/names';
 import { GENERAL_POOL } from '@scorer/core/rules/pools';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FIELDS_INVALID } from '../../stores/outcome';
 import { useSessionPart } from '../../stores/session.store';
-import { savePlayer } from '../../stores/setup.actions';
+import { savePlayer } from '../../stores/roster.actions';
 import { poolLabel } from '../../text/labels';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
@@ -17,6 +17,7 @@ export function PlayerDialog({ player, onClose }) {
   const [firstName, setFirstName] = useState(player?.firstName ?? '');
   const [poolId, setPoolId] = useState(player?.poolId ?? null);
   const [tried, setTried] = useState(false);
+  const firstNameInput = useRef(null);
   const error = tidyText(lastName) === '' && 'Enter a last name, or a team’s name';
 
   function run() {
@@ -38,10 +39,13 @@ export function PlayerDialog({ player, onClose }) {
             error={tried && error}
             value={lastName}
             onChangeText={setLastName}
-            onSubmitEditing={submit}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => firstNameInput.current.focus()}
           />
           <Field
             {...name}
+            ref={firstNameInput}
             label="First name"
             hint="Leave it empty for a team."
             value={firstName}

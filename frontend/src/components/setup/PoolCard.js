@@ -2,7 +2,7 @@ import { fullName } from '@scorer/core/rules/names';
 import { GENERAL_POOL } from '@scorer/core/rules/pools';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { removePool, renamePool } from '../../stores/setup.actions';
+import { removePool, renamePool } from '../../stores/roster.actions';
 import { layout, themedStyles } from '../../styles/theme';
 import { RADIUS, TARGET } from '../../styles/tokens';
 import { poolLabel } from '../../text/labels';

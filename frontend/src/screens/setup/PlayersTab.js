@@ -1,38 +1,46 @@
 import { fullName } from '@scorer/core/rules/names';
 import { playersByName } from '@scorer/core/session/state';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { DeletedPlayersDialog } from '../../components/setup/DeletedPlayersDialog';
+import { DeletePlayerDialog } from '../../components/setup/DeletePlayerDialog';
 import { ImportDialog } from '../../components/setup/ImportDialog';
+import { PasteListDialog } from '../../components/setup/PasteListDialog';
 import { PlayerDialog } from '../../components/setup/PlayerDialog';
-import { Banner, Problem } from '../../components/ui/Banner';
+import { RosterNotice } from '../../components/setup/RosterNotice';
+import { Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Dialog } from '../../components/ui/Dialog';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListCard } from '../../components/ui/ListCard';
 import { Row, Stack } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
+import { chooseClassList } from '../../stores/roster.actions';
 import { useStateBetweenTaps } from '../../stores/session.store';
-import { changePlayer, chooseClassList } from '../../stores/setup.actions';
 import { useTheme } from '../../styles/theme';
-import { dotted, plural } from '../../text/format';
+import { dotted } from '../../text/format';
 import { poolLabelOf } from '../../text/labels';
 
-function PlayerRow({ player, pools, started, open }) {
+function PlayerRow({ player, pools, open, onDone }) {
   const name = fullName(player);
-  const question = {
-    title: `Delete ${name}?`,
-    message: started && 'They leave the ranking. Their results stay, and so do the points that others won from them.',
-    confirm: { label: 'Delete player', kind: 'danger', run: () => changePlayer(player.id, { removed: true }) },
-  };
   return (
     <ListCard
       testID="player-row"
       title={name}
-      detail={dotted(pools.length > 0 && poolLabelOf(pools, player.poolId), player.currentCourtId && 'On a court')}
+      detail={dotted(
+        pools.length > 0 && poolLabelOf(pools, player.poolId),
+        player.currentCourtId && 'On a court',
+        player.isAbsent && 'Absent',
+      )}
     >
       <Button kind="plain" iconOnly icon="edit" label={`Edit ${name}`} onPress={() => open(PlayerDialog, { player })} />
-      <Button kind="plain" iconOnly icon="remove" label={`Delete ${name}`} onPress={() => open(Dialog, question)} />
+      <Button
+        kind="plain"
+        iconOnly
+        icon="remove"
+        label={`Delete ${name}`}
+        onPress={() => open(DeletePlayerDialog, { player, onDone })}
+      />
     </ListCard>
   );
 }
@@ -41,30 +49,43 @@ export function PlayersTab() {
   const { wide, phone } = useTheme();
   const state = useStateBetweenTaps();
   const [dialog, open] = useDialog();
-  const { run, problem } = useAction();
-  const [imported, setImported] = useState(null);
+  const { run, problem, clear } = useAction();
+  const [notice, setNotice] = useState(null);
+  const pasted = useRef('');
   const players = playersByName(state);
   const columns = phone ? 1 : wide ? 3 : 2;
 
   function importFile() {
-    setImported(null);
-    run(chooseClassList, ({ value: table }) => table && open(ImportDialog, { table, onImported: setImported }));
+    setNotice(null);
+    run(chooseClassList, ({ value: table }) => table && open(ImportDialog, { table, onImported }));
+  }
+
+  function onImported(preview) {
+    pasted.current = '';
+    setNotice({ kind: 'imported', preview });
+  }
+
+  function pasteList() {
+    clear();
+    open(PasteListDialog, { draft: pasted, onRead: (table) => open(ImportDialog, { table, onImported }) });
   }
 
   return (
     <Stack grow>
       <Row wrap>
         <Button grow={phone} icon="file" label="Import CSV" onPress={importFile} />
+        <Button grow={phone} icon="edit" label="Paste a list" onPress={pasteList} />
         <Button grow={phone} icon="add" label="Add player" onPress={() => open(PlayerDialog)} />
+        {state.players.length > players.length && (
+          <Button
+            grow={phone}
+            label="Deleted players"
+            onPress={() => open(DeletedPlayersDialog, { onDone: setNotice })}
+          />
+        )}
       </Row>
       <Problem message={problem} />
-      {imported && (
-        <Banner
-          tone="success"
-          title={`${plural(imported.players.length, 'player')} imported`}
-          detail={imported.skipped > 0 && `${plural(imported.skipped, 'row')} skipped`}
-        />
-      )}
+      {notice && <RosterNotice notice={notice} state={state} run={run} onChange={setNotice} />}
       <FlatList
         key={columns}
         numColumns={columns}
@@ -73,14 +94,14 @@ export function PlayersTab() {
         data={players}
         renderItem={({ item }) => (
           <View style={{ width: `${100 / columns}%`, padding: 4 }}>
-            <PlayerRow player={item} pools={state.pools} started={state.session.status !== 'setup'} open={open} />
+            <PlayerRow player={item} pools={state.pools} open={open} onDone={setNotice} />
           </View>
         )}
         ListEmptyComponent={
           <EmptyState
             icon="players"
             title="No players yet"
-            detail="Import a CSV or text file with last name, first name and an optional pool, or add players one by one. For team sports, enter each team as one player."
+            detail="Import a CSV or text file with last name, first name and an optional pool, paste a list, or add players one by one. For team sports, enter each team as one player."
           />
         }
       />

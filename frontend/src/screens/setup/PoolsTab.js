@@ -16,7 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { done } from '../../stores/outcome';
 import { useStateBetweenTaps } from '../../stores/session.store';
-import { addPool, changePlayer } from '../../stores/setup.actions';
+import { addPool, changePlayer } from '../../stores/roster.actions';
 import { layout } from '../../styles/theme';
 import { poolLabel } from '../../text/labels';
 
