@@ -2,7 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import { InputError } from '../inputError.js';
 import { dateOf } from '../session/calendar.js';
-import { activePlayers } from '../session/state.js';
+import { activePlayers, countedResults } from '../session/state.js';
 import { DamagedSaveError } from '../storage/errors.js';
 import { createMemoryStorage } from '../storage/memoryStorage.js';
 import { readSaveFile, writeSaveFile } from '../storage/saveFile.js';
