@@ -3,6 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useSessionPart, useView } from '../../stores/session.store';
 import { setStatus } from '../../stores/teacher.actions';
+import { useTheme } from '../../styles/theme';
 import { Problem } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -36,7 +37,11 @@ const STATUS_SWITCH = {
   closed: ['Reopen', 'live'],
 };
 
+/** Beside the ranking all six share one line, so that the courts keep their height. */
+const SNUG = { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 };
+
 export function TeacherActions({ navigation }) {
+  const { wide } = useTheme();
   const [dialog, open] = useDialog();
   const { run, problem } = useAction();
   const status = useSessionPart(({ session }) => session.status);
@@ -45,13 +50,13 @@ export function TeacherActions({ navigation }) {
   return (
     <>
       <Problem message={problem} />
-      <Row wrap gap={0.6}>
-        <Button grow label="Edit results" onPress={() => navigation.navigate('Results')} />
-        <Button grow label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
-        <Button grow label="Save" onPress={() => open(SaveDialog)} />
-        <Button grow label="Export" onPress={() => navigation.navigate('Export')} />
-        <Button grow label="Next lesson" disabled={readOnly} onPress={() => open(NextLessonDialog)} />
-        <Button grow iconOnly icon="more" label="More" onPress={() => open(MoreDialog, { navigation, open })} />
+      <Row wrap={!wide} align="stretch" gap={0.6}>
+        <Button style={SNUG} label="Edit results" onPress={() => navigation.navigate('Results')} />
+        <Button style={SNUG} label={switchLabel} disabled={readOnly} onPress={() => run(() => setStatus(nextStatus))} />
+        <Button style={SNUG} label="Save" onPress={() => open(SaveDialog)} />
+        <Button style={SNUG} label="Export" onPress={() => navigation.navigate('Export')} />
+        <Button style={SNUG} label="Next lesson" disabled={readOnly} onPress={() => open(NextLessonDialog)} />
+        <Button style={SNUG} label="More" onPress={() => open(MoreDialog, { navigation, open })} />
         {dialog}
       </Row>
     </>

@@ -1,4 +1,5 @@
-import { useTheme } from '../../styles/theme';
+import { Children } from 'react';
+import { layout, useTheme } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
@@ -22,7 +23,11 @@ export function Banner({ tone = 'info', icon = tone, title, detail, children }) 
         </Type>
         {detail ? <Type variant="small">{detail}</Type> : null}
       </Stack>
-      {children}
+      {Children.toArray(children).length > 0 && (
+        <Row wrap gap={0.7} style={layout.shrink}>
+          {children}
+        </Row>
+      )}
     </Row>
   );
 }
