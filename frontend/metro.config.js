@@ -16,6 +16,9 @@ const WEB_RELEASE_REDIRECTS = [
   // A check that Reanimated makes only in development, and which brings semver.
   [/react-native-reanimated/, /\/validate-worklets-version$/, null],
   [/react-native-gesture-handler/, /^\.\/components\/(DrawerLayout|Pressable|Swipeable)$/, null],
+  // Gesture Handler's former web engine, which only `enableLegacyWebImplementation` turns on.
+  [/react-native-gesture-handler/, /\/web_hammer\/(\w+GestureHandler|NodeManager)$/, null],
+  [/react-native-reanimated/, /\/(PerformanceMonitor|screenTransition\/index)\.js$/, null],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -8,7 +8,6 @@ import { useLoaded } from '../hooks/useLoaded';
 import { HomeScreen } from '../screens/HomeScreen';
 import { JoinScreen } from '../screens/JoinScreen';
 import { LockedScreen } from '../screens/LockedScreen';
-import { TutorialScreen } from '../screens/TutorialScreen';
 import { loadLock, useIsLocked, watchLock } from '../stores/lock.store';
 import { memoryLoaded, useMemory } from '../stores/memory.store';
 import { useTheme } from '../styles/theme';
@@ -17,7 +16,7 @@ import { linking } from './links';
 import { navigationRef } from './moves';
 import { SessionNavigator } from './SessionNavigator';
 import { stackProps } from './stackOptions';
-import { CopiesScreen, fetchTeacherCode } from './teacherScreens';
+import { CopiesScreen, TutorialScreen, fetchTeacherCode } from './teacherScreens';
 
 const Stack = createNativeStackNavigator();
 const STACK_PROPS = stackProps(HomeOrUnlock);

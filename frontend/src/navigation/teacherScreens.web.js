@@ -41,4 +41,5 @@ export const InviteDialog = onDemand('InviteDialog');
 export const ResultsScreen = onDemand('ResultsScreen');
 export const SetupScreen = onDemand('SetupScreen');
 export const TabletsScreen = onDemand('TabletsScreen');
+export const TutorialScreen = onDemand('TutorialScreen');
 export const UnlockDialog = onDemand('UnlockDialog');

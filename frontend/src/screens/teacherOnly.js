@@ -9,3 +9,4 @@ export { ExportScreen } from './ExportScreen';
 export { ResultsScreen } from './ResultsScreen';
 export { SetupScreen } from './setup/SetupScreen';
 export { TabletsScreen } from './TabletsScreen';
+export { TutorialScreen } from './TutorialScreen';
