@@ -121,12 +121,15 @@ test('the tutorial opens from Setup, and turns by swipe and by button', async ()
   await press(page, 'Tutorial');
   await byId(page, 'tutorial-pages').hover();
   await page.mouse.wheel(700, 0);
-  await expectShown(text(page, 'Step 2 of 8'));
-  for (const step of [3, 4, 5, 6, 7, 8]) {
+  await expectShown(text(page, 'Step 2 of 11'));
+  for (const step of [3, 4, 5, 6, 7, 8, 9, 10, 11]) {
     await press(page, 'Next');
-    await expectShown(text(page, `Step ${step} of 8`));
+    await expectShown(text(page, `Step ${step} of 11`));
   }
   await expectShown(text(page, 'bring them along'));
+  expect(await byId(page, 'tutorial-pages').innerText()).toMatch(
+    /ATP.+All-points.+Style.+Bonus race.+Normal.+Challenger.+Next lesson.+Register/s,
+  );
   await press(page, 'Done');
   await expectShown(ui.button(page, 'Start session'));
 });

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TUTORIAL_PAGES } from '../components/tutorial/pages';
 import { Picture } from '../components/tutorial/Picture';
+import { Terms } from '../components/tutorial/Terms';
 import { Button } from '../components/ui/Button';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
@@ -10,6 +11,7 @@ import { Type } from '../components/ui/Type';
 import { useSize } from '../hooks/useSize';
 import { layout } from '../styles/theme';
 
+const WIDEST = 560;
 const PAGE = { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: 8 };
 
 export function TutorialScreen({ navigation }) {
@@ -41,15 +43,16 @@ export function TutorialScreen({ navigation }) {
             scrollEventThrottle={50}
             onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / size.width))}
           >
-            {TUTORIAL_PAGES.map(({ picture, title, text }, index) => (
-              <ScrollView key={picture} aria-hidden={index !== page} style={size} contentContainerStyle={PAGE}>
-                <Picture name={picture} width={Math.min(size.width - 16, size.height * 0.9, 560)} />
+            {TUTORIAL_PAGES.map(({ picture, title, text, terms }, index) => (
+              <ScrollView key={title} aria-hidden={index !== page} style={size} contentContainerStyle={PAGE}>
+                {picture && <Picture name={picture} width={Math.min(size.width - 16, size.height * 0.9, WIDEST)} />}
                 <Type variant="title" centre>
                   {title}
                 </Type>
-                <Type color="muted" centre style={{ maxWidth: 560 }}>
+                <Type color="muted" centre style={{ maxWidth: WIDEST }}>
                   {text}
                 </Type>
+                {terms && <Terms terms={terms} width={Math.min(size.width - 16, WIDEST)} />}
               </ScrollView>
             ))}
           </ScrollView>

@@ -105,6 +105,18 @@ const DRAWINGS = {
       </Words>
     </>
   ),
+  lessons: (colors) =>
+    [26, 120, 214].map((x, index) => (
+      <G key={x}>
+        <Box at={[x, 54, 80, 92]} fill={index === 2 ? colors.primary : colors.navyTile} />
+        <Words at={[x + 40, 82]} size={15}>
+          Lesson
+        </Words>
+        <Words at={[x + 40, 126]} size={38}>
+          {String(index + 1)}
+        </Words>
+      </G>
+    )),
   ladder: (colors) =>
     [
       [50, 92, '2'],

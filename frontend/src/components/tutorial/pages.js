@@ -1,4 +1,6 @@
-/** The tutorial. `picture` names a drawing in Picture.js. */
+import { FORMAT_TEXT, MODE_TEXT } from '../../text/labels';
+
+/** The tutorial. A page has a `picture`, which names a drawing in Picture.js, or `terms`, a list of `{label, line}`. */
 export const TUTORIAL_PAGES = [
   {
     picture: 'list',
@@ -8,7 +10,17 @@ export const TUTORIAL_PAGES = [
   {
     picture: 'hall',
     title: 'Lay out the hall',
-    text: 'Add up to 14 courts, then drag and turn them to match your hall. In Options, choose how points are won.',
+    text: 'Add up to 14 courts, then drag and turn them to match your hall.',
+  },
+  {
+    title: 'Four ways to win points',
+    text: 'Choose the mode in Options.',
+    terms: Object.values(MODE_TEXT),
+  },
+  {
+    title: 'Two formats',
+    text: 'The format, also in Options, goes with any mode.',
+    terms: Object.values(FORMAT_TEXT),
   },
   {
     picture: 'code',
@@ -34,6 +46,11 @@ export const TUTORIAL_PAGES = [
     picture: 'ladder',
     title: 'Watch the ladder',
     text: 'Everybody starts on 1000 points, so the first ranks are alphabetical. You can correct any result, and export the ranking at the end.',
+  },
+  {
+    picture: 'lessons',
+    title: 'One session for the whole term',
+    text: 'When the class comes back, tap Next lesson on your board: points and ranks carry on, and the cap counts afresh. Mark who is absent in Register, under More.',
   },
   {
     picture: 'classes',
