@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { layout, themedStyles, useTheme } from '../../styles/theme';
 import { RADIUS, TARGET } from '../../styles/tokens';
+import { initialsOf } from '../../text/initials';
 import { useCardStyles } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
@@ -12,13 +13,6 @@ const useStyles = themedStyles(({ gap }) => ({
   main: { flex: 1, minWidth: 0, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap },
   tile: { width: 44, height: 44, borderRadius: RADIUS.control },
 }));
-
-const initialsOf = (title) =>
-  title
-    .split(' ', 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
 
 /** A row of a list: a stripe, initials or an icon, two lines, and any buttons as children. */
 export function ListCard({ title, detail, tone = 'info', icon, onPress, testID, children }) {
