@@ -3,7 +3,7 @@ import { missingForStart } from '@scorer/core/session/decide/setup';
 import { activePlayers } from '@scorer/core/session/state';
 import { useEffect, useState } from 'react';
 import { ConnectionBanners } from '../../components/session/ConnectionBanners';
-import { SetupTabBar } from '../../components/setup/SetupTabBar';
+import { useTabsProps } from '../../components/setup/useTabsProps';
 import { SaveDialog } from '../../components/teacher/SaveDialog';
 import { Banner, Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -14,7 +14,6 @@ import { Row } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { TO_HOME, toBoard } from '../../navigation/moves';
-import { STACK_PROPS } from '../../navigation/stackOptions';
 import { clearDrafts, draftsAreValid, useOptionDrafts } from '../../stores/options.store';
 import { explain } from '../../stores/outcome';
 import { useStateBetweenTaps } from '../../stores/session.store';
@@ -48,6 +47,7 @@ export function SetupScreen({ navigation }) {
     if (missing.length === 0) run(startSession);
   }
 
+  const tabsProps = useTabsProps();
   const pills = [
     plural(activePlayers(state).length, 'player'),
     plural(state.plan.length, 'court'),
@@ -72,7 +72,7 @@ export function SetupScreen({ navigation }) {
       <ConnectionBanners />
       {tried && missing.length > 0 && <Banner tone="warning" title="Not ready to start" detail={missing.join('\n')} />}
       <Problem message={problem} />
-      <Tabs.Navigator {...STACK_PROPS} backBehavior="none" tabBar={(props) => <SetupTabBar {...props} />}>
+      <Tabs.Navigator {...tabsProps}>
         <Tabs.Screen name="Players" component={PlayersTab} />
         <Tabs.Screen name="Pools" component={PoolsTab} />
         <Tabs.Screen name="Courts" component={CourtsTab} />
