@@ -52,11 +52,11 @@ export function PoolsTab() {
             onPress={() => run(addPool)}
           />
           <Type variant="small" color="muted" style={layout.grow}>
-            Players meet only others in their pool. Drag a name sideways to move it, or tap it.
+            Players meet only others in their pool. To move a name, hold and drag it, or tap it.
           </Type>
         </Row>
         <Problem message={problem} />
-        <Scroller>
+        <Scroller {...dragging.listProps}>
           <Row wrap align="stretch">
             {pools.map((pool) => (
               <PoolCard
