@@ -1,4 +1,4 @@
-import { nextCourt, planBounds, planRefusal, snapped } from '../session/courtPlan.js';
+import { nextCourt, planBounds, planRefusal, snapped, withCourtTurned } from '../session/courtPlan.js';
 import { courtPlan } from './support/classroom.js';
 
 test('14 courts fill the hall in rows of four, numbered 1 to 14', () => {
@@ -18,6 +18,44 @@ test('a dropped court snaps to the nearest free cell inside the hall', () => {
   expect(snapped({ ...plan[1], x: 7.4, y: 3.6 }, plan)).toMatchObject({ x: 7, y: 4 });
   expect(snapped({ ...plan[1], x: 0.2, y: 0.4 }, plan)).toMatchObject({ x: 0, y: 2 });
   expect(snapped({ ...plan[1], x: 40, y: 40, rotation: 90 }, plan)).toMatchObject({ x: 13, y: 7 });
+});
+
+describe('turning a court', () => {
+  const planOf = (...places) =>
+    places.map(([x, y, rotation], index) => ({ id: `court-${index + 1}`, number: index + 1, x, y, rotation }));
+
+  /** `{number: [x, y, rotation]}` for each court that changes. */
+  function changes(number, plan) {
+    const changed = withCourtTurned(`court-${number}`, plan).filter((court) => !plan.includes(court));
+    return Object.fromEntries(changed.map((court) => [court.number, [court.x, court.y, court.rotation]]));
+  }
+
+  test('keeps its corner, and a second turn brings it back', () => {
+    const plan = courtPlan(3);
+    expect(changes(2, plan)).toEqual({ 2: [3, 0, 90] });
+    expect(withCourtTurned('court-2', withCourtTurned('court-2', plan))).toEqual(plan);
+  });
+
+  test('grows away from a wall or a neighbour', () => {
+    expect(changes(1, planOf([12, 8, 0]))).toEqual({ 1: [12, 7, 90] });
+    expect(changes(1, planOf([13, 0, 90]))).toEqual({ 1: [12, 0, 0] });
+    expect(changes(1, planOf([3, 3, 0], [3, 5, 0]))).toEqual({ 1: [3, 2, 90] });
+  });
+
+  test('moves the neighbours that hem it in by one cell', () => {
+    expect(changes(6, courtPlan(14))).toEqual({ 6: [3, 2, 90], 10: [3, 5, 0], 14: [3, 7, 0] });
+    expect(changes(1, planOf([0, 0, 90], [2, 0, 90]))).toEqual({ 1: [0, 0, 0], 2: [3, 0, 90] });
+  });
+
+  test('works for each court of the full default plan', () => {
+    const plan = courtPlan(14);
+    for (const { number, x, y } of plan) expect(changes(number, plan)[number]).toEqual([x, y, 90]);
+  });
+
+  test('finds no room between the walls, or against a court that must stay', () => {
+    expect(withCourtTurned('court-3', planOf(...[0, 2, 4, 6, 8].map((y) => [0, y, 0])))).toBeNull();
+    expect(withCourtTurned('court-1', courtPlan(9), ['court-9'])).toBeNull();
+  });
 });
 
 test.each([

@@ -1,12 +1,12 @@
 import { importPayload } from '@scorer/core/roster/classList';
 import { createNamer } from '@scorer/core/roster/uniqueNames';
-import { nextCourt, snapped } from '@scorer/core/session/courtPlan';
+import { nextCourt, snapped, withCourtTurned } from '@scorer/core/session/courtPlan';
 import { activePlayers, playerOf, rosterEntry } from '@scorer/core/session/state';
 import { uuid } from '../services/environment';
 import { pickFile } from '../services/files';
 import { attempt } from './attempt';
 import { fetchClassListReader } from './classListReader';
-import { done, refusedAs } from './outcome';
+import { done, refused, refusedAs } from './outcome';
 import { currentState } from './session.store';
 import { actAsTeacher } from './teacher.actions';
 
@@ -43,22 +43,33 @@ export const renamePool = (id, name) =>
   setPools(currentState().pools.map((pool) => (pool.id === id ? { id, name } : pool)));
 export const removePool = (id) => setPools(currentState().pools.filter((pool) => pool.id !== id));
 
-export const removeCourt = (id) =>
-  actAsTeacher('courtsChanged', { courts: currentState().plan.filter((court) => court.id !== id) });
+function setCourts(courts) {
+  const outcome = actAsTeacher('courtsChanged', { courts });
+  if (outcome.refusal !== 'courtBusy') return outcome;
+  return refused('A court in use cannot be changed until its match is over', outcome.refusal);
+}
+
+export const removeCourt = (id) => setCourts(currentState().plan.filter((court) => court.id !== id));
 
 export function addCourt() {
   const { plan } = currentState();
   const court = nextCourt(uuid(), plan);
-  return court ? actAsTeacher('courtsChanged', { courts: [...plan, court] }) : refusedAs('courtsOverlap');
+  return court ? setCourts([...plan, court]) : refusedAs('courtsOverlap');
 }
 
-/** Moves or turns a court. It lands on the nearest free cell. */
-export function placeCourt(id, fields) {
+/** The court lands on the free cell nearest to `{x, y}`. */
+export function placeCourt(id, { x, y }) {
   const { plan } = currentState();
-  const placed = snapped({ ...plan.find((court) => court.id === id), ...fields }, plan);
-  return placed
-    ? actAsTeacher('courtsChanged', { courts: plan.map((court) => (court.id === id ? placed : court)) })
-    : refusedAs('courtsOverlap');
+  const placed = snapped({ ...plan.find((court) => court.id === id), x, y }, plan);
+  return setCourts(plan.map((court) => (court.id === id ? placed : court)));
+}
+
+export function turnCourt(id) {
+  const { plan, live } = currentState();
+  const idsInUse = live.map((match) => match.courtId);
+  const courts = withCourtTurned(id, plan, idsInUse);
+  const { number } = plan.find((court) => court.id === id);
+  return courts ? setCourts(courts) : refused(`There is no room to turn court ${number} here`, 'courtsOverlap');
 }
 
 /** If another court has that number, the two swap, so numbers stay unique. */
@@ -66,5 +77,5 @@ export function renumberCourt(id, number) {
   const { plan } = currentState();
   const old = plan.find((court) => court.id === id).number;
   const numberOf = (court) => (court.id === id ? number : court.number === number ? old : court.number);
-  return actAsTeacher('courtsChanged', { courts: plan.map((court) => ({ ...court, number: numberOf(court) })) });
+  return setCourts(plan.map((court) => ({ ...court, number: numberOf(court) })));
 }

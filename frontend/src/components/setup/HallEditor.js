@@ -1,25 +1,40 @@
 import { HALL } from '@scorer/core/session/courtPlan';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLoaded } from '../../hooks/useLoaded';
+import { useSize } from '../../hooks/useSize';
 import { layout, themedStyles, useTheme } from '../../styles/theme';
-import { RADIUS } from '../../styles/tokens';
+import { RADIUS, TARGET } from '../../styles/tokens';
 import { dotted } from '../../text/format';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Touchable } from '../ui/Touchable';
+import { Type } from '../ui/Type';
 import { CourtNumber, courtBox } from './CourtNumber';
 import { loadDrawings } from './loadDrawings';
 
+/** A court's short side is two cells. */
+const SMALLEST_CELL = TARGET / 2;
+const COMFORTABLE_CELL = 28;
+
+/** The cell, in pixels, with which the hall fits an area. Where courts would be hard to hit, it scrolls instead. */
+function cellFor({ width, height }) {
+  const byWidth = Math.max(SMALLEST_CELL, width / HALL.width);
+  const byHeight = Math.max(COMFORTABLE_CELL, height / HALL.height);
+  return Math.floor(Math.min(byWidth, byHeight));
+}
+
 const useStyles = themedStyles(({ colors }) => ({
+  across: { flexGrow: 1, justifyContent: 'center' },
   hall: {
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
-    boxShadow: `0 0 0 1px ${colors.outline}`,
+    boxShadow: `inset 0 0 0 1px ${colors.outline}`,
     overflow: 'hidden',
   },
   // The outline keeps the plan usable where Skia cannot draw: before it has loaded, or without WebGL.
-  handle: { flex: 1, margin: 2, borderRadius: 10, borderWidth: 2, borderColor: colors.primary },
+  outline: { flex: 1, margin: 2, borderWidth: 2, borderColor: colors.primary },
+  inUse: { borderColor: colors.outline, backgroundColor: colors.navy },
   selected: { borderWidth: 4, borderColor: colors.caution },
 }));
 
@@ -36,10 +51,11 @@ function CourtHandle({ court, shown, cell, selected, onSelect, onDrag, onDrop })
     .onUpdate((event) => onDrag({ id: court.id, ...placeOf(event) }))
     .onEnd((event, completed) => completed && onDrop(court.id, placeOf(event)))
     .onFinalize(() => onDrag(null));
+  const inUse = Boolean(court.occupiedByMatchId);
   const label = dotted(
     `Court ${court.number}`,
     court.rotation === 90 && 'turned',
-    court.occupiedByMatchId && 'in use',
+    inUse && 'in use',
     selected && 'selected',
   );
   return (
@@ -49,9 +65,24 @@ function CourtHandle({ court, shown, cell, selected, onSelect, onDrag, onDrop })
           testID={`plan-court-${court.number}`}
           aria-label={label}
           onPress={() => onSelect(court.id)}
-          style={[styles.handle, layout.centred, selected && styles.selected]}
+          style={layout.fill}
         >
-          <CourtNumber number={court.number} cell={cell} />
+          <View
+            style={[
+              styles.outline,
+              { borderRadius: cell / 6 },
+              layout.centred,
+              inUse && styles.inUse,
+              selected && styles.selected,
+            ]}
+          >
+            <CourtNumber number={court.number} cell={cell} />
+            {inUse && (
+              <Type variant="tag" color="onNavy" centre allowFontScaling={false}>
+                In use
+              </Type>
+            )}
+          </View>
         </Touchable>
       </View>
     </GestureDetector>
@@ -59,7 +90,7 @@ function CourtHandle({ court, shown, cell, selected, onSelect, onDrag, onDrop })
 }
 
 /** The hall's grid, `cell` pixels a cell, with courts that can be dragged and selected. */
-export function HallEditor({ courts, cell, selectedId, onSelect, onDrop }) {
+function Hall({ courts, cell, selectedId, onSelect, onDrop }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const drawings = useLoaded(loadDrawings, 'hall drawing');
@@ -85,6 +116,21 @@ export function HallEditor({ courts, cell, selectedId, onSelect, onDrop }) {
           onDrop={onDrop}
         />
       ))}
+    </View>
+  );
+}
+
+/** The hall, in whatever room its parent has left. */
+export function HallEditor(props) {
+  const styles = useStyles();
+  const [size, onLayout] = useSize();
+  return (
+    <View testID="hall-area" onLayout={onLayout} style={layout.fill}>
+      <ScrollView bounces={false} tabIndex={0} style={layout.fill}>
+        <ScrollView bounces={false} tabIndex={0} horizontal contentContainerStyle={styles.across}>
+          {size && <Hall {...props} cell={cellFor(size)} />}
+        </ScrollView>
+      </ScrollView>
     </View>
   );
 }
