@@ -44,7 +44,13 @@ export function TutorialScreen({ navigation }) {
             onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / size.width))}
           >
             {TUTORIAL_PAGES.map(({ picture, title, text, terms }, index) => (
-              <ScrollView key={title} aria-hidden={index !== page} style={size} contentContainerStyle={PAGE}>
+              <ScrollView
+                key={title}
+                aria-hidden={index !== page}
+                tabIndex={index === page ? 0 : -1}
+                style={size}
+                contentContainerStyle={PAGE}
+              >
                 {picture && <Picture name={picture} width={Math.min(size.width - 16, size.height * 0.9, WIDEST)} />}
                 <Type variant="title" centre>
                   {title}
