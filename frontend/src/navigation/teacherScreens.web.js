@@ -53,4 +53,5 @@ export const ResultsScreen = onDemand('ResultsScreen');
 export const SetupScreen = onDemand('SetupScreen');
 export const TeacherActions = onDemand('TeacherActions', MissingButtons);
 export const TabletsScreen = onDemand('TabletsScreen');
+export const TutorialScreen = onDemand('TutorialScreen');
 export const UnlockDialog = onDemand('UnlockDialog');

@@ -13,3 +13,4 @@ export { RegisterScreen } from './RegisterScreen';
 export { ResultsScreen } from './ResultsScreen';
 export { SetupScreen } from './setup/SetupScreen';
 export { TabletsScreen } from './TabletsScreen';
+export { TutorialScreen } from './TutorialScreen';
