@@ -52,10 +52,10 @@ test('on a phone in landscape, courts are large, turn in place, and say why they
   await ui.openTab(page, 'Courts');
   expect(await ui.rowsOf(page, /^plan-court-/)).toEqual(['1', '2', '3', '4 In use', '5', '6']);
 
-  const before = await court(2).boundingBox();
+  const before = await court(5).boundingBox();
   expect(before.height).toBeGreaterThanOrEqual(48);
-  await useTool('Rotate', 2);
-  await expectSoon(() => court(2).boundingBox(), { ...before, width: before.height, height: before.width });
+  await useTool('Rotate', 5);
+  await expectSoon(() => court(5).boundingBox(), { ...before, width: before.height, height: before.width });
   await useTool('Rotate', 1);
   await expectShown(text(page, 'There is no room to turn court 1 here'));
   await useTool('Remove', 4);

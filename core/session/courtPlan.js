@@ -47,46 +47,18 @@ export function nextCourt(id, plan) {
   return tidy ?? snapped(court, plan) ?? snapped({ ...court, rotation: 90 }, plan);
 }
 
-/** The plan with `changed` in it. Each court in its way moves by `step`, and so does each court in theirs. */
-function withRoomFor(changed, plan, step) {
-  const placed = new Map([[changed.id, changed]]);
-  // This loop also visits the courts that it adds.
-  for (const court of placed.values()) {
-    const inTheWay = plan.filter((other) => !placed.has(other.id) && overlap(footprint(court), footprint(other)));
-    for (const other of inTheWay) placed.set(other.id, { ...other, x: other.x + step.x, y: other.y + step.y });
-  }
-  return plan.map((court) => placed.get(court.id) ?? court);
-}
-
-/** By rotation before the turn: how a court's `x` and `y` shift if one corner stays, and which way it then grows. */
-const TURNS = {
-  0: [
-    { shift: { x: 0, y: 0 }, growth: { x: 0, y: 1 } },
-    { shift: { x: 1, y: 0 }, growth: { x: 0, y: 1 } },
-    { shift: { x: 0, y: -1 }, growth: { x: 0, y: -1 } },
-    { shift: { x: 1, y: -1 }, growth: { x: 0, y: -1 } },
-  ],
-  90: [
-    { shift: { x: 0, y: 0 }, growth: { x: 1, y: 0 } },
-    { shift: { x: 0, y: 1 }, growth: { x: 1, y: 0 } },
-    { shift: { x: -1, y: 0 }, growth: { x: -1, y: 0 } },
-    { shift: { x: -1, y: 1 }, growth: { x: -1, y: 0 } },
-  ],
-};
-
-/**
- * The plan with one court turned on one of its corners. If need be, as few neighbours as possible make way by one cell,
- * but none of `fixedIds`. Null if there is no room.
- */
-export function withCourtTurned(id, plan, fixedIds = []) {
+/** The plan with one court turned so that one of its corners stays. No other moves. Null if there is no room. */
+export function withCourtTurned(id, plan) {
   const court = plan.find((other) => other.id === id);
-  const plans = TURNS[court.rotation].map(({ shift, growth }) => {
-    const turned = { ...court, x: court.x + shift.x, y: court.y + shift.y, rotation: 90 - court.rotation };
-    return withRoomFor(turned, plan, growth);
-  });
-  const pushedIn = (next) => next.filter((other) => other.id !== id && !plan.includes(other));
-  const isPossible = (next) => !planRefusal(next) && pushedIn(next).every((other) => !fixedIds.includes(other.id));
-  return plans.filter(isPossible).sort((a, b) => pushedIn(a).length - pushedIn(b).length)[0] ?? null;
+  const rotation = 90 - court.rotation;
+  const [before, after] = [footprint(court), footprint({ ...court, rotation })];
+  const turned = grid(2, 2, (keepsRight, keepsBottom) => ({
+    ...court,
+    rotation,
+    x: court.x + keepsRight * (before.width - after.width),
+    y: court.y + keepsBottom * (before.height - after.height),
+  })).find((candidate) => fits(candidate, plan));
+  return turned ? plan.map((other) => (other === court ? turned : other)) : null;
 }
 
 /** The smallest box around all the courts. */

@@ -18,7 +18,7 @@ test('a tapped name moves to a pool, and a court turns', async () => {
 
   await app.press('Courts', 'tab');
   fireEvent(screen.getByTestId('hall-area'), 'layout', { nativeEvent: { layout: { width: 600, height: 400 } } });
-  await app.pressId('plan-court-2');
+  await app.pressId('plan-court-5');
   await app.press('Rotate');
-  expect(screen.getByLabelText('Court 2 · turned · selected')).toBeTruthy();
+  expect(screen.getByLabelText('Court 5 · turned · selected')).toBeTruthy();
 });

@@ -13,7 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { FIELDS_INVALID } from '../../stores/outcome';
 import { useSessionPart } from '../../stores/session.store';
-import { addCourt, placeCourt, removeCourt, renumberCourt, turnCourt } from '../../stores/setup.actions';
+import { addCourt, placeCourt, removeCourt, renumberCourt, turnCourt } from '../../stores/court.actions';
 import { layout, useTheme } from '../../styles/theme';
 import { readNumber } from '../../text/numbers';
 

@@ -26,11 +26,12 @@ export function placeCourt(id, { x, y }) {
 }
 
 export function turnCourt(id) {
-  const { plan, live } = currentState();
-  const idsInUse = live.map((match) => match.courtId);
-  const courts = withCourtTurned(id, plan, idsInUse);
+  const { plan } = currentState();
+  const courts = withCourtTurned(id, plan);
   const { number } = plan.find((court) => court.id === id);
-  return courts ? setCourts(courts) : refused(`There is no room to turn court ${number} here`, 'courtsOverlap');
+  return courts
+    ? setCourts(courts)
+    : refused(`There is no room to turn court ${number} here. Drag it clear first.`, 'courtsOverlap');
 }
 
 /** If another court has that number, the two swap, so numbers stay unique. */
