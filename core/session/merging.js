@@ -1,21 +1,13 @@
 // Brings together two copies of one session that each came from a teacher's tablet, so that nothing done in either is
 // undone. Each copy is `{code, clock, state}`.
 import { DEFAULT_OPTIONS, FIXED_OPTIONS, pointValuesOf, samePointValues } from '../rules/options.js';
+import { poolKey } from '../rules/pools.js';
 import { decide } from './decide/index.js';
 import { includesVersion, lastSharedRevision, versionOf } from './epochs.js';
 import { missingResultsOf, offerOf } from './missingResults.js';
 import { applyEvent } from './reducer.js';
 import { MOST_OFFERED_AT_ONCE } from './schemas.js';
-import {
-  TEACHER,
-  deviceOf,
-  isInKnownPool,
-  liveMatchOf,
-  matchOnCourt,
-  playerOf,
-  rosterEntry,
-  withOccupancy,
-} from './state.js';
+import { TEACHER, deviceOf, liveMatchOf, matchOnCourt, playerOf, rosterEntry, withOccupancy } from './state.js';
 
 const TEACHERS_PARTS = ['session', 'pools', 'roster', 'absent', 'plan', 'decided'];
 
@@ -47,10 +39,14 @@ function isFurtherOn(a, b) {
 const isOnlyInOther = ({ other, base, shared }, part) =>
   other.changedAt[part] > shared && base.changedAt[part] <= shared;
 
+/** That pool in another copy, or one that was added there under the same label. */
+const counterpartOf = (pool, { pools }) =>
+  pools.find(({ id }) => id === pool.id) ?? pools.find((own) => poolKey(own) === poolKey(pool));
+
 /** Pools and courts. */
 function layoutCommands(merge) {
   const { other, base, shared } = merge;
-  const newPools = other.pools.filter(({ id }) => !base.pools.some((pool) => pool.id === id));
+  const newPools = other.pools.filter((pool) => !counterpartOf(pool, base));
   const pools = isOnlyInOther(merge, 'pools') ? other.pools : [...base.pools, ...newPools];
   return [
     other.changedAt.pools > shared && { type: 'rosterChanged', payload: { pools, players: [] } },
@@ -120,7 +116,8 @@ function pupilCommands(merge) {
   return [...changedFounders(merge).map((player) => ({ player })), ...changedIn(other)]
     .filter(({ player }) => !changedInBase.has(player.id))
     .flatMap(({ player, at }) => {
-      const poolId = isInKnownPool(player, state.pools) ? player.poolId : null;
+      const pool = other.pools.find(({ id }) => id === player.poolId);
+      const poolId = (pool && counterpartOf(pool, state)?.id) ?? null;
       const known = playerOf(state, player.id);
       const match = player.removed && known?.currentCourtId && matchOnCourt(state, known.currentCourtId);
       return [

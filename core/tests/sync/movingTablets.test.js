@@ -300,3 +300,18 @@ describe('with no laptop', () => {
     expect(allAgree(spare, [guest])).toBe(true);
   });
 });
+
+test('a pool that both tablets added is one pool, with the pupils of both', async () => {
+  await begin();
+  old.transport.cut('reset');
+  const spare = await room.openFile(file);
+  const pools = [
+    { id: 'old-a', name: 'A' },
+    { id: 'old-b', name: 'B' },
+  ];
+  old.tablet.act('rosterChanged', { pools, players: [player('G', 'old-a'), player('H', 'old-b')] });
+  spare.tablet.act('rosterChanged', { pools: [{ id: 'new-a', name: 'Pool A' }], players: [player('I', 'new-a')] });
+  const { state } = recordFromCopies(spare.tablet.toSaved(), old.tablet.toSaved(), room.env);
+  const pooled = activePlayers(state).filter(({ poolId }) => poolId);
+  expect(pooled.map(({ id, poolId }) => `${id} ${poolId}`)).toEqual(['G new-a', 'H old-b', 'I new-a']);
+});
