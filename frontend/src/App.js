@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from './components/ui/Overlay';
 import { countFingers } from './components/ui/taps/useTaps';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ThemeProvider, layout } from './styles/theme';
@@ -11,7 +12,9 @@ export function App() {
       <SafeAreaProvider>
         <ThemeProvider>
           <StatusBar style="auto" />
-          <AppNavigator />
+          <OverlayHost>
+            <AppNavigator />
+          </OverlayHost>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

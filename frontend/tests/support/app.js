@@ -21,6 +21,8 @@ export async function launch() {
 export async function quit() {
   cleanup();
   for (const place of await savedPlaces()) await whileStopped(place, () => {});
+  // The hub's socket reports its close a moment later, which must not be after the test file has ended.
+  await new Promise((resolve) => setTimeout(resolve, 20));
 }
 
 export async function uninstall() {

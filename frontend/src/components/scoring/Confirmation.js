@@ -1,7 +1,7 @@
 import { useContext } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '../../styles/theme';
+import { Overlay } from '../ui/Overlay';
 import { LEAST_PANE_HEIGHT, PaneHeight } from './PaneDialog';
 import { ResultSheet } from './ResultSheet';
 import { useOwnMatch } from './useOwnMatch';
@@ -12,13 +12,8 @@ export function Confirmation({ matchId, players, onClose }) {
   const sheet = <ResultSheet match={useOwnMatch(matchId)} players={players} onClose={onClose} />;
   if (paneHeight === null || paneHeight >= LEAST_PANE_HEIGHT) return sheet;
   return (
-    <Modal
-      transparent
-      aria-label="Confirm the result"
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Overlay label="Confirm the result" onClose={onClose}>
       <GestureHandlerRootView style={layout.fill}>{sheet}</GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import { layout, themedStyles, useTheme } from '../../styles/theme';
 import { RADIUS, TARGET } from '../../styles/tokens';
@@ -19,7 +20,24 @@ const useStyles = themedStyles(({ colors }) => ({
   wrong: { borderColor: colors.danger, borderWidth: 2 },
 }));
 
-export function Field({ label, hint, error, disabled, style, inputStyle, ...props }) {
+/**
+ * Holds what was typed for one commit. In an Overlay the new value comes that much later, and React Native would put the
+ * old one back meanwhile, which moves the cursor and breaks a composed letter.
+ */
+function useTypedText(value, onChangeText) {
+  const [typed, setTyped] = useState(null);
+  useEffect(() => setTyped(null), [typed]);
+  return {
+    value: typed ?? value,
+    onChangeText(text) {
+      setTyped(text);
+      onChangeText(text);
+    },
+  };
+}
+
+export function Field({ label, hint, error, disabled, style, inputStyle, value, onChangeText, ...props }) {
+  const text = useTypedText(value, onChangeText);
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -34,6 +52,7 @@ export function Field({ label, hint, error, disabled, style, inputStyle, ...prop
         autoComplete="off"
         placeholderTextColor={colors.muted}
         {...props}
+        {...text}
         style={[styles.input, error && styles.wrong, disabled && layout.disabled, inputStyle]}
       />
       {error || hint ? (
