@@ -157,7 +157,9 @@ export function checkResults(world) {
       !reason ||
       causesOf(world, entry)[reason] ||
       hosts.length > 1 ||
-      (hostLostSomething && reason === 'unknownOptions');
+      (hostLostSomething && reason === 'unknownOptions') ||
+      // The teacher's app died before it could save this one, and the laptop's copy brought it back.
+      (hostLostSomething && world.laptop !== null && state.ancestors.length > 0 && reason === 'missingFromCopy');
     assert(isExplained, `an honest result was refused for no cause: ${reason}`);
   }
   for (const { submissionId } of state.history) {
