@@ -1,28 +1,30 @@
-import { scrubEvent } from './crashScrubbing';
-import { reportError, sendReportsTo } from './errorReports';
-import { hubConfig } from './hubApi';
-import { HOME_HUB } from './platform';
+import { reportError, scrubbedError, sendReportsTo } from './errorReports';
+import { startSentry } from './sentry';
 
-/** Resolves to a function that sends a caught error, or to null if there is no DSN. */
-async function startSentry() {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN || (HOME_HUB && (await hubConfig(HOME_HUB)).sentryDsn);
-  if (!dsn) return null;
-  const Sentry = await import('@sentry/react-native');
-  // Breadcrumbs would hold addresses with codes in them, and the labels of tapped players.
-  Sentry.init({
-    dsn,
-    sendDefaultPii: false,
-    maxBreadcrumbs: 0,
-    enableAutoSessionTracking: false,
-    beforeSend: scrubEvent,
-  });
-  return (error, where) => Sentry.captureException(error, { tags: { where } });
+/**
+ * The native SDK's own reports never pass through `beforeSend`, and a native exception can quote any text. So it only
+ * stores our reports, and sends them when there is a network.
+ */
+const NO_NATIVE_REPORTS = {
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
+};
+
+/** React Native hands an unhandled error to the system's log. Sentry sees it first, and then calls this handler. */
+function scrubUnhandledErrors() {
+  const { ErrorUtils } = globalThis;
+  const toNativeSide = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((thrown, isFatal) => toNativeSide(scrubbedError(thrown), isFatal));
 }
 
-/** With no DSN, or no way to reach Sentry, the app carries on and shows nothing. */
-export async function startCrashReports() {
+/** Sentry is listening when this returns. With no DSN, or no way to reach it, the app carries on and shows nothing. */
+export function startCrashReports() {
+  scrubUnhandledErrors();
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   try {
-    sendReportsTo(await startSentry());
+    sendReportsTo(dsn ? startSentry(require('@sentry/react-native'), { dsn, ...NO_NATIVE_REPORTS }) : null);
   } catch (error) {
     sendReportsTo(null);
     reportError(error, 'starting Sentry');

@@ -29,17 +29,23 @@ function asError(thrown) {
   return new Error(typeof thrown === 'string' ? thrown : 'Something other than an error was thrown');
 }
 
+/** A copy with only the name, message and stack, and without names, codes or keys. Its stack is just the frames. */
+export function scrubbedError(thrown) {
+  const { name = 'Error', message, stack } = asError(thrown);
+  // Some engines begin the stack with the name and the message.
+  const frames = String(stack ?? '').replace(`${name}: ${message}`, '');
+  return Object.assign(new Error(scrubText(message)), { name: scrubText(String(name)), stack: scrubText(frames) });
+}
+
 /**
  * Writes an error to the console and sends it to Sentry, both without names, codes or keys.
  * `where` is a short fixed label such as 'autosave'. It is not scrubbed, so never build it from data.
  */
 export function reportError(thrown, where) {
-  const error = asError(thrown);
-  const summary = `${error.name ?? 'Error'}: ${error.message}`;
-  const line = `[${where}] ${scrubText(summary)}`;
+  const { name, message, stack } = scrubbedError(thrown);
+  const line = `[${where}] ${name}: ${message}`;
   if (isRepeat(line)) return;
-  // Some engines begin the stack with the summary.
-  const frames = String(error.stack ?? '').replace(summary, '');
-  console.error(`${line}\n  ${scrubText(frames).trim()}`);
+  console.error(`${line}\n  ${stack.trim()}`);
+  const error = asError(thrown);
   sender.then((send) => send?.(error, where));
 }
