@@ -1,6 +1,6 @@
 import { guestKeyFor, newKey } from '@scorer/core/ids';
 import { env } from './environment';
-import { secrets } from './secrets';
+import { deviceSecrets, secrets } from './secrets';
 
 const TABLET_KEY = 'key.tablet';
 const nameOf = (sessionId) => `key.${sessionId}`;
@@ -11,8 +11,8 @@ export const sessionKeys = {
   remove: (sessionId) => secrets.remove(nameOf(sessionId)),
 };
 
-/** The key with which this tablet joins a session. */
+/** The key with which this tablet joins a session. Two tablets with one key would keep evicting each other. */
 export async function guestKey(sessionId) {
-  if (!(await secrets.get(TABLET_KEY))) await secrets.set(TABLET_KEY, newKey(env.randomBytes));
-  return guestKeyFor(await secrets.get(TABLET_KEY), sessionId);
+  if (!(await deviceSecrets.get(TABLET_KEY))) await deviceSecrets.set(TABLET_KEY, newKey(env.randomBytes));
+  return guestKeyFor(await deviceSecrets.get(TABLET_KEY), sessionId);
 }

@@ -1,17 +1,10 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { reportError } from './errorReports';
+
+export { keepAwake } from './screenAwake';
 
 /** The hub that served the app. A native app has none. */
 export const HOME_HUB = null;
-
-/** Keeps the screen on until the returned function is called. */
-export function keepAwake(tag) {
-  const report = (error) => reportError(error, 'keep awake');
-  activateKeepAwakeAsync(tag).catch(report);
-  return () => deactivateKeepAwake(tag).catch(report);
-}
 
 /** Calls back when the app returns to the foreground or the network changes. Returns a function that stops it. */
 export function onWake(callback) {

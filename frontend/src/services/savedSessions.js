@@ -1,5 +1,7 @@
 // The sessions in this tablet's storage. One is named by its place: its `role` here ('host' or 'guest') and `sessionId`.
+import { deviceIdOf } from '@scorer/core/ids';
 import { InputError } from '@scorer/core/inputError';
+import { deviceOf } from '@scorer/core/session/state';
 import { createSessionStorage } from '@scorer/core/storage/sessionStorage';
 import { createGuest } from '@scorer/core/sync/guest/guest';
 import { env } from './environment';
@@ -39,6 +41,15 @@ export async function eraseSaved(place) {
   if (place.role === 'host') await sessionKeys.remove(place.sessionId);
 }
 
+/**
+ * A guest's save that was restored from another tablet's backup holds that tablet's admission, which no host would
+ * answer from this one. Without it this tablet joins as a newcomer, and still has its queue.
+ */
+function withOwnAdmission(record, key) {
+  if (!record?.state || deviceOf(record.state, deviceIdOf(key))) return record;
+  return { ...record, localState: { ...record.localState, admissionToken: null } };
+}
+
 /** Starts a host or a guest from storage, unconnected. A guest needs nothing saved. */
 export async function openTablet(place, code) {
   const { role, sessionId } = place;
@@ -47,10 +58,11 @@ export async function openTablet(place, code) {
   const { storage, isNewestTab, release } = claimSave(saveName(place), () => tablet?.yieldToOtherTab());
   try {
     const sessionStorage = storageAt(place, storage);
-    const record = await sessionStorage.read();
+    const saved = await sessionStorage.read();
     const key = await (role === 'host' ? sessionKeys.get(sessionId) : guestKey(sessionId));
-    if (role === 'host' && !record) throw new InputError('This session is not saved on this tablet.');
+    if (role === 'host' && !saved) throw new InputError('This session is not saved on this tablet.');
     if (!key) throw new InputError('This session’s key is missing from this tablet. Open its save file from Home.');
+    const record = role === 'guest' ? withOwnAdmission(saved, key) : saved;
     tablet = create({ key, sessionId, code, record, sessionStorage, env });
     return { tablet, isNewestTab, close: () => (tablet.stop(), release()) };
   } catch (error) {

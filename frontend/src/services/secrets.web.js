@@ -1,2 +1,2 @@
 // A browser has no keychain, so keys lie in the site's own storage.
-export { storage as secrets } from './storage';
+export { storage as deviceSecrets, storage as secrets } from './storage';

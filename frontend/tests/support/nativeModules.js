@@ -33,29 +33,18 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'file:///cache/capture.png') }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///cache/capture.png'),
+  releaseCapture: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-media-library/legacy', () => ({ requestPermissionsAsync: jest.fn(), saveToLibraryAsync: jest.fn() }));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
+jest.mock('expo-keep-awake', () => require('./fakeKeepAwake'));
 jest.mock('expo-network', () => ({
   getIpAddressAsync: jest.fn(async () => '127.0.0.1'),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  const checked = (name) => {
-    if (!/^[\w.-]+$/.test(name)) throw new Error('Invalid key provided to SecureStore');
-    return name;
-  };
-  return {
-    getItemAsync: async (name) => items.get(checked(name)) ?? null,
-    setItemAsync: async (name, value) => void items.set(checked(name), value),
-    deleteItemAsync: async (name) => void items.delete(checked(name)),
-  };
-});
+jest.mock('expo-secure-store', () => require('./fakeSecureStore'));
