@@ -6,24 +6,30 @@ import { File, Paths } from 'expo-file-system';
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { releaseCapture } from 'react-native-view-shot';
+import { clearOldFiles } from '../src/services/cachedFiles';
+import { exportPdf } from '../src/services/exporting';
+import { deliverFile } from '../src/services/files';
 import * as app from './support/app';
 
 const { press, expectSoon, expectText } = app;
 
 function cached(name, content) {
   const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   return { uri: file.uri };
 }
 
 async function sharedFile(name, mimeType) {
   await expectSoon(() => shareAsync.mock.calls, [[expect.stringContaining(name), { mimeType }]]);
-  return new File(shareAsync.mock.calls[0][0]).text();
+  return shareAsync.mock.results[0].value;
 }
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  shareAsync.mockImplementation((uri) => new File(uri).text());
   await app.launch();
 });
 afterEach(app.uninstall);
@@ -48,6 +54,7 @@ test('an image goes to the photo library, with add-only permission', async () =>
   await expectText('1 image saved to your photo library');
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
   expect(saveToLibraryAsync).toHaveBeenCalledWith('file:///cache/capture.png');
+  expect(releaseCapture).toHaveBeenCalledWith('file:///cache/capture.png');
 });
 
 test('the marks go to the share sheet', async () => {
@@ -64,12 +71,46 @@ test('Save hands a file that opens again to the share sheet', async () => {
   expect(readSaveFile(await sharedFile('Sample-class.scorer.json', 'application/json')).code).toBe(code);
 });
 
-test('a Windows-1252 class list is imported', async () => {
+test('a Windows-1252 class list is imported, and its copy deleted', async () => {
   const bytes = new Uint8Array(readFileSync(require.resolve('../../core/tests/fixtures/rosters/excel-french.csv')));
-  getDocumentAsync.mockResolvedValue({ assets: [cached('class.csv', bytes)] });
+  const copy = cached('DocumentPicker/class.csv', bytes);
+  getDocumentAsync.mockResolvedValue({ assets: [copy] });
   await press('New session');
   await press('Import CSV');
   await press('Import 8 players');
   await expectText('Zoé Lefèvre');
   expect(screen.getAllByTestId('player-row')).toHaveLength(8);
+  expect(new File(copy.uri).exists).toBe(false);
+});
+
+test('a shared file is deleted at once, except on Android, where the other app may not have read it yet', async () => {
+  await deliverFile('Year-8.scorer.json', 'application/json', '{}');
+  expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(Platform.OS === 'android');
+});
+
+test('what is left of picked and shared files goes after ten minutes, and nothing else does', () => {
+  const names = ['Year-8.scorer.json', 'marks.csv', 'ranking.pdf', 'DocumentPicker/a.xlsx', 'Print/b.pdf', 'font.ttf'];
+  const files = names.map((name) => new File(cached(name, 'text').uri));
+  function leftAfter(minutes) {
+    clearOldFiles(files[0].lastModified + minutes * 60_000);
+    return names.filter((_, index) => files[index].exists);
+  }
+  expect(leftAfter(9)).toEqual(names);
+  expect(leftAfter(11)).toEqual(['font.ttf']);
+});
+
+test('a PDF is A4, except where Letter is the custom', async () => {
+  printToFileAsync.mockImplementation(async ({ html }) => cached('Print/a.pdf', html));
+  const options = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  async function paperIn(locale) {
+    options.mockReturnValueOnce({ locale });
+    await exportPdf('<p>', 'ranking.pdf');
+    const [{ width, height }] = printToFileAsync.mock.lastCall;
+    return `${width} x ${height}`;
+  }
+  for (const locale of ['en-GB', 'fr-FR', 'ca-ES', 'de-DE-u-ca-gregory', 'und'])
+    expect(await paperIn(locale)).toBe('595 x 842');
+  for (const locale of ['en-US', 'fr-CA', 'zh-Hans-US', 'es-MX-u-nu-latn'])
+    expect(await paperIn(locale)).toBe('612 x 792');
+  options.mockRestore();
 });
