@@ -1,11 +1,11 @@
 // What can be checked of the native builds without a device: their configuration and their JavaScript bundles.
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { DISCOVERY_SERVICE } from '../../core/sync/origins.js';
-import { expoCommand, filesUnder } from '../../scripts/lib/run.js';
+import { ROOT, expoCommand, filesUnder } from '../../scripts/lib/run.js';
 
 async function expo(...args) {
   const [command, commandArgs, options] = expoCommand(args);
@@ -30,12 +30,13 @@ describe('the introspected configuration', () => {
       NSBonjourServices: expect.arrayContaining([`_${DISCOVERY_SERVICE.type}._${DISCOVERY_SERVICE.protocol}`]),
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSPhotoLibraryAddUsageDescription: expect.stringContaining('export'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('never reads'),
       UISupportedInterfaceOrientations: orientations,
       'UISupportedInterfaceOrientations~ipad': orientations,
       UILaunchStoryboardName: 'SplashScreen',
     });
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('classroomscorer');
-    expect(ios.infoPlist).not.toHaveProperty('NSPhotoLibraryUsageDescription');
+    expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
   });
 
   test('AndroidManifest.xml', () => {
@@ -52,6 +53,28 @@ describe('the introspected configuration', () => {
     expect(activity.$['android:screenOrientation']).toBe('unspecified');
     expect(JSON.stringify(activity['intent-filter'])).toContain('"android:scheme":"classroomscorer"');
   });
+});
+
+test('the generated projects start in a scene on iOS, and drop a replayed link on Android', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'native-'));
+  function source(platform, name) {
+    const path = filesUnder(join(folder, platform)).find((file) => file.endsWith(name));
+    return readFileSync(path, 'utf8');
+  }
+  try {
+    for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+      cpSync(join(ROOT, 'frontend', name), join(folder, name), { recursive: true });
+    }
+    symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
+    await expo('prebuild', folder, '--no-install');
+    expect(source('ios', 'AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(source('ios', 'AppDelegate.swift')).not.toContain('startReactNative');
+    expect(source('android', 'MainActivity.kt')).toMatch(
+      /setIntent\(intent\)[^]*intent\.data = null[^]*super\.onCreate/,
+    );
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
 });
 
 test('both bundles are exported, with the in-app hub and nothing of Node or the browser', async () => {

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 const APP_SCHEME = 'classroomscorer';
 
 /** The link in the QR code: into a browser, or into the native app with the hub's address. Neither sends the code. */
@@ -6,6 +8,8 @@ export const appLink = (origin, code) => `${APP_SCHEME}://join/${code}?hub=${enc
 
 export const linking = {
   prefixes: [`${APP_SCHEME}://`],
+  // React Navigation's own gives up after 150 ms, which would lose the link on a tablet that is slow to start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Home',
     screens: {
