@@ -34,15 +34,17 @@ export async function whenChanged(stamp, { files, values = [] }, work) {
   writeFileSync(stamp, fingerprint);
 }
 
-const whenLockChanged = (folder, work) =>
-  whenChanged(join(folder, 'node_modules', '.installed'), { files: [join(folder, 'package-lock.json')] }, work);
+function whenDependenciesChanged(folder, work) {
+  const inputs = ['package-lock.json', 'patches'].map((name) => join(folder, name)).filter((path) => existsSync(path));
+  return whenChanged(join(folder, 'node_modules', '.installed'), { files: inputs.flatMap(filesUnder) }, work);
+}
 
 /** Notes an install that somebody ran by hand, so that it is not done again. */
-export const markInstalled = () => whenLockChanged(ROOT, () => {});
+export const markInstalled = () => whenDependenciesChanged(ROOT, () => {});
 
-/** Installs a folder's dependencies if they are missing or its lockfile has changed. */
+/** Installs a folder's dependencies if they are missing, or if its lockfile or a patch has changed. */
 export const ensureInstalled = (folder = ROOT, flags = []) =>
-  whenLockChanged(folder, () => {
+  whenDependenciesChanged(folder, () => {
     console.error('Installing dependencies. This takes about a minute.');
     npm(['ci', '--include=dev', '--no-audit', '--no-fund', '--loglevel=error', ...flags], { cwd: folder });
   });
