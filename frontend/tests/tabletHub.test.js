@@ -5,7 +5,9 @@ import { play, results } from '@scorer/core/tests/support/moves';
 import { until } from '@scorer/core/tests/support/realTimeClass';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getIpAddressAsync } from 'expo-network';
-import { AppState, NativeModules, Platform } from 'react-native';
+import { NativeModules } from 'react-native';
+import { startTabletHub } from '../src/services/tabletHub';
+import { moveAppTo } from './support/appState';
 import { listeningHub, otherGuest, otherTeacher, stopOtherTablets } from './support/otherTablets';
 
 const announced = () => [...NativeModules.RNZeroconf.services.values()];
@@ -22,7 +24,7 @@ test('it announces itself with no code or name and keeps the screen on, until it
     name: expect.stringMatching(/^classroom-scorer-\w{6}$/),
     port: portOf(hub.origin),
   };
-  expect(announced()).toEqual([{ ...record, txt: { v: '3', s: sessionId } }]);
+  expect(announced()).toEqual([{ ...record, txt: { v: '3', s: sessionId, a: '127.0.0.1' } }]);
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('hub');
   await stopOtherTablets();
   expect(announced()).toEqual([]);
@@ -35,17 +37,39 @@ test('when its port is busy it takes another', async () => {
   expect(await isHealthy(second)).toBe(true);
 });
 
-test('it comes back on returning to the foreground, and its guests play on', async () => {
+test('it accepts nothing in the background, and its guests play on when it is back', async () => {
   const teacher = await otherTeacher();
   const guest = await otherGuest(teacher.hub.origin, teacher.code);
-  const [[, onChange]] = AppState.addEventListener.mock.calls;
-  onChange('background');
-  expect(announced()).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
-  onChange('active');
+  moveAppTo('background');
+  await new Promise(setImmediate);
+  const inBackground = {
+    announced: announced(),
+    answer: await fetch(`${teacher.hub.origin}/health`).catch((error) => error.cause.code),
+  };
+  moveAppTo('active');
+  expect(inBackground).toEqual({ announced: [], answer: 'ECONNREFUSED' });
   await until(() => announced().length === 1);
   play(guest, 'E>B');
   await until(() => results(teacher).length === 1);
   expect(await isHealthy(teacher.hub)).toBe(true);
+});
+
+test('a moment in the background does not change its port', async () => {
+  const hub = await listeningHub();
+  moveAppTo('background');
+  moveAppTo('active');
+  await until(async () => (await hub.origins()).length > 0);
+  expect(await hub.origins()).toEqual([hub.origin]);
+});
+
+test('started in the background, it waits for the foreground', () => {
+  const listen = jest.spyOn(NativeModules.TcpSockets, 'listen');
+  moveAppTo('background');
+  const hub = startTabletHub('session');
+  const inBackground = listen.mock.calls.length;
+  moveAppTo('active');
+  hub.stop();
+  expect([inBackground, listen.mock.calls.length]).toEqual([0, 1]);
 });
 
 test('it listens again after the system takes its socket away', async () => {
@@ -61,6 +85,8 @@ test('a hotspot, which has no Wi-Fi address, gives the one at which a guest reac
   getIpAddressAsync.mockResolvedValueOnce('0.0.0.0').mockResolvedValueOnce('0.0.0.0');
   expect(await hub.origins()).toEqual([]);
   await fetch(`${hub.origin}/health`);
+  NativeModules.TcpSockets.acceptDeadConnection();
+  await new Promise(setImmediate);
   expect(await hub.origins()).toEqual([hub.origin]);
 });
 

@@ -5,26 +5,15 @@ import { transportTo } from './transports';
 
 /** How long each hub gets to bring the host's answer. It grows, so that a slow link gets its turn in the end. */
 const TURN_MS = { first: 4000, longest: 30_000 };
-/** Android's resolver misses announcements, so a search starts over now and then. */
-const SEARCH_MS = 15_000;
 
 /** A hub's word that it is full or outdated is not proven, so the search goes on. */
 const LOST = [CONNECTION.offline, CONNECTION.unreachable, CONNECTION.full, CONNECTION.outdated];
 
 /** Looks for hubs that might have the session: those that announce it, and servers, which announce none. */
-function search(sessionId, onOrigins) {
-  const onHubs = (hubs) =>
-    onOrigins(hubs.filter((hub) => (hub.sessionId ?? sessionId) === sessionId).map(({ origin }) => origin));
-  let stopWatching = watchHubs(onHubs);
-  const again = setInterval(() => {
-    stopWatching();
-    stopWatching = watchHubs(onHubs);
-  }, SEARCH_MS);
-  return () => {
-    clearInterval(again);
-    stopWatching();
-  };
-}
+const search = (sessionId, onOrigins) =>
+  watchHubs((hubs) =>
+    onOrigins(hubs.filter((hub) => (hub.sessionId ?? sessionId) === sessionId).map(({ origin }) => origin)),
+  );
 
 /**
  * Keeps a guest on its session's hub, and follows the session if the teacher's address changes. Anybody can announce

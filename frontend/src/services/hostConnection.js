@@ -1,4 +1,5 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
+import { createObservable } from '@scorer/core/sync/observable';
 import { isLoopback } from '@scorer/core/sync/origins';
 import { homeHub } from './homeHub';
 import { hubConfig } from './hubApi';
@@ -26,14 +27,18 @@ function throughServer({ tablet, server }, copyOnly) {
   };
 }
 
-function throughOwnHub({ tablet, sessionId }) {
-  const hub = startTabletHub(sessionId);
-  const stopVisiting = visitRivals(tablet, sessionId, hub.origins);
+function throughOwnHub({ tablet, sessionId, onHubChange }) {
+  const hub = startTabletHub(sessionId, onHubChange);
+  const stopVisiting = visitRivals(tablet, sessionId, hub);
   tablet.connect(hub.transport);
-  return { origins: hub.origins, stop: () => [stopVisiting, tablet.disconnect, hub.stop].forEach((step) => step()) };
+  return {
+    origins: hub.origins,
+    hubStatus: hub.status,
+    stop: () => [stopVisiting, tablet.disconnect, hub.stop].forEach((step) => step()),
+  };
 }
 
-/** The ways in which a teacher's tablet uses the network. Each starts one, and returns `{origins, stop}`. */
+/** The ways in which a teacher's tablet uses the network. Each starts one, and returns `{origins, stop, hubStatus?}`. */
 const WAYS = {
   none: () => ({ origins: noOrigins, stop() {} }),
   server: (context) => throughServer(context, false),
@@ -56,6 +61,7 @@ function wayFor({ state, connection }, server, isShared) {
 export function connectHost(tablet, sessionId, { getRoute, isShared }) {
   let current = { way: 'none', server: null, ...WAYS.none() };
   let isSwitching = false;
+  const hubStatus = createObservable(() => current.hubStatus?.() ?? null);
 
   function follow() {
     const server = serverFor(getRoute());
@@ -63,8 +69,9 @@ export function connectHost(tablet, sessionId, { getRoute, isShared }) {
     if (isSwitching || (way === current.way && server === current.server)) return;
     isSwitching = true;
     current.stop();
-    current = { way, server, ...WAYS[way]({ tablet, sessionId, server }) };
+    current = { way, server, ...WAYS[way]({ tablet, sessionId, server, onHubChange: hubStatus.publish }) };
     isSwitching = false;
+    hubStatus.publish();
   }
 
   const unsubscribe = tablet.subscribe(follow);
@@ -72,6 +79,8 @@ export function connectHost(tablet, sessionId, { getRoute, isShared }) {
   return {
     /** Where other tablets can reach the hub. */
     origins: () => current.origins(),
+    /** Its view is the status of the hub inside this tablet (see tabletHub/index.js), or null while none runs. */
+    hubStatus,
     reroute: follow,
     stop() {
       unsubscribe();

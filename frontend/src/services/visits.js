@@ -51,9 +51,9 @@ export function stateOnOldTablet(file, origin) {
 
 /**
  * With no server to decide between them, tablets that announce the same session visit each other, and the older one
- * steps down. `ownOrigins()` resolves to this tablet's addresses. Returns a function that stops it.
+ * steps down. `ownHub` is the one inside this tablet. Returns a function that stops it.
  */
-export function visitRivals(tablet, sessionId, ownOrigins) {
+export function visitRivals(tablet, sessionId, ownHub) {
   /** By origin, the function that ends the visit. One that is no longer announced is visited again when it is. */
   const visits = new Map();
   let isStopped = false;
@@ -70,8 +70,9 @@ export function visitRivals(tablet, sessionId, ownOrigins) {
   }
 
   const stopWatching = watchHubs(async (hubs) => {
-    const own = await ownOrigins();
-    const rivals = hubs.filter((hub) => hub.sessionId === sessionId && !own.includes(hub.origin));
+    const others = hubs.filter(({ name }) => name !== ownHub.announcedName());
+    const own = await ownHub.origins();
+    const rivals = others.filter((hub) => hub.sessionId === sessionId && !own.includes(hub.origin));
     if (!isStopped) keepTo(rivals.map(({ origin }) => origin));
   });
   return () => {

@@ -1,4 +1,5 @@
 import { writeSaveFile } from '@scorer/core/storage/saveFile';
+import { useSyncExternalStore } from 'react';
 import { deliverFile } from '../services/files';
 import { serverFor } from '../services/hostConnection';
 import { fileName } from '../text/format';
@@ -6,7 +7,7 @@ import { attempt } from './attempt';
 import { teacherOnly } from './lock.store';
 import { setRoute, useMemory } from './memory.store';
 import { done } from './outcome';
-import { act, currentSession, currentTablet } from './session.store';
+import { act, currentSession, currentTablet, useSessionStore } from './session.store';
 
 /** Tries a command that pupils may not give. */
 export const actAsTeacher = teacherOnly(act);
@@ -42,6 +43,14 @@ export const decideListedResults = (results, counted, clash) =>
 
 /** The server that the session shares through, or null for the hub inside this tablet. */
 export const useServer = () => useMemory(({ routes }) => serverFor(routes[currentSession().name]));
+
+const NO_HUB = { subscribe: () => () => {}, getView: () => null };
+
+/** The status of the hub inside this tablet (see services/tabletHub/index.js), or null if the session has none. */
+export function useHubStatus() {
+  const { subscribe, getView } = useSessionStore(({ session }) => session?.link.hubStatus ?? NO_HUB);
+  return useSyncExternalStore(subscribe, getView);
+}
 
 /** Resolves to the addresses at which other tablets reach the session. */
 export const sharedOrigins = () => currentSession().link.origins();

@@ -84,6 +84,18 @@ export const NOTICES = {
     'Not sharing: the server cannot be reached',
     'This tablet works on. Other tablets catch up when it is back.',
   ),
+  noPort: notice(
+    'warning',
+    'offline',
+    'Not sharing: this tablet cannot accept connections',
+    'It works on, and keeps trying. If this lasts, restart the app or use a server.',
+  ),
+  unannounced: notice(
+    'warning',
+    'tablet',
+    'Other tablets may not find this session by themselves',
+    'Have them scan the QR code. On an iPad or iPhone, allow Local Network for this app in Settings.',
+  ),
   superseded: notice(
     'warning',
     'tablet',
@@ -144,10 +156,10 @@ export const JOIN_PROBLEMS = {
 const COPY_PROBLEMS = { full: 'copyFull', failing: 'copyFailing', unreadable: 'copyUnreadable' };
 const ORIGINS = { file: 'fromFile', merged: 'merged' };
 
-function hostNotices({ connection, state, copyStatus, origin }) {
+function hostNotices({ connection, state, copyStatus, origin }, hubStatus) {
   const isCutOff = connection === CONNECTION.offline || connection === CONNECTION.full;
   const aboutConnection = isCutOff ? state.session.status !== 'setup' && 'notSharing' : connection;
-  return [aboutConnection, COPY_PROBLEMS[copyStatus], ORIGINS[origin?.kind]].filter((key) => key in NOTICES);
+  return [aboutConnection, hubStatus, COPY_PROBLEMS[copyStatus], ORIGINS[origin?.kind]].filter((key) => key in NOTICES);
 }
 
 function guestNotices({ connection, pending, resultIsLate, state }) {
@@ -162,12 +174,15 @@ function guestNotices({ connection, pending, resultIsLate, state }) {
   return connection === CONNECTION.unreachable || pending === 0 ? [connection, ...queued] : queued;
 }
 
-/** The keys of NOTICES that apply to a tablet's view, most urgent first. */
-export const noticesFor = (view) => [
+/** The keys of NOTICES that apply to a tablet's view and to the hub inside it, if any, most urgent first. */
+export const noticesFor = (view, hubStatus = null) => [
   ...(view.saveFailure ? [view.saveFailure] : []),
   ...(view.lostRecentChanges ? ['lostRecentChanges'] : []),
-  ...(view.role === 'host' ? hostNotices(view) : guestNotices(view)),
+  ...(view.role === 'host' ? hostNotices(view, hubStatus) : guestNotices(view)),
 ];
+
+/** Whether the hub inside this tablet runs with no port open. */
+export const lacksPort = (hubStatus) => hubStatus === 'opening' || hubStatus === 'noPort';
 
 /** Whether a guest has had results to send for longer than the Wi-Fi usually drops out. */
 export const isStranded = ({ connection, queuedResults }) => connection === CONNECTION.unreachable && queuedResults > 0;

@@ -1,5 +1,6 @@
 // Stands in for react-native-tcp-socket's native module, on real loopback sockets. The library's own JavaScript runs
-// on top of it. Where Android and iOS differ, it follows TcpSocketModule.java and TcpSockets.m of version 6.4.
+// on top of it. Where Android and iOS differ, it follows TcpSocketModule.java and TcpSockets.m of version 6.4, with our
+// patch.
 import { Buffer } from 'node:buffer';
 import net from 'node:net';
 
@@ -11,24 +12,23 @@ function createRegistry(android, emit) {
     sockets,
     find(id) {
       if (sockets.has(id)) return sockets.get(id);
-      if (android) throw new Error(`The app crashed: no socket with id ${id}`);
-      emit('error', { id, error: `no client found with id ${id}` });
+      if (!android) emit('error', { id, error: `no client found with id ${id}` });
     },
-    /** Android keeps a closed client's id, and iOS forgets it. */
     shut(id) {
       const entry = sockets.get(id);
-      if (!entry || entry.closed) return;
+      if (!entry) return;
       entry.closed = true;
       entry.stream.destroy();
       emit('close', { id, hadError: false });
-      if (!android) sockets.delete(id);
+      sockets.delete(id);
     },
   };
 }
 
 function adopt(stream, id, serverId, { android, emit, registry }) {
   registry.sockets.set(id, { stream, closed: false });
-  const { localAddress, localPort, remoteAddress, remotePort, remoteFamily } = stream;
+  // A connection that is already gone has empty addresses.
+  const { localAddress = '', localPort, remoteAddress = '', remotePort, remoteFamily } = stream;
   emit('connection', {
     id: serverId,
     info: { id, connection: { localAddress, localPort, remoteAddress, remotePort, remoteFamily } },
@@ -38,11 +38,9 @@ function adopt(stream, id, serverId, { android, emit, registry }) {
       emit('data', { id, data: bytes.toString('base64', at, at + READ_BYTES) });
   });
   stream.on('end', () => (android ? emit('end', { id }) : registry.shut(id)));
-  // The worst case on Android is that nobody is told of a reset.
   stream.on('error', ({ message }) => {
-    if (android) return;
     emit('error', { id, error: message });
-    registry.shut(id);
+    if (!android) registry.shut(id);
   });
 }
 
@@ -66,11 +64,14 @@ export function createFakeTcpSockets(os, emitNow) {
     else if (entry) send();
   }
 
-  return {
+  const fake = {
+    /** For tests: whether the system gives out no port at all. */
+    refusing: false,
     addListener() {},
     removeListeners() {},
     write,
     listen(id, { port }) {
+      if (fake.refusing) return emit('error', { id, error: 'Operation not permitted' });
       const server = net.createServer({ allowHalfOpen: true }, (stream) =>
         adopt(stream, (lastClientId += 1), id, { android, emit, registry }),
       );
@@ -83,8 +84,12 @@ export function createFakeTcpSockets(os, emitNow) {
         });
       });
     },
+    /** Android closes on one of two threads, so a `listen` that follows can overtake it. */
     close(id) {
-      registry.find(id)?.server.close();
+      const entry = registry.find(id);
+      if (android && !entry) throw new Error(`The app crashed: no server socket with id ${id}`);
+      if (android) setImmediate(() => entry.server.close());
+      else entry?.server.close();
       registry.sockets.delete(id);
       emit('close', { id });
     },
@@ -96,5 +101,11 @@ export function createFakeTcpSockets(os, emitNow) {
     failListeners() {
       for (const [id, { server }] of registry.sockets) if (server) emit('error', { id, error: 'Socket closed' });
     },
+    /** For tests: every listening socket accepts a connection that is already gone. */
+    acceptDeadConnection() {
+      for (const { server } of [...registry.sockets.values()])
+        server?.emit('connection', new net.Socket().destroy(new Error('Connection reset')));
+    },
   };
+  return fake;
 }

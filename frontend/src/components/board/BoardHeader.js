@@ -6,19 +6,26 @@ import { TO_HOME } from '../../navigation/moves';
 import { InviteDialog } from '../../navigation/teacherScreens';
 import { useIsLocked } from '../../stores/lock.store';
 import { useSessionPart, useView } from '../../stores/session.store';
+import { useHubStatus } from '../../stores/teacher.actions';
 import { useTheme } from '../../styles/theme';
+import { lacksPort } from '../../text/connection';
 import { MODE_TEXT, STATUS_TEXT, formatLabel } from '../../text/labels';
 import { Header, StatTile, StatTiles } from '../ui/Header';
 import { Pill } from '../ui/Pill';
 
-function statusPill({ role, connection, state, saveFailure }) {
+function statusPill({ role, connection, state, saveFailure }, hubStatus) {
   const { status } = state.session;
   if (status !== 'live') return { label: STATUS_TEXT[status], tone: 'warning' };
   // Nothing leaves a teacher's tablet before it is saved.
-  const isCutOff = role === 'host' && saveFailure !== null;
+  const isCutOff = role === 'host' && (saveFailure !== null || lacksPort(hubStatus));
   if (connection === CONNECTION.live && !isCutOff)
     return { label: role === 'host' ? 'Sharing' : 'Live', tone: 'success' };
   return { label: role === 'host' ? 'Not sharing' : 'Not live', tone: 'warning' };
+}
+
+function StatusPill() {
+  const hubStatus = useHubStatus();
+  return <Pill {...useView((view) => statusPill(view, hubStatus))} />;
 }
 
 function TeacherTiles({ navigation }) {
@@ -63,7 +70,7 @@ export function BoardHeader({ navigation }) {
   const ownName = useView(({ state, deviceId }) => state.devices.find(({ id }) => id === deviceId)?.name);
   const pills = (
     <>
-      <Pill {...useView(statusPill)} />
+      <StatusPill />
       <Pill label={`Lesson ${session.lesson}`} />
       <Pill label={MODE_TEXT[session.mode].label} />
       <Pill label={formatLabel(session)} />

@@ -2,7 +2,7 @@ import { HOME_HUB } from '../../stores/device';
 import { useIsLocked } from '../../stores/lock.store';
 import { followServerTo } from '../../stores/server.actions';
 import { forgetLostChanges, forgetOrigin, useView } from '../../stores/session.store';
-import { reclaimSession } from '../../stores/teacher.actions';
+import { reclaimSession, useHubStatus } from '../../stores/teacher.actions';
 import { isStranded, noticeIn, noticesFor } from '../../text/connection';
 import { useDialog } from '../../hooks/useDialog';
 import { AddressDialog } from '../ui/AddressDialog';
@@ -65,7 +65,8 @@ function Notice({ name, isExplained }) {
 
 /** The banners about connection and storage. To leave room, only the first and a queue's carry their explanation. */
 export function ConnectionBanners() {
-  return useView(noticesFor).map((key, index) => (
+  const hubStatus = useHubStatus();
+  return useView((view) => noticesFor(view, hubStatus)).map((key, index) => (
     <Notice key={key} name={key} isExplained={index === 0 || key === 'queued'} />
   ));
 }

@@ -1,6 +1,7 @@
 import { useDialog } from '../../hooks/useDialog';
 import { HOME_HUB } from '../../stores/device';
-import { shareThrough, useServer } from '../../stores/teacher.actions';
+import { shareThrough, useHubStatus, useServer } from '../../stores/teacher.actions';
+import { lacksPort } from '../../text/connection';
 import { AddressDialog } from '../ui/AddressDialog';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -22,10 +23,11 @@ const BACK_QUESTION = {
 /** In the native app, chooses between the hub inside this tablet and a server. A browser has no such choice. */
 export function HubCard() {
   const server = useServer();
+  const ownTitle = lacksPort(useHubStatus()) ? 'Trying to share from this tablet' : 'Sharing from this tablet';
   const [dialog, open] = useDialog();
   if (HOME_HUB) return null;
   return (
-    <Card title={server ? 'Sharing through a server' : 'Sharing from this tablet'}>
+    <Card title={server ? 'Sharing through a server' : ownTitle}>
       <Type color="muted">
         {server ?? 'No laptop is needed. Tablets that use a browser instead of the app need a server.'}
       </Type>

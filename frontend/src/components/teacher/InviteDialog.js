@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useLoaded } from '../../hooks/useLoaded';
 import { appLink, browserLink } from '../../navigation/links';
 import { useView } from '../../stores/session.store';
-import { sharedOrigins, useServer } from '../../stores/teacher.actions';
+import { sharedOrigins, useHubStatus, useServer } from '../../stores/teacher.actions';
+import { lacksPort } from '../../text/connection';
 import { Banner } from '../ui/Banner';
 import { Dialog } from '../ui/Dialog';
 import { Segments } from '../ui/Segments';
@@ -16,6 +17,7 @@ const OPENERS = [
 ];
 const NO_ADDRESS = {
   server: 'The server is off, is on no network, or listens on this machine only (HOST is loopback).',
+  port: 'This tablet is not accepting connections. It keeps trying.',
   tablet: 'Join the Wi-Fi. If this tablet is the hotspot, guests type the router address from their Wi-Fi settings.',
 };
 
@@ -23,7 +25,9 @@ const plain = (origin) => origin.replace('http://', '');
 
 export function InviteDialog({ onClose }) {
   const code = useView((view) => view.code);
-  const origins = useLoaded(sharedOrigins, 'invite addresses');
+  const isShut = lacksPort(useHubStatus());
+  const loadOrigins = useCallback(async () => (isShut ? [] : sharedOrigins()), [isShut]);
+  const origins = useLoaded(loadOrigins, 'invite addresses');
   const [chosen, choose] = useState(null);
   const [opener, setOpener] = useState('browser');
   const server = useServer();
@@ -39,7 +43,7 @@ export function InviteDialog({ onClose }) {
         <Banner
           tone="warning"
           title="There is no address that other tablets can reach"
-          detail={server ? NO_ADDRESS.server : NO_ADDRESS.tablet}
+          detail={server ? NO_ADDRESS.server : isShut ? NO_ADDRESS.port : NO_ADDRESS.tablet}
         />
       )}
       {origin && (

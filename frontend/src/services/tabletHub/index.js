@@ -1,41 +1,54 @@
 // The hub inside the teacher's native app: core's relay and routes, on a TCP port.
 import { originOf } from '@scorer/core/sync/origins';
 import { createRelay } from '@scorer/core/sync/relay/relay';
-import { getIpAddressAsync } from 'expo-network';
-import { AppState, Platform } from 'react-native';
-import { announceHub } from '../discovery';
+import { AppState } from 'react-native';
 import { env } from '../environment';
 import { keepAwake } from '../platform';
+import { announceHub } from './announcement';
 import { serveConnection } from './connection';
 import { createInProcessTransport } from './inProcessTransport';
 import { createListener } from './listener';
+import { wifiAddress } from './wifiAddress';
 
-export function startTabletHub(sessionId) {
+/**
+ * `onChange` is called whenever the hub's `status()` may have changed. That is one of:
+ *   'opening'      it has no port for the moment, as at the start and in the background
+ *   'noPort'       the system gives it no port, and it keeps trying
+ *   'unannounced'  it listens, but is found only by its address, and it keeps trying
+ *   'open'
+ */
+export function startTabletHub(sessionId, onChange = () => {}) {
   const relay = createRelay(env);
   const wires = new Set();
-  let withdraw = null;
+  let announcement = null;
 
   function onPort(port) {
-    withdraw?.();
-    withdraw = port && announceHub(port, sessionId);
+    announcement?.stop();
+    announcement = port === null ? null : announceHub(port, sessionId, onChange);
+    onChange();
   }
   const onConnection = (socket) => serveConnection(socket, { relay, randomBytes: env.randomBytes }, wires);
-  const listener = createListener({ onConnection, onPort });
+  const listener = createListener({ onConnection, onPort, onFailed: onChange });
   const letSleep = keepAwake('hub');
 
-  // iOS kills a listening socket in the background without telling the app, so it is closed first and opened anew.
+  // In the background iOS kills a listening socket without telling the app. Android keeps it but stops the timers, so
+  // guests would hear no pulse from a hub that still answers, and would reconnect without end.
   const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'background' && Platform.OS === 'ios') listener.close();
+    if (state === 'background') listener.close();
     if (state === 'active') listener.open();
   });
-  listener.open();
+  if (AppState.currentState !== 'background') listener.open();
 
   return {
     transport: createInProcessTransport(relay),
+    status() {
+      if (announcement) return announcement.hasFailed() ? 'unannounced' : 'open';
+      return listener.hasFailed() ? 'noPort' : 'opening';
+    },
+    announcedName: () => announcement?.name(),
     /** Where guests reach this tablet. None while it is not listening, or cannot tell its own address. */
     async origins() {
-      const wifi = await getIpAddressAsync().catch((error) => env.reportError(error, 'own address'));
-      const address = wifi && wifi !== '0.0.0.0' ? wifi : listener.reachedAt();
+      const address = (await wifiAddress()) ?? listener.reachedAt();
       return address && listener.port() ? [originOf(address, listener.port())] : [];
     },
     stop() {
