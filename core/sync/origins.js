@@ -2,7 +2,7 @@
 
 export const DEFAULT_PORT = 3000;
 
-/** The DNS-SD service that hubs announce. Its record holds a protocol version and at most a session's id. */
+/** The DNS-SD service that hubs announce. Its record holds a protocol version and, from a tablet, its session's id and address. */
 export const DISCOVERY_SERVICE = Object.freeze({ type: 'classscorer', protocol: 'tcp' });
 
 export const isLoopback = (host) => /^(localhost|\[?::1\]?|(::ffff:)?127(\.\d+){3})$/i.test(host);

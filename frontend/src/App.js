@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { OverlayHost } from './components/ui/Overlay';
 import { countFingers } from './components/ui/taps/useTaps';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -13,7 +14,9 @@ export function App() {
         <ThemeProvider>
           <StatusBar style="auto" />
           <OverlayHost>
-            <AppNavigator />
+            <ErrorBoundary where="app">
+              <AppNavigator />
+            </ErrorBoundary>
           </OverlayHost>
         </ThemeProvider>
       </SafeAreaProvider>

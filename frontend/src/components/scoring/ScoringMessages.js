@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useBriefly } from '../../hooks/useBriefly';
 import { ownMatch } from '../../stores/match.actions';
 import { useView } from '../../stores/session.store';
+import { useHubStatus } from '../../stores/teacher.actions';
 import { themedStyles, useTheme } from '../../styles/theme';
 import { NOTICES, noticesFor } from '../../text/connection';
 import { Pill } from '../ui/Pill';
@@ -35,7 +36,8 @@ export function ScoringMessages({ matchId }) {
   const styles = useStyles();
   const { phone } = useTheme();
   const refusedMove = useBriefly(useView((view) => [view.refusedMove])[0]);
-  const notices = useView(noticesFor).map((key) => NOTICES[key]);
+  const hubStatus = useHubStatus();
+  const notices = useView((view) => noticesFor(view, hubStatus)).map((key) => NOTICES[key]);
   const isTargetReached = useIsTargetReached(matchId);
   const messages = [
     ...(refusedMove ? [{ tone: 'danger', title: `Not moved: ${REFUSALS[refusedMove.reason]}` }] : []),
