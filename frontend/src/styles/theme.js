@@ -1,12 +1,12 @@
 import { createContext, useContext, useMemo } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES } from './tokens';
 
 const ThemeContext = createContext(null);
 
 /**
  * The only place where the window turns into sizes: `phone`, `wide` (two columns), `slim` (no room beside a title),
- * `short` (every line of height counts) and `scaled`.
+ * `short` (every line of height counts), `phoneOnSide` (no height for rows of controls) and `scaled`.
  */
 export function ThemeProvider({ scheme, children }) {
   const systemScheme = useColorScheme();
@@ -16,11 +16,14 @@ export function ThemeProvider({ scheme, children }) {
   const wide = width >= 900 && height >= 600;
   const slim = width < 720;
   const short = height < 700;
+  // An open keyboard can leave an upright phone's window a little wider than it is tall.
+  const phoneOnSide = phone && width > height * 1.5;
   const scale = phone ? 0.94 : width >= 1300 ? 1.1 : 1;
   const theme = useMemo(() => {
     const scaled = (size) => Math.round(size * scale);
-    return { dark, phone, wide, slim, short, scaled, gap: scaled(12), colors: PALETTES[dark ? 'dark' : 'light'] };
-  }, [dark, phone, wide, slim, short, scale]);
+    const colors = PALETTES[dark ? 'dark' : 'light'];
+    return { dark, phone, wide, slim, short, phoneOnSide, scaled, gap: scaled(12), colors };
+  }, [dark, phone, wide, slim, short, phoneOnSide, scale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
@@ -42,6 +45,9 @@ export const layout = StyleSheet.create({
   stretch: { flexGrow: 1 },
   fullWidth: { width: '100%' },
   shrink: { flexShrink: 1 },
+  // For a wrapping row that holds a row of growing children. Yoga gives that inner row all the width on offer, and so
+  // a line of its own. A row that may scroll offers none, so each child starts from its content's width, as in a browser.
+  wrapByContent: Platform.OS === 'web' ? {} : { overflow: 'scroll' },
   centred: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.75 },
   disabled: { opacity: 0.45 },

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useTeacherControls } from '../../hooks/useTeacherControls';
 import { ownLiveMatches } from '../../stores/match.actions';
 import { useSessionPart, useView } from '../../stores/session.store';
-import { useTheme } from '../../styles/theme';
+import { layout, useTheme } from '../../styles/theme';
 import { courtLabel } from '../../text/labels';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -56,7 +56,7 @@ export function OneCourt({ match, onTwoCourts, onBoard }) {
         {stopped ? (
           <StoppedControls {...shared} large={!phone} stopped={stopped} leave={board} />
         ) : (
-          <Row wrap justify="space-between" align="stretch">
+          <Row wrap testID="scoring-controls" justify="space-between" align="stretch" style={layout.wrapByContent}>
             <Row wrap gap={0.5} align="stretch" style={{ flexGrow: 1, flexShrink: 1, alignContent: 'stretch' }}>
               {buttonsFor([abandon, move, board, ...(phone ? [more] : extras)], { grow: true })}
             </Row>

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
 import { STACK_PROPS } from '../../navigation/stackOptions';
-import { layout } from '../../styles/theme';
+import { layout, useTheme } from '../../styles/theme';
 import { SetupTabBar } from './SetupTabBar';
-import { useIsPhoneOnSide } from './useIsPhoneOnSide';
 
 /** A device detaches the other tabs. A browser only stacks them behind, where they show and can take the focus. */
 const HIDDEN = Platform.select({ web: { visibility: 'hidden' } });
@@ -15,7 +14,7 @@ function TabPage({ children }) {
 
 /** The props of Setup's tab navigator. */
 export function useTabsProps() {
-  const atSide = useIsPhoneOnSide();
+  const { phoneOnSide: atSide } = useTheme();
   return {
     backBehavior: 'none',
     screenOptions: { ...STACK_PROPS.screenOptions, tabBarPosition: atSide ? 'left' : 'bottom' },

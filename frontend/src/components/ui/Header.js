@@ -29,7 +29,7 @@ const useStyles = themedStyles(({ colors, scaled, phone, slim }) => {
 export function Header({ label, title, pills, back, children }) {
   const styles = useStyles();
   return (
-    <Row wrap style={styles.header}>
+    <Row wrap testID="header" style={[styles.header, layout.wrapByContent]}>
       <View style={styles.glow} />
       <View style={styles.glowAlt} />
       <Row style={styles.titles}>
@@ -53,10 +53,7 @@ export function Header({ label, title, pills, back, children }) {
   );
 }
 
-/**
- * Beside the title, or on a line of their own in a slim window. They grow only there: on a device, a row of growing
- * children always takes a whole line of the header.
- */
+/** Beside the title, or on a line of their own in a slim window. */
 export function StatTiles({ children }) {
   const { slim } = useTheme();
   return (

@@ -2,7 +2,6 @@ import { LIMITS } from '@scorer/core/limits';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { HallEditor } from '../../components/setup/HallEditor';
-import { useIsPhoneOnSide } from '../../components/setup/useIsPhoneOnSide';
 import { Problem } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
@@ -41,8 +40,7 @@ function RenumberDialog({ court, onClose }) {
 }
 
 export function CourtsTab() {
-  const { phone } = useTheme();
-  const toolsAtSide = useIsPhoneOnSide();
+  const { phone, phoneOnSide: toolsAtSide } = useTheme();
   const courts = useSessionPart((state) => state.courts);
   const [dialog, open] = useDialog();
   const [selectedId, select] = useState(null);
