@@ -15,12 +15,13 @@ async function seriousFindings(page) {
 }
 
 const smallTargets = (page) =>
-  page.locator('button, input, [role=tab], [role=radio]').evaluateAll((controls) =>
-    controls
-      .filter((control) => !control.dataset.testid?.startsWith('plan-court'))
-      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48)
-      .map((control) => `small target: ${control.ariaLabel ?? control.innerText}`),
-  );
+  page
+    .locator('button, input, [role=tab], [role=radio]')
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48)
+        .map((control) => `small target: ${control.ariaLabel ?? control.innerText}`),
+    );
 
 async function hiddenCourts(page) {
   const [hall, last] = [await byId(page, 'hall').boundingBox(), await byId(page, 'court-14').boundingBox()];
