@@ -1,5 +1,5 @@
 const PUBLISHED_UNCOMPILED =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@noble|@iconify-icons';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@noble|@iconify-icons|yoga-layout';
 
 module.exports = {
   testTimeout: 120_000,
@@ -7,6 +7,8 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests'],
+    // Both platforms lay out the same views, so once is enough.
+    testPathIgnorePatterns: platform === 'ios' ? [] : ['<rootDir>/tests/layout/'],
     setupFiles: ['./tests/support/nativeModules.js'],
     transformIgnorePatterns: [`/node_modules/(?!(${PUBLISHED_UNCOMPILED}))`],
   })),
