@@ -4,7 +4,7 @@ import { ensureInstalled, inRoot, run } from './lib/run.js';
 
 await ensureInstalled();
 await import('./build.js');
-(await import('./lib/browser.js')).ensureBrowser();
+(await import('./lib/browser.js')).ensureTestBrowsers();
 
 // A browser test keeps two cores busy, and the simulation and the bundler would starve it, so they take turns.
 const jest = [
