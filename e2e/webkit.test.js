@@ -48,10 +48,10 @@ test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off
   await guest.get(await ui.inviteLink(teacher));
   expect(await guest.executeScript(() => window.isSecureContext)).toBe(false);
   await ui.startMatch(guest, 1, 'Zoé', 'Jörg');
-  await ui.tap(guest, 21, 12);
-  await expectSoon(() => ui.tile(teacher, 1), 'COURT 1 Zoé Lefèvre 21 Jörg Müller 12');
+  await ui.tap(guest, 11, 6);
+  await expectSoon(() => ui.tile(teacher, 1), 'COURT 1 Zoé Lefèvre 11 Jörg Müller 6');
   await ui.submit(guest);
-  const first = 'Zoé Lefèvre +9 21–12 Jörg Müller −9';
+  const first = 'Zoé Lefèvre +9 11–6 Jörg Müller −9';
   await expectSoon(() => ui.feed(teacher), [first]);
 
   guest.wifi.cut('reset');
@@ -62,7 +62,7 @@ test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off
   await expectText(guest, '1 result to send');
   expect(await ui.feed(teacher)).toEqual([first]);
   guest.wifi.restore();
-  const second = 'Inés Núñez −11 1–3 Åse Sørensen +11';
+  const second = 'Åse Sørensen +11 3–1 Inés Núñez −11';
   for (const tablet of [teacher, guest]) await expectSoon(() => ui.feed(tablet), [second, first]);
 
   await press(teacher, 'Next lesson');
