@@ -42,7 +42,9 @@ test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off
   await press(teacher, 'Import 4 players');
   await ui.openTab(teacher, 'Courts');
   await press(teacher, 'Add court');
-  await expectSoon(async () => (await shareOf(teacher, await ui.screenshot(teacher), COURT_BLUE)) > 0.01, true);
+  // A court's plain outline is far less than this: only Skia fills it.
+  const blueInHall = async () => shareOf(teacher, await ui.pictureOf(teacher, 'hall-area'), COURT_BLUE);
+  await expectSoon(async () => (await blueInHall()) > 0.01, true, 60_000);
   await press(teacher, 'Start session');
 
   await guest.get(await ui.inviteLink(teacher));

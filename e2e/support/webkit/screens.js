@@ -87,4 +87,8 @@ export const tile = async (tablet, court) => (await lines(tablet, withId(`court-
 export const feed = async (tablet) =>
   (await lines(tablet, withId('result-row'))).map((row) => row.replace(/ Court \d+ · .*/, ''));
 
-export const screenshot = async (tablet) => Buffer.from(await tablet.takeScreenshot(), 'base64');
+/** A PNG of one element. */
+export async function pictureOf(tablet, id) {
+  const element = await usable(tablet, withId(id));
+  return Buffer.from(await element.takeScreenshot(), 'base64');
+}
