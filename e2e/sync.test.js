@@ -4,6 +4,7 @@ import { connectToHub } from '../core/sync/hubConnection.js';
 import { createWebSocketTransport } from '../core/sync/transports/webSocket.js';
 import { TO_HOST } from '../core/sync/wire/hubMessages.js';
 import { realEnv } from '../core/tests/support/realTimeClass.js';
+import { temporaryFolder } from './support/backend.js';
 import * as ui from './support/screens.js';
 import { fillStorage, freeStorage } from './support/storage.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
@@ -172,6 +173,9 @@ test('scenario 22: an older save file is opened on a spare tablet', async () => 
   await ui.playMatch(one, 1, 'Finn', 'Ada');
   await expectSoon(() => byId(teacher, 'result-row').count(), 2);
   teacher.wifi.cut('silent');
+  // A laptop's copy would bring the second result by itself.
+  await gym.backend.kill();
+  await gym.restartBackend({ dataDir: temporaryFolder() });
 
   const spare = await gym.teacher();
   await ui.upload(spare, 'Open a save file', ui.textFile(bytes, name));

@@ -29,8 +29,8 @@ const shareOf = (tablet, png, colour) =>
     colour,
   );
 
-// Where WebKit is missing, `npm test` says so and fails at its end. Failing here would stop the suites after this one.
-const test = process.env.WEBKIT_FAILS_LAST ? it.skip : it;
+// Where WebKit is missing, `npm test` says so at its end, and CI fails. Failing here would stop the suites after this one.
+const test = process.env.WEBKIT_IS_MISSING ? it.skip : it;
 
 test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off, the next lesson and exports', async () => {
   const [teacher, guest] = [await gym.tablet(), await gym.tablet()];
