@@ -33,7 +33,7 @@ async function ask() {
 function acquire() {
   if (document.hidden || isAsking) return;
   // Safari wants the call within the tap itself.
-  if (video) return void video.enable();
+  if (video) return void (video.noSleepVideo.paused && video.enable());
   isAsking = true;
   ask()
     .catch(report)

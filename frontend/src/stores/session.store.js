@@ -1,6 +1,7 @@
 import { dateOf } from '@scorer/core/session/calendar';
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
 import { differsOnlyInScores } from '@scorer/core/session/state';
+import { useRef } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { hideNames } from '../services/crashScrubbing';
@@ -10,9 +11,12 @@ import { STORAGE_FAILED, attempt } from './attempt';
 import { done, outcomeOf } from './outcome';
 import { run } from './sharing';
 
-const NOTHING_SHOWN = { name: null, session: null, view: null, problem: null };
+const NOTHING_SHOWN = { name: null, session: null, view: null, viewBetweenTaps: null, problem: null };
 
-/** The session on screen. `view` is its tablet's (see core/sync/tablet.js), the offline queue's state included. */
+/**
+ * The session on screen. `view` is its tablet's (see core/sync/tablet.js), the offline queue's state included.
+ * `viewBetweenTaps` is the last one that brought more than taps.
+ */
 export const useSessionStore = create(() => NOTHING_SHOWN);
 
 const TAKE_BACK_MS = 10_000;
@@ -65,7 +69,9 @@ export async function showSession(place) {
     const view = session.tablet.getView();
     if (view.connection === CONNECTION.otherTab && mayTakeBack(session)) return void showSession(place);
     if (view.state) hideNames(view.state.players);
-    useSessionStore.setState({ session, view });
+    const { viewBetweenTaps: earlier } = useSessionStore.getState();
+    const isOnlyTaps = earlier?.state && view.state && differsOnlyInTaps(earlier, view);
+    useSessionStore.setState({ session, view, viewBetweenTaps: isOnlyTaps ? earlier : view });
   }
   unsubscribe?.();
   unsubscribe = session.tablet.subscribe(() => (canWait(session.tablet.getView()) ? setTimeout(mirror) : mirror()));
@@ -77,12 +83,30 @@ export const useView = (select) => useSessionStore(useShallow((store) => select(
 
 export const useSessionPart = (select) => useView((view) => select(view.state));
 
+const CHANGED_BY_TAPS = ['state', 'confirmed', 'pending', 'copyStatus'];
+
+const differsOnlyInTaps = (a, b) =>
+  differsOnlyInScores(a.state, b.state) &&
+  a.state.players === b.state.players &&
+  Object.keys(b).every((key) => a[key] === b[key] || CHANGED_BY_TAPS.includes(key));
+
+/** As `useView`, for a part that no tap changes. It is not even worked out again for one. */
+export function useViewBetweenTaps(select) {
+  const kept = useRef({});
+  const selectSame = useShallow(select);
+  return useSessionStore(({ viewBetweenTaps: view }) => {
+    const isKept = kept.current.view === view && kept.current.select === select;
+    if (!isKept) kept.current = { view, select, part: selectSame(view) };
+    return kept.current.part;
+  });
+}
+
 /**
  * The whole state, for a component that shows no live score. It does not redraw on a tap, so the scores in
  * `state.live` may be behind.
  */
 export function useStateBetweenTaps() {
-  useSessionPart(({ live, revision, ...unchangedByTaps }) => unchangedByTaps);
+  useViewBetweenTaps(({ state: { live, revision, ...unchangedByTaps } }) => unchangedByTaps);
   return currentState();
 }
 

@@ -1,10 +1,10 @@
 import { CONNECTION } from '@scorer/core/sync/connectionStates';
-import { matchOnCourt } from '@scorer/core/session/state';
+import { liveMatchOf, matchOnCourt } from '@scorer/core/session/state';
 import { memo } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useIsLocked } from '../../stores/lock.store';
 import { mayStartMatch } from '../../stores/match.actions';
-import { useView } from '../../stores/session.store';
+import { useSessionPart, useViewBetweenTaps } from '../../stores/session.store';
 import { layout, themedStyles } from '../../styles/theme';
 import { RADIUS } from '../../styles/tokens';
 import { distinctNames } from '../../text/distinctNames';
@@ -28,7 +28,7 @@ const useStyles = themedStyles(({ colors }) => ({
   upright: { flexDirection: 'column', justifyContent: 'center', gap: 0 },
 }));
 
-/** Only what this tile draws, so that a tap on another court redraws nothing here. */
+/** What this tile draws around its scores, none of which a tap changes. */
 function tileFacts(view, courtId, locked, nameFit) {
   const { role, state, deviceId, away, connection } = view;
   const match = matchOnCourt(state, courtId);
@@ -40,8 +40,6 @@ function tileFacts(view, courtId, locked, nameFit) {
   const warning = mine ? null : unheard ? 'last seen' : away.includes(match.deviceId) ? 'offline' : null;
   return {
     matchId: match.id,
-    scoreA: match.scoreA,
-    scoreB: match.scoreB,
     nameA: names.get(match.playerAId),
     nameB: names.get(match.playerBId),
     mine,
@@ -50,10 +48,30 @@ function tileFacts(view, courtId, locked, nameFit) {
   };
 }
 
-const Side = memo(function Side({ name, score, leading, upright, nameSize, scoreSize }) {
-  const styles = useStyles();
+/** All that a tap redraws. */
+function Score({ matchId, side, fullSize }) {
+  const [own, other] = side === 'A' ? ['scoreA', 'scoreB'] : ['scoreB', 'scoreA'];
+  const score = useSessionPart((state) => liveMatchOf(state, matchId)?.[own]);
+  const isLeading = useSessionPart((state) => {
+    const match = liveMatchOf(state, matchId);
+    return match?.[own] > match?.[other];
+  });
   // Three digits take the room of two, and leave the name whole.
-  const size = score > 99 ? Math.floor((scoreSize * 2) / 3) : scoreSize;
+  const size = score > 99 ? Math.floor((fullSize * 2) / 3) : fullSize;
+  return (
+    <Type
+      variant="figure"
+      color={isLeading ? 'leading' : 'onNavy'}
+      allowFontScaling={false}
+      style={{ fontSize: size, lineHeight: size * 1.1 }}
+    >
+      {score}
+    </Type>
+  );
+}
+
+function Side({ name, matchId, side, upright, nameSize, scoreSize }) {
+  const styles = useStyles();
   return (
     <View style={[styles.side, upright && styles.upright]}>
       <Type
@@ -65,23 +83,16 @@ const Side = memo(function Side({ name, score, leading, upright, nameSize, score
       >
         {name}
       </Type>
-      <Type
-        variant="figure"
-        color={leading ? 'leading' : 'onNavy'}
-        allowFontScaling={false}
-        style={{ fontSize: size, lineHeight: size * 1.1 }}
-      >
-        {score}
-      </Type>
+      <Score matchId={matchId} side={side} fullSize={scoreSize} />
     </View>
   );
-});
+}
 
 export const CourtTile = memo(function CourtTile({ courtId, number, width, height, onPress }) {
   const styles = useStyles();
   const locked = useIsLocked();
   const { padding, nameRoom, ...sideSizes } = tileSizes(width, height, PixelRatio.getFontScale());
-  const { matchId, scoreA, scoreB, nameA, nameB, mine, warning, tappable, canStart } = useView((view) =>
+  const { matchId, nameA, nameB, mine, warning, tappable, canStart } = useViewBetweenTaps((view) =>
     tileFacts(view, courtId, locked, { room: nameRoom, brief: width <= 260 }),
   );
   const note = warning ?? (mine ? 'yours' : null);
@@ -110,8 +121,8 @@ export const CourtTile = memo(function CourtTile({ courtId, number, width, heigh
       </Type>
       {matchId ? (
         <>
-          <Side name={nameA} score={scoreA} leading={scoreA > scoreB} {...sideSizes} />
-          <Side name={nameB} score={scoreB} leading={scoreB > scoreA} {...sideSizes} />
+          <Side name={nameA} matchId={matchId} side="A" {...sideSizes} />
+          <Side name={nameB} matchId={matchId} side="B" {...sideSizes} />
         </>
       ) : (
         <View style={[layout.fill, layout.centred]}>
