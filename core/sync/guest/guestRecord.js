@@ -72,7 +72,7 @@ export function createGuestRecord({ record: saved, sessionStorage, deviceId, onC
       return replica.confirmAndShow(state);
 
     for (const { matchId, number } of confirmedTaps) taps.confirm(matchId, number);
-    if (confirmedUpTo) taps.confirmUpTo(confirmedUpTo);
+    if (confirmedUpTo) taps.confirmUpTo(confirmedUpTo, queue.hasStartOf);
     epochProof = proof ?? epochProof;
     if (mayLackThings && before) offers.collect(before, state);
     if (mayLackThings) replica.confirmOlder(state, timeline.now());

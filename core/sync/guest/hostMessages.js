@@ -66,7 +66,7 @@ export function createHostMessages({ sessionId, own, standing, link, onOtherTab 
     tapsJudged({ tapNumber }) {
       // Until it has caught up it does not know why they were refused, and `caughtUp` will say the same.
       if (following.stage() !== 'subscribed') return;
-      taps.confirmUpTo(tapNumber);
+      taps.confirmUpTo(tapNumber, queue.hasStartOf);
       own.settle();
     },
     yourTurn: () => offers.isAwaitingAnswer() && link.send(offers.takeOffer(replica.confirmed())),

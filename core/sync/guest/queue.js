@@ -45,6 +45,7 @@ export function createQueue(saved) {
     commands: () => commands,
     isParked: (command) => stageOf(command) === 'parked',
     isAwaitingVerdicts: () => messagesOut.length > 0,
+    hasStartOf: (matchId) => commands.some((one) => one.type === 'matchStarted' && matchIdOf(one) === matchId),
     hasUnsentFor: (matchId) => commands.some((command) => !stageOf(command) && matchIdOf(command) === matchId),
 
     add(command) {

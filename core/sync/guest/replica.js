@@ -15,9 +15,6 @@ export function createReplica({ record, queue, taps, deviceId }) {
   /** The host's refusals since the last lay-over, by match id, or null if `shown` is up to date. */
   let unshownRefusals = null;
 
-  const hasQueuedStart = (matchId) =>
-    queue.commands().some((one) => one.type === 'matchStarted' && matchIdOf(one) === matchId);
-
   function layOverNow() {
     const [before, commands] = [shown, queue.commands()];
     const laid = layOver({ confirmed, commands, scores: taps.scores(), deviceId });
@@ -25,7 +22,7 @@ export function createReplica({ record, queue, taps, deviceId }) {
     [shown, unshownRefusals] = [laid.shown, null];
     if (before)
       rolledBackMatches = rolledBackAfter({ kept: rolledBackMatches, before, shown, commands, refusals, deviceId });
-    taps.keepOnly((matchId) => isScoredBy(shown, matchId, deviceId) || hasQueuedStart(matchId));
+    taps.keepOnly((matchId) => isScoredBy(shown, matchId, deviceId) || queue.hasStartOf(matchId));
   }
 
   function enqueue(command) {
@@ -47,7 +44,7 @@ export function createReplica({ record, queue, taps, deviceId }) {
       const givesUp = command.type === 'matchAbandoned' && rolledBackMatches.some(({ match }) => match.id === matchId);
       // A rolled-back match whose start may yet be accepted must be abandoned at the host too.
       const isQueued =
-        event || (isResult(command) && refusal === 'tooManyUndecided') || (givesUp && hasQueuedStart(matchId));
+        event || (isResult(command) && refusal === 'tooManyUndecided') || (givesUp && queue.hasStartOf(matchId));
       if (isQueued) enqueue(command);
       if (event) shown = applyEvent(shown, event);
       if (isQueued || givesUp) {

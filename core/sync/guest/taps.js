@@ -6,18 +6,26 @@ export function createTaps(saved) {
   const taps = new Map(saved.map((score) => [score.matchId, { score, number: null }]));
   let lastNumber = 0;
 
-  function dropWhere(isDone) {
-    for (const [matchId, tap] of taps) if (isDone(tap, matchId)) taps.delete(matchId);
-  }
-
   return {
     scores: () => [...taps.values()].map(({ score }) => score),
     count: () => taps.size,
     set: (score) => taps.set(score.matchId, { score, number: null }),
-    keepOnly: (isWanted) => dropWhere((_tap, matchId) => !isWanted(matchId)),
+    keepOnly(isWanted) {
+      for (const matchId of taps.keys()) if (!isWanted(matchId)) taps.delete(matchId);
+    },
     /** A broadcast has this tap of this match. */
     confirm: (matchId, number) => taps.get(matchId)?.number === number && taps.delete(matchId),
-    confirmUpTo: (highest) => dropWhere(({ number }) => number !== null && number <= highest),
+    /**
+     * The host has judged the taps up to this number. One whose match `mayYetStart` is sent again: if the verdict on a
+     * refused start is lost, the host may accept that start the next time, and the match must not lose its points.
+     */
+    confirmUpTo(highest, mayYetStart) {
+      for (const [matchId, tap] of taps) {
+        if (tap.number === null || tap.number > highest) continue;
+        if (mayYetStart(matchId)) tap.number = null;
+        else taps.delete(matchId);
+      }
+    },
     forgetProgress: () => taps.forEach((tap) => (tap.number = null)),
 
     /** The unsent taps of matches that need not wait, as the numbers of a `taps` message. */
