@@ -55,6 +55,9 @@ export function ensureTestBrowsers() {
   });
 }
 
+/** A test's pages are gone before optimising their code could pay. Benchmarks keep the optimisers. */
+const TEST_FLAGS = process.env.JEST_WORKER_ID ? ['--js-flags=--max-optimized-bytecode-size=0 --no-maglev'] : [];
+
 /** In this browser `gym.test` is this machine, as an insecure origin like a gym's `http://192.168.x.x`. */
 export const launchBrowser = () =>
   chromium.launch({
@@ -65,5 +68,6 @@ export const launchBrowser = () =>
       '--disable-quic',
       '--disable-gpu-compositing',
       '--enable-unsafe-swiftshader',
+      ...TEST_FLAGS,
     ],
   });
