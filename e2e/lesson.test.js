@@ -4,7 +4,7 @@ import * as ui from './support/screens.js';
 import { expectShown, expectSoon, useGym } from './support/testing.js';
 import { transfersOf } from './support/transfers.js';
 
-const gym = useGym();
+const gym = useGym({ isAnimated: true });
 const { byId, press, text, tile } = ui;
 
 test('a real lesson: import, start, two guests on two courts, submit, reload', async () => {

@@ -3,7 +3,7 @@ import { redrawnDuring } from './support/redraws.js';
 import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
-const gym = useGym();
+const gym = useGym({ isAnimated: true });
 const { button, byId, text, zones } = ui;
 const TOUCH = { hasTouch: true };
 /** Longer than a double tap, whose second half would be dropped. */

@@ -4,7 +4,7 @@ import * as ui from './support/screens.js';
 import { expectGone, expectShown, expectSoon, useGym } from './support/testing.js';
 
 const { button, byId, press } = ui;
-const gym = useGym();
+const gym = useGym({ isAnimated: true });
 const TOUCH = { hasTouch: true };
 
 test('only the second half of a double tap is dropped, and every finger counts', async () => {

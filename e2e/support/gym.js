@@ -4,7 +4,7 @@ import { byId } from './screens.js';
 import { createWifi } from './wifi.js';
 
 /** The real backend and a browser in which each tablet has its own storage and its own Wi-Fi. */
-export async function openGym(backendOptions) {
+export async function openGym(backendOptions, tabletOptions) {
   const browser = await launchBrowser();
   const wifis = [];
   const gym = { browser, backend: await startBackend(backendOptions), pageErrors: [] };
@@ -15,7 +15,12 @@ export async function openGym(backendOptions) {
     const wifi = await createWifi(sharedPort ?? gym.backend.port);
     wifis.push(wifi);
     const baseURL = `http://${host}:${wifi.port}`;
-    const context = await browser.newContext({ baseURL, viewport: { width: 1024, height: 768 }, ...contextOptions });
+    const context = await browser.newContext({
+      baseURL,
+      viewport: { width: 1024, height: 768 },
+      ...tabletOptions,
+      ...contextOptions,
+    });
     context.setDefaultTimeout(20_000);
     context.on('weberror', (failure) => gym.pageErrors.push(failure.error().message));
     const page = await context.newPage();

@@ -2,12 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, beforeEach, expect } from '@jest/globals';
 import { openGym } from './gym.js';
 
-/** Gives each test of the file a fresh gym, and fails it if any page threw. */
-export function useGym() {
+/** Gives each test of the file a fresh gym, and fails it if any page threw. Animations take time, so few tests have them. */
+export function useGym({ isAnimated = false } = {}) {
   const gym = {};
   let current;
   beforeEach(async () => {
-    current = await openGym();
+    current = await openGym({}, { reducedMotion: isAnimated ? 'no-preference' : 'reduce' });
     Object.setPrototypeOf(gym, current);
   });
   afterEach(async () => {
