@@ -4,6 +4,7 @@ import { MODES } from '../../rules/options.js';
 import { nextCourt } from '../../session/courtPlan.js';
 import { TEACHER, activePlayers, countedResults, rosterEntry } from '../../session/state.js';
 import { player, saveFileOf } from '../support/classroom.js';
+import { pairOf } from './diary.js';
 
 function correct({ random, diary }, state, act) {
   const result = random.pick(countedResults(state));
@@ -14,9 +15,12 @@ function correct({ random, diary }, state, act) {
   if (status === 'done') diary.corrections.set(result.id, score);
 }
 
-function decideRefused({ random, diary }, state, act) {
+function decideRefused({ random, diary, clock }, state, act) {
   const chosen = state.refused.filter(() => random.chance(0.5));
-  for (const { id, submissionId } of chosen) {
+  for (const { id, submissionId, ...result } of chosen) {
+    // A rogue's made-up result is in no diary, and uses up the cap once the teacher counts it.
+    const players = [result.playerAId, result.playerBId];
+    if (!diary.matches.has(id)) diary.matches.set(id, { pair: pairOf(result), players, startedAt: clock.uptime() });
     diary.touched.add(id);
     diary.decided.add(submissionId);
     diary.corrections.delete(id);
