@@ -120,8 +120,8 @@ export const copySession = (place, choices) =>
     if (!original) return refused('This session is no longer on this tablet.');
     const { key, record } = hostRecordLike(original.state, choices, env);
     await saveHostRecord(key, record);
-    await runUntilSent(hostPlace(record));
-    return done(hostPlace(record));
+    // Running it once gives the server its copy.
+    return whileRunning(hostPlace(record), () => done(hostPlace(record)));
   });
 
 export const renameSession = (place, name) =>
