@@ -13,6 +13,9 @@ export const foldText = (text) =>
 /** A string that orders players by last name, then first name, when compared with `<`. */
 export const nameOrderKey = ({ lastName, firstName, id }) => `${foldText(lastName)}\0${foldText(firstName)}\0${id}`;
 
+/** Sorts a session's players, who carry that string as `nameKey`. */
+export const byName = (a, b) => (a.nameKey < b.nameKey ? -1 : 1);
+
 /** One line of text, with single spaces and no control or invisible characters. */
 export const tidyText = (text) =>
   text

@@ -31,4 +31,7 @@ const POINT_VALUES = [...FIXED_OPTIONS, 'basePoints', 'gapFactor', 'bonusValue']
 /** The options that a match takes with it when it starts: all that decide what it is worth. */
 export const pointValuesOf = (options) => Object.fromEntries(POINT_VALUES.map((name) => [name, options[name]]));
 
+/** Every option of a session, without its name or status. */
+export const allOptionsOf = (session) => ({ ...pointValuesOf(session), matchCap: session.matchCap });
+
 export const samePointValues = (a, b) => POINT_VALUES.every((name) => a[name] === b[name]);

@@ -1,6 +1,6 @@
 // Brings together two copies of one session that each came from a teacher's tablet, so that nothing done in either is
 // undone. Each copy is `{code, clock, state}`.
-import { DEFAULT_OPTIONS, FIXED_OPTIONS, pointValuesOf, samePointValues } from '../rules/options.js';
+import { DEFAULT_OPTIONS, FIXED_OPTIONS, allOptionsOf, pointValuesOf, samePointValues } from '../rules/options.js';
 import { poolKey } from '../rules/pools.js';
 import { decide } from './decide/index.js';
 import { includesVersion, lastSharedRevision, versionOf } from './epochs.js';
@@ -56,7 +56,7 @@ function layoutCommands(merge) {
 
 /** Lessons that only `other` has begun. */
 function lessonCommands({ other, base }) {
-  const settings = { ...pointValuesOf(other.session), matchCap: other.session.matchCap };
+  const settings = allOptionsOf(other.session);
   return Array.from({ length: Math.max(0, other.session.lesson - base.session.lesson) }, (_, index) => ({
     type: 'lessonStarted',
     payload: { lesson: base.session.lesson + index + 1, settings },

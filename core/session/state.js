@@ -1,5 +1,6 @@
 // A session's state is immutable. `sessionSource` in schemas.js lists what it is made from. `players`, `courts` and
 // each result's deltas are derived from that here, and nowhere else.
+import { byName } from '../rules/names.js';
 import { DEFAULT_OPTIONS } from '../rules/options.js';
 import { GENERAL_POOL } from '../rules/pools.js';
 import { newcomer, replay } from './replay.js';
@@ -105,7 +106,7 @@ function perList(compute) {
 
 const indexById = perList((list) => new Map(list.map((item) => [item.id, item])));
 const present = perList((players) => players.filter((player) => !player.removed));
-const alphabetical = perList((players) => [...players].sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1)));
+const alphabetical = perList((players) => [...players].sort(byName));
 const counted = perList((history) => history.filter((entry) => entry.status === 'submitted'));
 const scorers = perList((results) => new Set(results.map(({ deviceId }) => deviceId)));
 

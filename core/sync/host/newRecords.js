@@ -1,6 +1,6 @@
 // The ways in which a teacher's tablet comes by a record (see storage/records.js).
 import { newCode, newKey, sessionIdOf } from '../../ids.js';
-import { pointValuesOf } from '../../rules/options.js';
+import { allOptionsOf } from '../../rules/options.js';
 import { decide } from '../../session/decide/index.js';
 import { inNewEpoch } from '../../session/epochs.js';
 import { mergedCopy } from '../../session/merging.js';
@@ -26,10 +26,9 @@ export function newHostRecord(name, { clock, randomBytes }, commands = []) {
 /** A new session with the hall and the options of `original`, its class too if wanted, and none of its results. */
 export function hostRecordLike(original, { name, withClass }, env) {
   const { key, record } = newHostRecord(name, env);
-  const options = { ...pointValuesOf(original.session), matchCap: original.session.matchCap };
   const state = fromSource({
     ...record.state,
-    session: { ...record.state.session, ...options },
+    session: { ...record.state.session, ...allOptionsOf(original.session) },
     plan: original.plan,
     pools: withClass ? original.pools : [],
     roster: withClass ? activePlayers(original).map(rosterEntry) : [],

@@ -1,4 +1,4 @@
-import { fullName } from '@scorer/core/rules/names';
+import { byName, fullName } from '@scorer/core/rules/names';
 import { useAction } from '../../hooks/useAction';
 import { restorePlayer } from '../../stores/roster.actions';
 import { useStateBetweenTaps } from '../../stores/session.store';
@@ -12,7 +12,7 @@ import { ListCard } from '../ui/ListCard';
 export function DeletedPlayersDialog({ onDone, onClose }) {
   const { players } = useStateBetweenTaps();
   const { run, problem } = useAction();
-  const deleted = players.filter(({ removed }) => removed).sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1));
+  const deleted = players.filter(({ removed }) => removed).sort(byName);
   function bringBack(player) {
     run(
       () => restorePlayer(player),

@@ -1,6 +1,6 @@
 import { LIMITS } from '@scorer/core/limits';
 import { drawRefusal } from '@scorer/core/rules/eligibility';
-import { fullName } from '@scorer/core/rules/names';
+import { byName, fullName } from '@scorer/core/rules/names';
 import { editedPlayersRefusal } from '@scorer/core/session/decide/corrections';
 import { playerOf, resultOf, rosterAt } from '@scorer/core/session/state';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ const replaced = (list, place, value) => list.map((old, index) => (index === pla
 const choicesFrom = (state, roster) =>
   roster
     .map(({ id, poolId }) => ({ player: playerOf(state, id), poolId }))
-    .sort((a, b) => (a.player.nameKey < b.player.nameKey ? -1 : 1))
+    .sort((a, b) => byName(a.player, b.player))
     .map(({ player, poolId }) => ({
       id: player.id,
       title: fullName(player),

@@ -1,5 +1,5 @@
 import { talliesOf } from '@scorer/core/marks/tallies';
-import { fullName } from '@scorer/core/rules/names';
+import { byName, fullName } from '@scorer/core/rules/names';
 import { playerOf } from '@scorer/core/session/state';
 import { layout } from '../../styles/theme';
 import { dotted } from '../../text/format';
@@ -13,14 +13,12 @@ const recordLine = ({ won, lost }) => `${won} won, ${lost} lost`;
 
 function PupilDialog({ state, onChoose, onClose }) {
   const tallies = talliesOf(state);
-  const choices = [...state.players]
-    .sort((a, b) => (a.nameKey < b.nameKey ? -1 : 1))
-    .map((player) => ({
-      id: player.id,
-      title: fullName(player),
-      detail: dotted(recordLine(tallies.get(player.id)), player.removed && 'deleted'),
-      testID: 'pick-player',
-    }));
+  const choices = [...state.players].sort(byName).map((player) => ({
+    id: player.id,
+    title: fullName(player),
+    detail: dotted(recordLine(tallies.get(player.id)), player.removed && 'deleted'),
+    testID: 'pick-player',
+  }));
   function choose(id) {
     onClose();
     onChoose(id);
