@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -68,6 +69,20 @@ test('a file that is being replaced is always read whole', async () => {
   while (isWriting) found.add(texts.indexOf(await readFile(join(dataDir, 'copies/one/head.json'), 'utf8')));
   await writing;
   expect(found).toEqual(new Set([0, 1]));
+});
+
+test('a disk that fills in the middle of a file fails the write, and the old file stands', async () => {
+  await (await openCopyFolders(dataDir)).storageOf('one').set('head', 'whole');
+  const service = new URL('../src/services/dataFolder.service.js', import.meta.url);
+  const script = `
+    const folders = await (await import('${service}')).openCopyFolders(process.argv[1]);
+    await folders.storageOf('one').set('head', 'x'.repeat(100_000)).catch((error) => console.log(error.code));`;
+  // A limit on a file's size cuts a write short just as a full disk does.
+  const node = [process.execPath, '--input-type=module', '--eval', script, dataDir];
+  const printed = execFileSync('sh', ['-c', 'ulimit -f 8 && exec "$@"', 'sh', ...node], { encoding: 'utf8' });
+  const folder = join(dataDir, 'copies/one');
+  expect(readFileSync(join(folder, 'head.json'), 'utf8')).toBe('whole');
+  expect([printed, readdirSync(folder)]).toEqual(['EFBIG\n', ['head.json']]);
 });
 
 test('what an interrupted write left behind is removed, and the file that it was to replace stands', async () => {

@@ -1,9 +1,8 @@
 // The laptop's own data: the secret of the teacher's link, and a folder for each session's copy. Only its user can read
 // any of it, and every file is replaced whole or not at all.
 import { randomBytes } from 'node:crypto';
-import { chmod, mkdir, readFile, readdir, rm, stat } from 'node:fs/promises';
+import { chmod, mkdir, readFile, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 
 const [FOLDER_MODE, FILE_MODE] = [0o700, 0o600];
 const ENDING = '.json';
@@ -12,8 +11,15 @@ const nullIfMissing = (error) => (error.code === 'ENOENT' ? null : Promise.rejec
 const readText = (path) => readFile(path, 'utf8').catch(nullIfMissing);
 
 async function writeText(folder, name, text) {
+  const unfinished = join(folder, `${name}.${process.pid}`);
   await mkdir(folder, { recursive: true, mode: FOLDER_MODE });
-  await writeFileAtomic(join(folder, name), text, { mode: FILE_MODE });
+  try {
+    await writeFile(unfinished, text, { mode: FILE_MODE, flush: true });
+    await rename(unfinished, join(folder, name));
+  } catch (error) {
+    await rm(unfinished, { force: true });
+    throw error;
+  }
 }
 
 /** It is made on the first start, and stays the same until its file is deleted. */
