@@ -1,6 +1,6 @@
 import { keepConnected } from './connection.js';
 import { createChannel } from './wire/channel.js';
-import { FRAME, frameOf, socketPath } from './wire/envelope.js';
+import { FRAME, frameOf, socketPath, socketsListedIn } from './wire/envelope.js';
 import { INCOMPLETE } from './wire/fragments.js';
 import { HUB_BEAT, HUB_PROLOGUE } from './wire/hubMessages.js';
 import { readHandshake } from './wire/noise.js';
@@ -8,7 +8,7 @@ import { readHandshake } from './wire/noise.js';
 /**
  * A socket with an encrypted channel to the relay itself, as a host or a lookup has. The relay speaks first, so the
  * handshake costs no round trip. `handlers` are those of `keepConnected`, with `onFrame` for frames about guests, and
- * `onReady()`, `onMessage(message)` and `onPulse()`.
+ * `onReady()`, `onMessage(message)` and `onPulse(silentSocketIds)`.
  */
 export function connectToHub({ transport, role, incoming, handlers }, env) {
   let channel = null;
@@ -28,7 +28,7 @@ export function connectToHub({ transport, role, incoming, handlers }, env) {
     if (!channel) return connection.redial();
     if (kind === FRAME.pulse) {
       channel.send(HUB_BEAT);
-      return handlers.onPulse?.();
+      return handlers.onPulse?.(socketsListedIn(frame));
     }
     if (kind !== FRAME.hubMessage) return handlers.onFrame ? handlers.onFrame(frame) : connection.redial();
     const message = channel.receive(body);

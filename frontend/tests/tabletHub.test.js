@@ -94,7 +94,7 @@ test('bytes that are not HTTP, a broken handshake and a reset harm nobody', asyn
   const hub = await listeningHub();
   const connect = () => net.connect(portOf(hub.origin), '127.0.0.1');
   const upgrade =
-    'GET /socket/3/lookup HTTP/1.1\r\nConnection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n\r\n';
+    'GET /socket/4/lookup HTTP/1.1\r\nConnection: Upgrade\r\nUpgrade: websocket\r\nSec-WebSocket-Version: 13\r\n\r\n';
   for (const bytes of ['\x16\x03\x01 hello\r\n\r\n', upgrade]) {
     const socket = connect();
     socket.write(bytes);

@@ -84,7 +84,10 @@ function attachHost({ key, sessionId, address, tell, closeSocket }, { loans, all
       if (!bytes) return;
       isUploading = false;
       upload.discard();
-      answer(async (copy) => statusMessage(await copy.update({ key, address, bytes })));
+      answer(async (copy) => {
+        const { held, problem } = await copy.update({ key, address, bytes });
+        return problem ? statusMessage({ held, problem }) : { type: 'copied', numbers: [held.epoch, held.revision] };
+      });
     },
     upload(message) {
       if (message.length > MOST_UPLOAD_BYTES) return closeSocket();

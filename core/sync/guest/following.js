@@ -20,9 +20,9 @@ function stateAfter(message, { sessionId, held }, { reportError }) {
  * Keeps a guest's confirmed state following the host's: first by catching up, and then by the broadcasts.
  * `onState({state, mayLackThings, epochProof, confirmedTaps, confirmedUpTo})` is given each new one.
  */
-export function createFollowing({ sessionId, confirmed, timeline, link, onState }, env) {
+export function createFollowing({ sessionId, deviceId, confirmed, timeline, link, onState }, env) {
   const download = createDownload();
-  const subscription = createSubscription({ confirmed, timeline, link, onState, onLost: askAgain }, env);
+  const subscription = createSubscription({ deviceId, confirmed, timeline, link, onState, onLost: askAgain }, env);
   /** The latest request's number and kind, and its stage: 'asked', 'downloading' or 'unreadable'. */
   let request = { round: 0, isForSnapshot: false, stage: 'asked' };
 

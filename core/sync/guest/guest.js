@@ -65,7 +65,7 @@ export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, 
   const standing = createStanding(env);
   let connection = null;
   const link = { send: (message) => connection.send(message), heard: () => connection.heard() };
-  const messages = createHostMessages({ sessionId, own, standing, link, onOtherTab: yieldToOtherTab }, env);
+  const messages = createHostMessages({ sessionId, deviceId, own, standing, link, onOtherTab: yieldToOtherTab }, env);
   const { following } = messages;
 
   const thenCarryOn = (handle) => (argument) => {

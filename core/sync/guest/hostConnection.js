@@ -1,12 +1,15 @@
 import { keepConnected } from '../connection.js';
 import { createChannel } from '../wire/channel.js';
-import { FRAME, PULSE, PULSE_MS, frameOf, socketPath } from '../wire/envelope.js';
+import { FRAME, PULSE_MS, frameOf, socketPath } from '../wire/envelope.js';
 import { INCOMPLETE } from '../wire/fragments.js';
 import { beginGuestHandshake } from '../wire/guestHandshake.js';
 import { TO_GUEST } from '../wire/messages.js';
 import { packMessage } from '../wire/packing.js';
+import { createSignsOfLife } from './signsOfLife.js';
 
-/** How many of the relay's pulses may pass with no word from the host before a new handshake. It doubles each time. */
+/** A guest looks at how it stands with the host about once a pulse. Frames that were held up arrive together. */
+const SHORTEST_CHECK_GAP_MS = 0.75 * PULSE_MS;
+/** How many checks may pass with no word from the host before a new handshake. It doubles each time. */
 const PATIENCE = { first: 8, most: 32 };
 
 /**
@@ -22,12 +25,9 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
   const { clock } = env;
   /** Null with no socket; then `{challenge}`, with a `handshake` under way, and at last a `channel` in its place. */
   let link = null;
-  const pulses = { lastAt: -Infinity, unanswered: 0, patience: PATIENCE.first, hasSentSince: false };
-
-  function send(frame) {
-    pulses.hasSentSince = true;
-    socket.send(frame);
-  }
+  const checks = { lastAt: -Infinity, unanswered: 0, patience: PATIENCE.first };
+  const signsOfLife = createSignsOfLife((frame) => socket.send(frame), clock);
+  const { send } = signsOfLife;
 
   function shakeHands(challenge) {
     handlers.onReset();
@@ -35,7 +35,8 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
     const payload = admissionToken ? packMessage(handlers.joinMessage()) : undefined;
     const handshake = beginGuestHandshake({ sessionId, challenge, deviceId, admissionToken, payload }, env);
     link = { challenge, handshake, hasJoined: Boolean(admissionToken) };
-    pulses.unanswered = 0;
+    checks.lastAt = clock.uptime();
+    checks.unanswered = 0;
     send(frameOf(FRAME.handshake, handshake.message));
   }
 
@@ -51,8 +52,8 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
   }
 
   function heard() {
-    pulses.unanswered = 0;
-    pulses.patience = PATIENCE.first;
+    checks.unanswered = 0;
+    checks.patience = PATIENCE.first;
     socket.established();
     handlers.onHeard();
   }
@@ -64,15 +65,13 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
     if (message !== INCOMPLETE) handlers.onMessage(message);
   }
 
-  /** Pulses that were held up arrive together, and count as one. */
-  function onPulse() {
-    if (clock.uptime() - pulses.lastAt < PULSE_MS / 2) return;
-    if (pulses.unanswered >= pulses.patience) {
-      pulses.patience = Math.min(PATIENCE.most, pulses.patience * 2);
+  function checkOnHost() {
+    if (checks.unanswered >= checks.patience) {
+      checks.patience = Math.min(PATIENCE.most, checks.patience * 2);
       shakeHands(link.challenge);
     } else if (link.channel && handlers.needsBeat()) link.channel.send({ type: 'beat', numbers: [] });
-    else if (!pulses.hasSentSince) send(PULSE);
-    Object.assign(pulses, { lastAt: clock.uptime(), unanswered: pulses.unanswered + 1, hasSentSince: false });
+    checks.lastAt = clock.uptime();
+    checks.unanswered += 1;
   }
 
   function onFrame(frame) {
@@ -81,13 +80,15 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
     if (!link) return kind === FRAME.challenge ? shakeHands(body) : socket.redial();
     if (kind === FRAME.broadcast) handlers.onBroadcast(body);
     else if (kind === FRAME.message && link.channel) onFragment(body);
-    else if (kind === FRAME.pulse) onPulse();
     else if (kind === FRAME.handshake) finishHandshake(body);
     else if (kind === FRAME.hostAway) shakeHands(link.challenge);
+    if (link && clock.uptime() - checks.lastAt >= SHORTEST_CHECK_GAP_MS) checkOnHost();
+    signsOfLife.onFrame();
   }
 
   function onDown() {
     link = null;
+    signsOfLife.stop();
     handlers.onReset();
   }
 
@@ -98,6 +99,9 @@ export function connectToHost({ transport, sessionId, credentials, handlers }, e
     send: (message) => link?.channel?.send(message),
     redial: socket.redial,
     wake: socket.wake,
-    stop: socket.stop,
+    stop() {
+      signsOfLife.stop();
+      socket.stop();
+    },
   };
 }

@@ -6,10 +6,10 @@ import { isResult } from './queue.js';
  * A guest's side of the conversation: what it does with each of the host's messages, and what it sends when.
  * `own` is its record (see guestRecord.js), and `link` is `{send(message), heard()}` on the present connection.
  */
-export function createHostMessages({ sessionId, own, standing, link, onOtherTab }, env) {
+export function createHostMessages({ sessionId, deviceId, own, standing, link, onOtherTab }, env) {
   const { timeline, queue, taps, offers, replica } = own;
   const following = createFollowing(
-    { sessionId, confirmed: replica.confirmed, timeline, link, onState: own.confirm },
+    { sessionId, deviceId, confirmed: replica.confirmed, timeline, link, onState: own.confirm },
     env,
   );
   const instanceId = newShortId(env.randomBytes);

@@ -7,7 +7,7 @@ import { INCOMPLETE } from '../wire/fragments.js';
 import { BROADCASTS, idsOf, tapsIn } from '../wire/messages.js';
 import { createCipher, keyFrom } from '../wire/noise.js';
 
-/** The host broadcasts at every pulse. A guest that gets this many answers and no broadcast is not being sent them. */
+/** The host broadcasts about every pulse. A guest that gets this many answers and no broadcast is not being sent them. */
 const MOST_ANSWERS_ALONE = 4;
 
 /** The state after a broadcast, and the taps that it confirms, as `{matchId, number}`. Throws if it does not fit. */
@@ -29,7 +29,7 @@ function afterBroadcast(before, message) {
 }
 
 /** A guest's reading of the host's broadcasts. `onLost()` is called when it can no longer follow them. */
-export function createSubscription({ confirmed, timeline, link, onState, onLost }, { clock, reportError }) {
+export function createSubscription({ deviceId, confirmed, timeline, link, onState, onLost }, { clock, reportError }) {
   /** Null while not subscribed. */
   let channel = null;
   let away = [];
@@ -42,10 +42,11 @@ export function createSubscription({ confirmed, timeline, link, onState, onLost 
     away = sameOr(away, [...new Set(ids)]);
   }
 
-  function onBeat([time = 0, awayBits = 0]) {
+  function onBeat([time = 0, awayBits = 0, askedNumber = 0, ...tapNumbers]) {
     timeline.hear(time);
     noteAway(awayBits);
-    link.send({ type: 'beat', numbers: [time] });
+    if (confirmed().devices[askedNumber - 1]?.id === deviceId) link.send({ type: 'beat', numbers: [time] });
+    if (tapNumbers.length > 0) onNews({ type: 'taps', numbers: tapNumbers });
   }
 
   function onNews(message) {

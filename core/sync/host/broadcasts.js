@@ -1,13 +1,13 @@
 import { newKey } from '../../ids.js';
 import { TEACHER } from '../../session/state.js';
 import { createChannel } from '../wire/channel.js';
-import { FRAME, frameOf } from '../wire/envelope.js';
+import { FRAME, PULSE_MS, frameOf } from '../wire/envelope.js';
 import { BROADCASTS, idsOf } from '../wire/messages.js';
 import { createCipher, keyFrom } from '../wire/noise.js';
+import { createPace } from './pace.js';
 
-const SHORTEST_BEAT_GAP_MS = 1000;
-/** Broadcasts are a sixth of the class's round trip apart, which nobody notices, or not spaced at all on a fast link. */
-const GAP = { shareOfRoundTrip: 1 / 6, shortestMs: 10, longestMs: 1500 };
+/** The shortest time between beats. One that goes along with taps costs next to nothing, so a busy class needs no other. */
+const BEAT_GAP_MS = { withTaps: 0.5 * PULSE_MS, alone: 0.75 * PULSE_MS };
 
 /** Only the last score of each match, as [place in `live`, scoreA, scoreB, the number of its scorer's tap]. */
 function collapsedTaps(events, { live }) {
@@ -22,12 +22,16 @@ function collapsedTaps(events, { live }) {
   return numbers;
 }
 
-/** What every subscribed guest hears. It is encrypted once, under the group's key, and the relay copies it to each. */
-export function createBroadcasts({ send, connections, now }, { clock, randomBytes }) {
+/**
+ * What every subscribed guest hears. It is encrypted once, under the group's key, and the relay copies it to each.
+ * `stateToBeat()` gives the published state, or null while guests are not to hear the host.
+ */
+export function createBroadcasts({ send, connections, now, stateToBeat }, { clock, randomBytes }) {
   /** `{key, cipher, channel}`, made when the first guest needs it. */
   let group = null;
-  let gapMs = 0;
+  const pace = createPace();
   let lastBeatAt = -Infinity;
+  let owedBeat = null;
 
   function newGroup() {
     const key = newKey(randomBytes);
@@ -45,16 +49,29 @@ export function createBroadcasts({ send, connections, now }, { clock, randomByte
     return live.reduce((bits, { deviceId }, place) => bits + (present.has(deviceId) ? 0 : 2 ** place), 0);
   }
 
-  function adaptGap(listeners) {
-    const roundTrips = listeners.flatMap((connection) => connection.roundTripMs() ?? []).sort((a, b) => a - b);
-    if (roundTrips.length === 0) return;
-    const wanted = roundTrips[(roundTrips.length - 1) >> 1] * GAP.shareOfRoundTrip;
-    gapMs = wanted < GAP.shortestMs ? 0 : Math.min(GAP.longestMs, wanted);
+  function beat(state, tapNumbers) {
+    clock.clearTimeout(owedBeat);
+    lastBeatAt = clock.uptime();
+    const time = now();
+    const listeners = subscribers().filter((connection) => connection.isOnline());
+    const askedId = pace.ask(listeners, time)?.deviceId();
+    const askedNumber = state.devices.findIndex(({ id }) => id === askedId) + 1;
+    group.channel.send({ type: 'beat', numbers: [time, awayBits(state), askedNumber, ...tapNumbers] });
+  }
+
+  function sendTaps(state, numbers) {
+    if (clock.uptime() - lastBeatAt >= BEAT_GAP_MS.withTaps) beat(state, numbers);
+    else group.channel.send({ type: 'taps', numbers });
+  }
+
+  function beatAlone() {
+    const state = stateToBeat();
+    if (state && subscribers().length > 0) beat(state, []);
   }
 
   return {
     subscribers,
-    gapMs: () => gapMs,
+    gapMs: pace.gapMs,
     /** What a guest needs to follow on from the published `state`. */
     joiningFields(state) {
       group ??= newGroup();
@@ -68,20 +85,20 @@ export function createBroadcasts({ send, connections, now }, { clock, randomByte
       if (subscribers().length === 0) return void (group = null);
       const taps = collapsedTaps(events, after);
       const others = events.filter(({ type }) => type !== 'scoreChanged');
-      if (others.length === 0)
-        return group.channel.send({ type: 'taps', numbers: [after.revision - before.revision, ...taps] });
+      if (others.length === 0) return sendTaps(after, [after.revision - before.revision, ...taps]);
       group.channel.send({ type: 'events', revision: after.revision, now: now(), events: others, taps }, () =>
         idsOf(before),
       );
     },
 
-    /** Pulses that were held up arrive together, and deserve one beat. */
-    sendBeat(state) {
-      const listeners = subscribers();
-      if (listeners.length === 0 || clock.uptime() - lastBeatAt < SHORTEST_BEAT_GAP_MS) return;
-      lastBeatAt = clock.uptime();
-      adaptGap(listeners);
-      group.channel.send({ type: 'beat', numbers: [now(), awayBits(state)] });
+    /** Each pulse is owed a beat. If one has only just gone, the next waits until it is due, and taps may bring it first. */
+    onPulse() {
+      const sinceMs = clock.uptime() - lastBeatAt;
+      clock.clearTimeout(owedBeat);
+      if (sinceMs >= BEAT_GAP_MS.alone) beatAlone();
+      else owedBeat = clock.setTimeout(beatAlone, PULSE_MS - sinceMs);
     },
+    stop: () => clock.clearTimeout(owedBeat),
+    onBeatAnswered: (connection, time) => pace.noteAnswer(connection, time, now()),
   };
 }

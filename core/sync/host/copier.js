@@ -115,6 +115,8 @@ export function createCopier({ authority, published, tell, downloads, onNewerCop
       sendSoonIfMoreThanTaps();
       onChange();
     },
+    copied: ({ numbers: [epoch = 0, revision = 0] }) =>
+      handlers.copyStatus({ held: { epoch, revision }, problem: null, resume: null }),
     copyText({ text }) {
       const copy = readCopy(text);
       if (!copy) return handlers.copyStatus({ held: null, problem: 'unreadable', resume: null });

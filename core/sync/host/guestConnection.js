@@ -12,8 +12,8 @@ export function createGuestConnection({ ciphers, address, toRelay }, { clock }) 
   /** `{deviceId, instanceId, hasToken, hasCode}`, once it has sent `join`. */
   let identity = null;
   let isSubscribed = false;
-  let heardAt = clock.uptime();
-  let roundTrips = [];
+  /** Null while the relay hears the guest. */
+  let silentSince = null;
 
   return {
     /** The relay's tag for the guest's address. */
@@ -22,16 +22,15 @@ export function createGuestConnection({ ciphers, address, toRelay }, { clock }) 
     identity: () => identity,
     deviceId: () => identity?.deviceId,
     isSubscribed: () => isSubscribed,
-    silentForMs: () => clock.uptime() - heardAt,
-    isOnline: () => status === 'admitted' && clock.uptime() - heardAt < SILENCE_MS,
-    /** The quicker of the last two, so that one stall does not count. Null until there are two. */
-    roundTripMs: () => (roundTrips.length < 2 ? null : Math.min(...roundTrips)),
+    silentForMs: () => (silentSince === null ? 0 : clock.uptime() - silentSince),
+    isOnline: () => status === 'admitted' && silentSince === null,
 
     identify: (who) => (identity = who),
-    noteRoundTrip: (ms) => (roundTrips = [...roundTrips.slice(-1), ms]),
+    /** A silence is noticed once it has lasted SILENCE_MS. */
+    noteSilence: (isSilent) => (silentSince = isSilent ? (silentSince ?? clock.uptime() - SILENCE_MS) : null),
     send: (message) => status === 'closed' || channel.send(message),
     receive(fragment) {
-      heardAt = clock.uptime();
+      silentSince = null;
       return channel.receive(fragment);
     },
     setStatus(next) {

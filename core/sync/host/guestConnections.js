@@ -79,6 +79,8 @@ export function createGuestConnections({ key, sessionId, send, onMessage, onGone
     all: () => [...bySocket.values()],
     close: (connection) => bySocket.forEach((other, socketId) => other === connection && closeSocket(socketId)),
     forgetAll: () => [...bySocket.keys()].forEach(forget),
+    noteSilentSockets: (socketIds) =>
+      bySocket.forEach((connection, socketId) => connection.noteSilence(socketIds.includes(socketId))),
     receive(frame) {
       const { socketId, body } = splitFrameAbout(frame);
       if (frame[0] === FRAME.message) onFragment(socketId, body);

@@ -13,7 +13,7 @@ import { createOutbox } from './outbox.js';
 const CATCH_UP_RATE = { burst: 10, perSecond: 0.2 };
 
 function handlersFor(
-  { key, authority, connections, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
+  { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
   env,
 ) {
   const catchUps = createAllowances(CATCH_UP_RATE, env.clock);
@@ -36,7 +36,7 @@ function handlersFor(
       if (epoch > authority.state().epoch && epochProof === epochProofFor(key, epoch)) onNewerEpoch(epoch);
     },
     beat(connection, { numbers: [beatTime] }) {
-      if (beatTime !== undefined) return connection.noteRoundTrip(authority.timeline.now() - beatTime);
+      if (beatTime !== undefined) return broadcasts.onBeatAnswered(connection, beatTime);
       if (connection.status() === 'full') arrivals.consider(connection);
       // A host that cannot save can confirm nothing, and guests are not to think that it can.
       if (!authority.autosave.failure()) connection.send({ type: 'beat', numbers: [] });
@@ -51,7 +51,8 @@ function handlersFor(
 export function createGuestMessages({ key, authority, send, downloads, onPresence, onNewerEpoch }, env) {
   const sessionId = authority.state().session.id;
   const connections = createGuestConnections({ key, sessionId, send, onMessage, onGone }, env);
-  const broadcasts = createBroadcasts({ send, connections, now: authority.timeline.now }, env);
+  const stateToBeat = () => (authority.autosave.failure() ? null : outbox.published());
+  const broadcasts = createBroadcasts({ send, connections, now: authority.timeline.now, stateToBeat }, env);
   const { whenSaved } = authority.autosave;
   const outbox = createOutbox(
     { state: authority.state(), whenSaved, gapMs: broadcasts.gapMs, broadcast: broadcasts.sendEvents },
@@ -62,7 +63,7 @@ export function createGuestMessages({ key, authority, send, downloads, onPresenc
   const catchUp = createCatchUp({ key, outbox, broadcasts, downloads, tapNumberOf: commands.tapNumberOf }, env);
   const arrivals = createArrivals({ key, authority, outbox, connections, onAnswered }, env);
   const handlers = handlersFor(
-    { key, authority, connections, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
+    { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
     env,
   );
 
@@ -89,7 +90,7 @@ export function createGuestMessages({ key, authority, send, downloads, onPresenc
     onEvents: outbox.addEvents,
     answerRequest: arrivals.answerRequest,
     judgeHeldCommands: commands.releaseAll,
-    stop: outbox.stop,
+    stop: () => [outbox, broadcasts].forEach((part) => part.stop()),
     onDeviceChanged({ id, removed }) {
       arrivals.reconsider(id);
       if (removed) outbox.afterBroadcast(catchUp.changeGroupKey);
@@ -97,7 +98,7 @@ export function createGuestMessages({ key, authority, send, downloads, onPresenc
     onPulse() {
       connections.sweep((deviceId) => deviceOf(authority.state(), deviceId));
       for (const part of [arrivals, catchUp, commands, offerTurns]) part.sweep();
-      if (!authority.autosave.failure()) broadcasts.sendBeat(outbox.published());
+      broadcasts.onPulse();
     },
   };
 }

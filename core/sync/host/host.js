@@ -30,7 +30,12 @@ function createParts({ key, record, sessionStorage, onChange, onOtherTab }, env)
       guests.connections.forgetAll();
       copier.onDown();
     },
-    onPulse() {
+    onSilence() {
+      for (const connection of guests.connections.all()) connection.noteSilence(true);
+      presence.refresh();
+    },
+    onPulse(silentSocketIds) {
+      guests.connections.noteSilentSockets(silentSocketIds);
       if (authority.state().session.status === 'live') authority.noteDate();
       guests.judgeHeldCommands();
       presence.refresh();

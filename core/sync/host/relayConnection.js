@@ -21,8 +21,9 @@ function greetingOf({ authority, instanceId, key, isForCopyOnly }) {
 }
 
 /**
- * The host's standing with the relay: greets it, and keeps its code. `handlers` are `onFrame(frame)`, `onPulse()`,
- * `onDown()`, `onHosting(keepsCopies)`, `onCopyMessage(message)`, `onSuperseded(epoch)`, `onOtherTab()`, `onChange()`.
+ * The host's standing with the relay: greets it, and keeps its code. `handlers` are `onFrame(frame)`,
+ * `onPulse(silentSocketIds)`, `onSilence()`, `onDown()`, `onHosting(keepsCopies)`, `onCopyMessage(message)`,
+ * `onSuperseded(epoch)`, `onOtherTab()` and `onChange()`.
  */
 export function createRelayConnection({ key, authority, handlers }, env) {
   const instanceId = newShortId(env.randomBytes);
@@ -70,10 +71,15 @@ export function createRelayConnection({ key, authority, handlers }, env) {
     handlers.onChange();
   }
 
-  function onPulse() {
+  function onPulse(silentSocketIds) {
     quietPulses += 1;
     if (greeted.codeStatus === 'later' || quietPulses >= MOST_QUIET_PULSES) greetAnew();
-    handlers.onPulse();
+    handlers.onPulse(silentSocketIds);
+  }
+
+  function onSilence() {
+    if (!hub.isHeard()) handlers.onSilence();
+    handlers.onChange();
   }
 
   function disconnect() {
@@ -94,7 +100,7 @@ export function createRelayConnection({ key, authority, handlers }, env) {
         onDown,
         onDenied,
         onPulse,
-        onSilence: handlers.onChange,
+        onSilence,
         onFrame: handlers.onFrame,
       };
       hub = connectToHub({ transport, role: 'host', incoming: TO_HOST, handlers: own }, env);

@@ -1,5 +1,5 @@
 import { sessionIdOf } from '../../ids.js';
-import { FRAME } from '../wire/envelope.js';
+import { FRAME, pulseListing } from '../wire/envelope.js';
 import { FROM_HOST } from '../wire/hubMessages.js';
 import { openHubChannel } from './hubChannel.js';
 
@@ -35,6 +35,7 @@ export function serveHost(peer, { directory, keeper, env }) {
       if (room && frame[0] !== FRAME.hubMessage) room.forwardFromHost(frame);
       else channel.receive(frame);
     },
+    onPulseDue: () => peer.send(pulseListing(room?.silentSocketIds() ?? [])),
     onClose() {
       room?.unseatHost(peer);
       copy?.close();

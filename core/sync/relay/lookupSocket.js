@@ -1,3 +1,4 @@
+import { PULSE } from '../wire/envelope.js';
 import { FROM_LOOKUP } from '../wire/hubMessages.js';
 import { openHubChannel } from './hubChannel.js';
 
@@ -30,7 +31,8 @@ export function serveLookup(peer, { directory, keeper, env }) {
 
   return {
     onFrame: channel.receive,
-    onPulse() {
+    onPulseDue() {
+      peer.send(PULSE);
       const room = directory.roomWithCode(awaitedCode);
       if (room) answer(awaitedCode, { room });
       if (listText !== null) sendListIfChanged();

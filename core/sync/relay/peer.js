@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits.js';
 import { createAllowance } from '../allowance.js';
 import { every } from '../clock.js';
-import { FRAME, PULSE, PULSE_MS, denialOf } from '../wire/envelope.js';
+import { FRAME, PULSE_MS, SILENCE_MS, denialOf } from '../wire/envelope.js';
 
 const MOST_BACKLOG_BYTES = 4_000_000;
 const MOST_SILENT_PULSES = 20;
@@ -16,12 +16,13 @@ const phaseOf = (number) => PULSE_MS - ((number * 1237) % PULSE_MS);
 
 /**
  * One connected socket, with the limits that all have. `serve(peer)` gives it the behaviour of its role:
- * `{onFrame(frame), onClose(), onPulse(), isStranger()}`. A stranger is one that no class has accepted.
+ * `{onFrame(frame), onClose(), onPulseDue(), isStranger()}`. A stranger is one that no class has accepted.
  */
 export function createPeer({ socket, role, address, number, serve, onClosed }, { clock, reportError }) {
   const allowance = createAllowance(FRAME_RATES[role], clock);
   let isClosed = false;
   let silentPulses = 0;
+  let heardAt = clock.uptime();
   let behaviour = null;
 
   function close(denial) {
@@ -43,6 +44,7 @@ export function createPeer({ socket, role, address, number, serve, onClosed }, {
     if (isClosed) return;
     if (frame.length > LIMITS.frameBytes || !allowance.take()) return close();
     silentPulses = 0;
+    heardAt = clock.uptime();
     try {
       if (frame[0] !== FRAME.pulse) behaviour.onFrame(frame);
     } catch (error) {
@@ -54,15 +56,15 @@ export function createPeer({ socket, role, address, number, serve, onClosed }, {
 
   function pulse() {
     silentPulses += 1;
-    if (silentPulses > MOST_SILENT_PULSES) return close();
-    send(PULSE);
-    behaviour.onPulse?.();
+    if (silentPulses > MOST_SILENT_PULSES) close();
+    else behaviour.onPulseDue();
   }
 
   const stopPulse = every(clock, PULSE_MS, pulse, phaseOf(number));
   const peer = {
     ...{ address, send, receive, close },
     isStranger: () => behaviour?.isStranger() ?? true,
+    isSilent: () => clock.uptime() - heardAt >= SILENCE_MS,
     start() {
       behaviour = serve(peer);
       if (isClosed) behaviour.onClose();

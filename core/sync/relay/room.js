@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits.js';
 import { atMostCrowdedAddress } from '../crowding.js';
 import { joinBytes } from '../wire/bytes.js';
-import { FRAME, INTRODUCTION, frameAbout, frameOf, splitFrameAbout } from '../wire/envelope.js';
+import { FRAME, INTRODUCTION, PULSE, PULSE_MS, frameAbout, frameOf, splitFrameAbout } from '../wire/envelope.js';
 
 /** Room for a full class and as many again waiting at the door. */
 const MOST_GUESTS = 2 * LIMITS.connectedTablets;
@@ -12,9 +12,10 @@ const SOCKET_IDS = 65_536;
  * Its standing with the present host is 'stranger', 'admitted' or 'subscribed'. Until its handshake has gone to that
  * host, its messages are the tail of a channel with an earlier one. A handshake is held while there is no host.
  */
-function createGuests({ toHost, addressTagOf }, { randomBytes }) {
+function createGuests({ toHost, addressTagOf }, { clock, randomBytes }) {
   const guests = new Map();
   let lastSocketId = 0;
+  let lastBroadcastAt = -Infinity;
 
   function introduce(guest, handshake) {
     guest.isIntroduced = toHost(frameAbout(guest.socketId, FRAME.handshake, joinBytes(guest.introduction, handshake)));
@@ -49,6 +50,10 @@ function createGuests({ toHost, addressTagOf }, { randomBytes }) {
         else if (frame[0] !== FRAME.message) peer.close();
         else if (guest.isIntroduced) toHost(frameAbout(socketId, FRAME.message, frame.subarray(1)));
       },
+      onPulseDue() {
+        const hasHadBroadcast = guest.standing === 'subscribed' && clock.uptime() - lastBroadcastAt <= PULSE_MS;
+        if (!hasHadBroadcast) peer.send(PULSE);
+      },
       onClose() {
         guests.delete(socketId);
         toHost(frameAbout(socketId, FRAME.left));
@@ -60,6 +65,7 @@ function createGuests({ toHost, addressTagOf }, { randomBytes }) {
   function forwardFromHost(frame) {
     const kind = frame[0];
     if (kind === FRAME.broadcast) {
+      lastBroadcastAt = clock.uptime();
       for (const { peer, standing } of guests.values()) if (standing === 'subscribed') peer.send(frame);
       return;
     }
@@ -77,6 +83,7 @@ function createGuests({ toHost, addressTagOf }, { randomBytes }) {
     seat,
     forwardFromHost,
     count: () => guests.size,
+    silentSocketIds: () => [...guests.values()].filter(({ peer }) => peer.isSilent()).map(({ socketId }) => socketId),
     hasMemberAt: (address) =>
       [...guests.values()].some((one) => one.address === address && one.standing !== 'stranger'),
     hostCame() {
@@ -122,6 +129,7 @@ export function createRoom({ id, addressTagOf }, env) {
     hasMemberAt: (address) => host?.peer.address === address || guests.hasMemberAt(address),
     seatGuest: guests.seat,
     forwardFromHost: guests.forwardFromHost,
+    silentSocketIds: guests.silentSocketIds,
     seatHost(newer) {
       if (host && host.peer !== newer.peer) displaceHost(newer);
       host = newer;

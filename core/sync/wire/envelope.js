@@ -2,10 +2,13 @@
 // a host, a frame about one guest has that guest's two-byte socket id next. docs/sync.md describes the conversation.
 import { NO_BYTES, joinBytes } from './bytes.js';
 
-export const PROTOCOL = 3;
+export const PROTOCOL = 4;
 
 export const FRAME = Object.freeze({
-  /** From the relay to every socket, every PULSE_MS, so that a tablet needs no timer of its own. It is answered. */
+  /**
+   * A sign of life, after PULSE_MS. The relay spares a guest that has had a broadcast meanwhile, and a guest spares the
+   * relay if it has sent anything. To the host it lists the sockets of the guests that have fallen silent.
+   */
   pulse: 0,
   /** The relay is closing this socket, for the one of DENIALS at the place given by the next byte. */
   denied: 1,
@@ -44,8 +47,16 @@ export const frameOf = (kind, body = NO_BYTES) => joinBytes([kind], body);
 export const PULSE = frameOf(FRAME.pulse);
 export const denialOf = (reason) => frameOf(FRAME.denied, [DENIALS.indexOf(reason)]);
 
-export const frameAbout = (socketId, kind, body = NO_BYTES) => joinBytes([kind, socketId >> 8, socketId & 255], body);
-export const splitFrameAbout = (frame) => ({ socketId: frame[1] * 256 + frame[2], body: frame.subarray(3) });
+const bytesOfSocketId = (socketId) => [socketId >> 8, socketId & 255];
+const socketIdAt = (frame, place) => frame[place] * 256 + frame[place + 1];
+
+export const frameAbout = (socketId, kind, body = NO_BYTES) => joinBytes([kind], bytesOfSocketId(socketId), body);
+export const splitFrameAbout = (frame) => ({ socketId: socketIdAt(frame, 1), body: frame.subarray(3) });
+
+/** The pulse for a host, and the socket ids that it lists. */
+export const pulseListing = (socketIds) => frameOf(FRAME.pulse, socketIds.flatMap(bytesOfSocketId));
+export const socketsListedIn = (pulse) =>
+  Array.from({ length: (pulse.length - 1) >> 1 }, (_, index) => socketIdAt(pulse, 1 + 2 * index));
 
 /** The path of a socket. `role` is 'host', 'lookup', or 'guest' with the session's id. */
 export const socketPath = (role, sessionId) => `/socket/${PROTOCOL}/${role}${sessionId ? `/${sessionId}` : ''}`;

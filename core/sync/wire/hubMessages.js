@@ -34,7 +34,8 @@ export const FROM_HOST = {
       ...{ instanceId: shortText, key: sessionKey, code, name: shortText, epoch },
       sharing: z.enum(['open', 'closed', 'private']),
     }),
-    // An update of the hub's copy is one piece, or several after an `upload`. Either is answered by `copyStatus`.
+    // An update of the hub's copy is one piece, or several after an `upload`. It is answered by `copied`,
+    // or else by a `copyStatus`.
     upload: z.object({ id: shortText, length: count, offset: count }),
     piece: true,
     wantsCopy: nothing,
@@ -58,6 +59,8 @@ export const TO_HOST = {
       problem: z.nullable(z.enum(['full', 'failing', 'unreadable', 'mismatch'])),
       resume: z.nullable(z.object({ id: shortText, offset: count })),
     }),
+    // [epoch, revision]: the update was taken.
+    copied: true,
     pieceReceived: true,
     // The copy as a save file.
     copyText,

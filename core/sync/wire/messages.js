@@ -115,7 +115,8 @@ export const BROADCASTS = {
     }),
     // [how far the revision moves on], then the same four numbers for each match.
     taps: true,
-    // [the time, one bit for each live match whose tablet is away]
+    // [the time, one bit for each live match whose tablet is away, which of `devices` is to answer, from 1, or 0].
+    // The numbers of a `taps` may follow.
     beat: true,
   },
 };

@@ -6,7 +6,7 @@ import { bytesOfText, joinBytes, textOfBytes } from './bytes.js';
 
 const [JSON_TEXT, DEFLATED_JSON, PIECE] = [0, 1, 2];
 /** Messages that are `{type, numbers}`. Their first bytes follow the three above. */
-const NUMBER_TYPES = ['taps', 'beat', 'pieceReceived'];
+const NUMBER_TYPES = ['taps', 'beat', 'pieceReceived', 'copied'];
 const FIRST_NUMBER_TYPE = 3;
 const DEFLATE_FROM_BYTES = 32;
 

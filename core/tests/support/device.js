@@ -5,13 +5,17 @@ import { createMemoryStorage } from '../../storage/memoryStorage.js';
 export function createDevice({ env, hub, address, open }) {
   const { clock } = env;
   const disk = createMemoryStorage();
-  /** `writeMs` is how long a write takes. With `landsEarly` it is on disk before the app hears so. */
+  /**
+   * `writeMs` is how long a write takes. With `landsEarly` it is on disk before the app hears so. `shortestTimerMs`
+   * holds timers back, as a browser does for a hidden page.
+   */
   const device = {
     disk,
     skew: 0,
     full: false,
     writeMs: () => 1,
     landsEarly: false,
+    shortestTimerMs: 0,
     bytesWritten: 0,
     tablet: null,
     transport: null,
@@ -37,11 +41,12 @@ export function createDevice({ env, hub, address, open }) {
     }
     uptimeLost = clock.uptime();
     const uptime = () => (fellAsleepAt ?? clock.uptime()) - uptimeLost;
+    const setTimeout = (callback, ms) => clock.setTimeout(callback, Math.max(ms, device.shortestTimerMs));
     const remove = async (key) => running() && disk.remove(key);
     const keys = () => clock.wait(0).then(disk.keys);
     return {
       ...env,
-      clock: { ...clock, uptime, now: () => clock.now() + device.skew },
+      clock: { ...clock, uptime, setTimeout, now: () => clock.now() + device.skew },
       storage: { ...disk, set, remove, keys },
     };
   }

@@ -53,13 +53,18 @@ async function afterStall(then) {
 }
 
 describe.each([600, 6000])('23: with %i results on 100 kbit/s', (results) => {
+  beforeAll(() => openHall(results, WEAK));
+  afterEach(() => {
+    for (const { id } of teacher.state().live) teacher.tablet.act('matchAbandoned', { matchId: id });
+    return pass(6000);
+  });
+
   test.each([
     ['a stall', () => {}, 1500, 12_000],
     ['a reset of every socket', () => [teacher, ...guests].forEach(reset), 3000, 25_000],
     ['a reset of one', () => reset(guests[3]), 2500, 14_000],
     ['a restart of the relay', () => (room.hub.kill(), room.hub.restart()), 3500, 30_000],
   ])('all agree after %s, and stay so', async (_, then, mostMs, mostBytes) => {
-    await openHall(results, WEAK);
     const { ms, bytes } = await afterStall(then);
     expect(ms).toBeLessThan(mostMs);
     expect(bytes).toBeLessThan(mostBytes);
