@@ -7,6 +7,8 @@ import { FRAME, INTRODUCTION, PULSE, PULSE_MS, frameAbout, frameOf, splitFrameAb
 const MOST_GUESTS = 2 * LIMITS.connectedTablets;
 const SOCKET_IDS = 65_536;
 
+const strangerToMakeWay = (guests) => atMostCrowdedAddress(guests.filter(({ standing }) => standing === 'stranger'))[0];
+
 /**
  * The guests of one room. Each is `{peer, address, socketId, introduction, standing, isIntroduced, heldHandshake}`.
  * Its standing with the present host is 'stranger', 'admitted' or 'subscribed'. Until its handshake has gone to that
@@ -39,11 +41,7 @@ function createGuests({ toHost, addressTagOf }, { clock, randomBytes }) {
     };
     guests.set(socketId, guest);
     peer.send(frameOf(FRAME.challenge, challenge));
-    if (guests.size > MOST_GUESTS) {
-      atMostCrowdedAddress([...guests.values()].filter(({ standing }) => standing === 'stranger'))[0].peer.close(
-        'full',
-      );
-    }
+    if (guests.size > MOST_GUESTS) strangerToMakeWay([...guests.values()]).peer.close('full');
     return {
       onFrame(frame) {
         if (frame[0] === FRAME.handshake) introduce(guest, frame.slice(1));
