@@ -24,7 +24,7 @@ test('it announces itself with no code or name and keeps the screen on, until it
     name: expect.stringMatching(/^classroom-scorer-\w{6}$/),
     port: portOf(hub.origin),
   };
-  expect(announced()).toEqual([{ ...record, txt: { v: '3', s: sessionId, a: '127.0.0.1' } }]);
+  expect(announced()).toEqual([{ ...record, txt: { v: '4', s: sessionId, a: '127.0.0.1' } }]);
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('hub');
   await stopOtherTablets();
   expect(announced()).toEqual([]);
