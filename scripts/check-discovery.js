@@ -67,7 +67,7 @@ async function check() {
         ip(`-n ${namespace} ${words}`);
     }
     assert.deepEqual(await foundWhenListeningOn('0.0.0.0'), {
-      found: [{ addresses: [HUB_ADDRESS], port: 3000, txt: { v: '3' }, status: 'ok' }],
+      found: [{ addresses: [HUB_ADDRESS], port: 3000, txt: { v: '4' }, status: 'ok' }],
       origins: [`http://${HUB_ADDRESS}:3000`],
     });
     assert.deepEqual(await foundWhenListeningOn('127.0.0.1'), { found: [], origins: [] });

@@ -150,6 +150,40 @@ describe('with a laptop that keeps copies', () => {
     expect(spare.state().session.basePoints).toBe(20);
   });
 
+  test("the teacher's own matches that were ended, moved or handed on stay so, although the new tablet has moved on", async () => {
+    const guest = await room.addGuest();
+    const { act } = old.tablet;
+    act('rosterChanged', { players: [player('G'), player('H')] });
+    const [abandoned, struckOut, moved, handed] = ['A-B', 'C-D', 'E-F', 'G-H'].map((pair, n) =>
+      start(old, pair, n + 1),
+    );
+    file = saveFileOf(old);
+    act('matchAbandoned', { matchId: abandoned });
+    finish(old, struckOut, 3, 0);
+    act('matchDeleted', { matchId: struckOut });
+    act('matchMoved', { matchId: moved, courtId: 'court-1' });
+    score(old, handed, 5, 2);
+    act('matchHandedOver', { matchId: handed, deviceId: guest.id });
+    await pass(1000);
+    const spare = await openOffline();
+    spare.tablet.act('settingsChanged', { basePoints: 20 });
+    await reconnect(spare);
+    expect(board(spare)).toEqual(['court-1: E 0-0 F', 'court-4: G 5-2 H']);
+    expect([spare.state().live[1].deviceId, guest.view().rolledBackMatches]).toEqual([guest.id, []]);
+  });
+
+  test('closing the session on the old tablet stops no match on the new one', async () => {
+    const matchId = start(old, 'E-F');
+    file = saveFileOf(old);
+    const spare = await openOffline();
+    old.tablet.act('statusChanged', { status: 'closed' });
+    play(spare, 'A>C', 2);
+    score(spare, matchId, 9, 8);
+    await pass(1000);
+    await reconnect(spare);
+    expect(board(spare)).toEqual(['court-1: E 9-8 F']);
+  });
+
   test('a removed pupil and a removed tablet stay removed, although the new tablet has moved on', async () => {
     const guest = await room.addGuest();
     old.tablet.act('deviceChanged', { device: { ...old.state().devices[0], removed: true } });
