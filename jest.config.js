@@ -1,12 +1,18 @@
 /** The suites that run on plain Node. The app's own, under the iOS and Android presets, are in frontend/. */
-const suite = (displayName, folder) => ({ displayName, roots: [`<rootDir>/${folder}`], transform: {} });
+const suite = (displayName, folder, ...apart) => ({
+  displayName,
+  roots: [`<rootDir>/${folder}`],
+  testPathIgnorePatterns: ['/node_modules/', ...apart.map((inner) => `<rootDir>/${inner}/`)],
+  transform: {},
+});
 
 export default {
   testTimeout: 120_000,
   projects: [
-    suite('core', 'core'),
+    suite('core', 'core', 'core/tests/simulation'),
+    suite('simulation', 'core/tests/simulation'),
     suite('backend', 'backend'),
-    { ...suite('browser', 'e2e'), testPathIgnorePatterns: ['<rootDir>/e2e/native/'] },
+    suite('browser', 'e2e', 'e2e/native'),
     suite('native-build', 'e2e/native'),
   ],
 };

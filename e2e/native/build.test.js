@@ -4,8 +4,12 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { jest } from '@jest/globals';
 import { DISCOVERY_SERVICE } from '../../core/sync/origins.js';
 import { ROOT, expoCommand, filesUnder } from '../../scripts/lib/run.js';
+
+// `npm test` gives this file only the processor time that the other suites leave.
+jest.setTimeout(3600_000);
 
 async function expo(...args) {
   const [command, commandArgs, options] = expoCommand(args);
@@ -109,4 +113,4 @@ test('both bundles are exported, with the in-app hub and nothing of Node or the 
   } finally {
     rmSync(folder, { recursive: true });
   }
-}, 900_000);
+});

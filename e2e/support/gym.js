@@ -3,9 +3,12 @@ import { removeTemporaryFolders, startBackend } from './backend.js';
 import { byId } from './screens.js';
 import { createWifi } from './wifi.js';
 
-/** The real backend and a browser in which each tablet has its own storage and its own Wi-Fi. */
-export async function openGym(backendOptions, tabletOptions) {
-  const browser = await launchBrowser();
+/**
+ * The real backend and a browser in which each tablet has its own storage and its own Wi-Fi. A `sharedBrowser` is
+ * emptied afterwards, and left running.
+ */
+export async function openGym(backendOptions, { sharedBrowser, ...tabletOptions } = {}) {
+  const browser = sharedBrowser ?? (await launchBrowser());
   const wifis = [];
   const gym = { browser, backend: await startBackend(backendOptions), pageErrors: [] };
 
@@ -45,7 +48,8 @@ export async function openGym(backendOptions, tabletOptions) {
       gym.backend = await startBackend({ ...backendOptions, port, dataDir, ...changes });
     },
     async close() {
-      await browser.close();
+      if (sharedBrowser) await Promise.all(browser.contexts().map((context) => context.close()));
+      else await browser.close();
       wifis.forEach((wifi) => wifi.close());
       await gym.backend.kill();
       removeTemporaryFolders();

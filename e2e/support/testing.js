@@ -1,13 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterEach, beforeEach, expect } from '@jest/globals';
+import { afterAll, afterEach, beforeAll, beforeEach, expect } from '@jest/globals';
+import { launchBrowser } from '../../scripts/lib/browser.js';
 import { openGym } from './gym.js';
 
 /** Gives each test of the file a fresh gym, and fails it if any page threw. Animations take time, so few tests have them. */
 export function useGym({ isAnimated = false } = {}) {
   const gym = {};
-  let current;
+  let sharedBrowser, current;
+  beforeAll(async () => (sharedBrowser = await launchBrowser()));
+  afterAll(() => sharedBrowser.close());
   beforeEach(async () => {
-    current = await openGym({}, { reducedMotion: isAnimated ? 'no-preference' : 'reduce' });
+    current = await openGym({}, { sharedBrowser, reducedMotion: isAnimated ? 'no-preference' : 'reduce' });
     Object.setPrototypeOf(gym, current);
   });
   afterEach(async () => {
@@ -19,11 +22,13 @@ export function useGym({ isAnimated = false } = {}) {
 
 /** Waits until `read()` equals `expected`, which may hold asymmetric matchers. */
 export async function expectSoon(read, expected, timeoutMs = 15_000) {
-  for (const deadline = Date.now() + timeoutMs; ; await sleep(40)) {
+  const startedAt = Date.now();
+  // Each look costs the page some work, so a long wait looks less often.
+  for (; ; await sleep(Math.min(300, 40 + (Date.now() - startedAt) / 8))) {
     try {
       return expect(await read()).toEqual(expected);
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (Date.now() - startedAt > timeoutMs) throw error;
     }
   }
 }

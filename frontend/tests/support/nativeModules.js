@@ -7,6 +7,9 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { createFakeTcpSockets } from './fakeTcpSockets';
 import { createFakeZeroconf } from './fakeZeroconf';
 
+// React records a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 15;
+
 const emit = (name, event) => DeviceEventEmitter.emit(name, event);
 NativeModules.TcpSockets = createFakeTcpSockets(Platform.OS, emit);
 NativeModules.RNZeroconf = createFakeZeroconf(emit);
