@@ -3,7 +3,7 @@ import { looksLikeSameMatch, samePair, sameScore } from './decide/conflicts.js';
 import { optionsRefusal } from './decide/liveMatches.js';
 import { applyEvent } from './reducer.js';
 import { STARTING_POINTS } from './replay.js';
-import { countedResults, playerOf } from './state.js';
+import { countedResults, liveMatchOf, playerOf } from './state.js';
 
 /** These say nothing against the results themselves, so that counting them all is the usual answer. */
 const HARMLESS_REASONS = ['missingFromCopy', 'closed', 'classLeft', 'lessonOver'];
@@ -11,18 +11,36 @@ const HARMLESS_REASONS = ['missingFromCopy', 'closed', 'classLeft', 'lessonOver'
 /** A pair who find their result missing enter it again within the lesson. */
 const SAME_LESSON_MS = 2 * 3_600_000;
 
+const pairOf = ({ playerAId, playerBId }) => [playerAId, playerBId].sort().join();
+const indexes = new WeakMap();
+
+/** The counted results, `{byId, byPair}`. It is kept for each history, since a long list asks once for each entry. */
+function indexOfResults(state) {
+  if (indexes.has(state.history)) return indexes.get(state.history);
+  const index = { byId: new Map(), byPair: new Map() };
+  for (const result of countedResults(state)) {
+    const pair = pairOf(result);
+    if (!index.byPair.has(pair)) index.byPair.set(pair, []);
+    index.byPair.get(pair).push(result);
+    index.byId.set(result.id, result);
+  }
+  indexes.set(state.history, index);
+  return index;
+}
+
 /**
  * The counted result or live match that may be the same match as a listed result, or null. It is that very match,
  * or else one of the same pair that was recorded or played at the same time, or after it.
  */
 export function clashOf(state, listed) {
-  const isOfPair = (other) => other.id === listed.id || samePair(other, listed);
-  const ofPair = [...countedResults(state).filter(isOfPair), ...state.live.filter(isOfPair)];
+  const { byId, byPair } = indexOfResults(state);
+  const ofPair = [...(byPair.get(pairOf(listed)) ?? []), ...state.live.filter((match) => samePair(match, listed))];
   const isSoonAfter = ({ startedAt, endedAt = Infinity }) =>
     endedAt > listed.startedAt && startedAt < listed.endedAt + SAME_LESSON_MS;
   const later = ofPair.filter(isSoonAfter);
   return (
-    ofPair.find(({ id }) => id === listed.id) ??
+    byId.get(listed.id) ??
+    liveMatchOf(state, listed.id) ??
     ofPair.find((other) => other.status === 'submitted' && looksLikeSameMatch(listed, other)) ??
     later.find((other) => other.status === 'submitted' && sameScore(listed, other)) ??
     later[0] ??
