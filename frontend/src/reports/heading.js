@@ -6,7 +6,7 @@ import { isReadOnly } from '@scorer/core/sync/connectionStates';
 import { day, dotted, moment, plural } from '../text/format';
 import { MODE_TEXT, formatLabel } from '../text/labels';
 
-const distinct = (list) => [...new Set(list)];
+const withoutRepeats = (list) => [...new Set(list)];
 
 /** How and when the results were played. The format and the cap belong to one lesson, so several lessons omit them. */
 export function subtitleOf(state) {
@@ -15,8 +15,8 @@ export function subtitleOf(state) {
   const lessons = lessonCount(state);
   const span = lessons > 1 ? plural(lessons, 'lesson') : formatLabel(session);
   if (results.length === 0) return dotted(MODE_TEXT[session.mode].label, span, 'No results counted yet');
-  const modes = distinct(results.map(({ options }) => MODE_TEXT[options.mode].label));
-  const days = distinct([results[0], results.at(-1)].map(({ endedAt }) => day(dateOf(state, endedAt))));
+  const modes = withoutRepeats(results.map(({ options }) => MODE_TEXT[options.mode].label));
+  const days = withoutRepeats([results[0], results.at(-1)].map(({ endedAt }) => day(dateOf(state, endedAt))));
   return dotted(modes.join(', '), span, days.join(' to '));
 }
 

@@ -1,9 +1,10 @@
 // The rows of the CSV files, header first. A figure is a number here, so that it stays one in a spreadsheet.
 import { lessonCount, talliesOf } from '@scorer/core/marks/tallies';
 import { fullName } from '@scorer/core/rules/names';
+import { poolLabel } from '@scorer/core/rules/pools';
 import { dateOf } from '@scorer/core/session/calendar';
 import { countedResults, playersOf, rankings } from '@scorer/core/session/state';
-import { MODE_TEXT, poolLabel } from '../text/labels';
+import { MODE_TEXT } from '../text/labels';
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 

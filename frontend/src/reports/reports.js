@@ -6,12 +6,12 @@
 //                        of the whole.
 //   plan, footnote       the courts to draw, and a text to end with, where it has them
 import { lessonCount, talliesOf } from '@scorer/core/marks/tallies';
+import { poolLabel } from '@scorer/core/rules/pools';
 import { dateOf } from '@scorer/core/session/calendar';
 import { matchesLeft } from '@scorer/core/rules/eligibility';
 import { fullName } from '@scorer/core/rules/names';
 import { countedResults, playersOf, rankings } from '@scorer/core/session/state';
 import { dotted, moment, scoreLine, signed } from '../text/format';
-import { poolLabel } from '../text/labels';
 import { subtitleOf, warningsOf } from './heading';
 import { rankingMarks, resultMarks } from './marks';
 

@@ -23,6 +23,8 @@ export const useLibrary = create(() => ({ entries: null, problem: null }));
 const readRecord = (place) =>
   attempt('read a session', 'This saved session cannot be read.', async () => done(await readSaved(place)));
 
+const listPlaces = () => attempt('list sessions', STORAGE_FAILED, async () => done(await savedPlaces()));
+
 /** A session's status, except that only one that is being shared is 'live'. Any other is 'started' or 'readOnly'. */
 function standingOf(place, { state, connection }) {
   const { status } = state.session;
@@ -68,7 +70,7 @@ export const sendWhatIsQueued = () =>
 
 /** Brings the server's copy of each of the teacher's sessions up to date, one after another. */
 export async function copySessionsToServer() {
-  const { value: places } = await attempt('list sessions', STORAGE_FAILED, async () => done(await savedPlaces()));
+  const { value: places } = await listPlaces();
   for (const place of places ?? []) {
     if (place.role !== 'host' || runningAt(place) || !hasServer(place)) continue;
     const { value: session } = await attempt('copy a session', STORAGE_FAILED, async () =>
@@ -88,9 +90,7 @@ const unsavedPlaces = (saved) =>
     .map(({ place }) => place);
 
 export async function refreshLibrary() {
-  const { value, message: problem } = await attempt('list sessions', STORAGE_FAILED, async () =>
-    done(await savedPlaces()),
-  );
+  const { value, message: problem } = await listPlaces();
   const saved = value ?? [];
   const entries = await Promise.all([...saved, ...unsavedPlaces(saved)].map(readSummary));
   useLibrary.setState({ entries: entries.sort((a, b) => b.createdAt - a.createdAt), problem });

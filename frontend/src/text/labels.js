@@ -25,8 +25,6 @@ export function formatLabel({ format, matchCap }) {
   return matchCap === null ? label : `${label} · ${matchCap} each`;
 }
 
-export { poolLabel };
-
 export const poolLabelOf = (pools, poolId) => poolLabel(pools.find(({ id }) => id === poolId) ?? GENERAL_POOL);
 
 export const tabletName = (state, id) =>

@@ -1,5 +1,5 @@
+import { poolLabel } from '@scorer/core/rules/pools';
 import { useDialog } from '../../hooks/useDialog';
-import { poolLabel } from '../../text/labels';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Segments } from '../ui/Segments';

@@ -1,11 +1,10 @@
 import { LIMITS } from '@scorer/core/limits';
 import { tidyText } from '@scorer/core/rules/names';
-import { GENERAL_POOL } from '@scorer/core/rules/pools';
+import { GENERAL_POOL, poolLabel } from '@scorer/core/rules/pools';
 import { useRef, useState } from 'react';
 import { FIELDS_INVALID } from '../../stores/outcome';
 import { useSessionPart } from '../../stores/session.store';
 import { savePlayer } from '../../stores/roster.actions';
-import { poolLabel } from '../../text/labels';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { Segments } from '../ui/Segments';

@@ -1,11 +1,10 @@
 import { fullName } from '@scorer/core/rules/names';
-import { GENERAL_POOL } from '@scorer/core/rules/pools';
+import { GENERAL_POOL, poolLabel } from '@scorer/core/rules/pools';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { removePool, renamePool } from '../../stores/roster.actions';
 import { layout, themedStyles } from '../../styles/theme';
 import { RADIUS, TARGET } from '../../styles/tokens';
-import { poolLabel } from '../../text/labels';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';

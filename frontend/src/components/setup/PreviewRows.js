@@ -1,9 +1,9 @@
 import { DOUBTS } from '@scorer/core/roster/doubts';
+import { poolLabel } from '@scorer/core/rules/pools';
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
 import { dotted } from '../../text/format';
-import { poolLabel } from '../../text/labels';
 import { useCardStyles } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
 import { Pill } from '../ui/Pill';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@scorer/core/limits';
 import { fullName } from '@scorer/core/rules/names';
-import { GENERAL_POOL } from '@scorer/core/rules/pools';
+import { GENERAL_POOL, poolLabel } from '@scorer/core/rules/pools';
 import { playersByName } from '@scorer/core/session/state';
 import { View } from 'react-native';
 import { DraggedChip, usePoolDragging } from '../../components/setup/poolDragging';
@@ -18,7 +18,6 @@ import { done } from '../../stores/outcome';
 import { useStateBetweenTaps } from '../../stores/session.store';
 import { addPool, changePlayer } from '../../stores/roster.actions';
 import { layout } from '../../styles/theme';
-import { poolLabel } from '../../text/labels';
 
 function MovePlayerDialog({ player, pools, onMove, onClose }) {
   const choices = pools.map((pool) => ({ id: pool.id, title: poolLabel(pool), disabled: pool.id === player.poolId }));
