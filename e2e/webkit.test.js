@@ -11,6 +11,13 @@ const { press } = ui;
 const COURT_BLUE = [0x25, 0x63, 0xeb];
 const expectText = (tablet, words) => expectSoon(() => ui.allText(tablet), expect.stringContaining(words));
 
+/** The one that keeps the screen on. WebKit lets it play only if it was there for a tap. */
+const videoOf = (tablet) =>
+  tablet.executeScript(() => {
+    const video = document.querySelector('video');
+    return video && (video.paused ? 'paused' : 'playing');
+  });
+
 /** The share of a PNG's pixels that have this colour. */
 const shareOf = (tablet, png, colour) =>
   tablet.executeScript(
@@ -35,7 +42,9 @@ const test = process.env.WEBKIT_IS_MISSING ? it.skip : it;
 test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off, the next lesson and exports', async () => {
   const [teacher, guest] = [await gym.tablet(), await gym.tablet()];
   await teacher.get(ORIGIN);
+  await expectSoon(() => videoOf(teacher), 'paused');
   await press(teacher, 'New session');
+  await expectSoon(() => videoOf(teacher), 'playing');
   await press(teacher, 'Paste a list');
   await ui.paste(teacher, 'Names', 'Lefèvre,Zoé\nMüller,Jörg\nNúñez,Inés\nSørensen,Åse');
   await press(teacher, 'Check the list');
@@ -49,6 +58,7 @@ test('a lesson in WebKit: a class with accents, the hall, a guest who is cut off
 
   await guest.get(await ui.inviteLink(teacher));
   expect(await guest.executeScript(() => window.isSecureContext)).toBe(false);
+  await expectSoon(() => videoOf(guest), 'paused');
   await ui.startMatch(guest, 1, 'Zoé', 'Jörg');
   await ui.tap(guest, 11, 6);
   await expectSoon(() => ui.tile(teacher, 1), 'COURT 1 Zoé Lefèvre 11 Jörg Müller 6');

@@ -3,7 +3,6 @@
 import { reportError } from './errorReports';
 
 const TAPS = ['touchend', 'click'];
-const EVENTS = ['visibilitychange', ...TAPS];
 const report = (error) => reportError(error, 'keep awake');
 
 let holders = 0;
@@ -11,7 +10,6 @@ let wakeLock = null;
 let video = null;
 let isAsking = false;
 let wasTapped = false;
-for (const name of TAPS) document.addEventListener(name, () => (wasTapped = true), { capture: true, once: true });
 
 function release() {
   video?.disable();
@@ -19,36 +17,45 @@ function release() {
   wakeLock = null;
 }
 
-async function ask() {
-  if (navigator.wakeLock) {
-    if (!wakeLock || wakeLock.released) wakeLock = await navigator.wakeLock.request('screen');
-  } else if (wasTapped) {
-    // The video is fetched no sooner than it could play, which keeps it out of a first load.
-    video = new (await import('@zakj/no-sleep')).default();
-    video.enable();
-  }
+async function takeWakeLock() {
+  if (!wakeLock || wakeLock.released) wakeLock = await navigator.wakeLock.request('screen');
   if (holders === 0) release();
+}
+
+function playIfWanted() {
+  if (holders > 0 && wasTapped && video.noSleepVideo.paused) video.enable();
+}
+
+async function fetchVideo() {
+  video = new (await import('@zakj/no-sleep')).default();
+  // Safari plays a video only within a tap, or later if it was once loaded within one.
+  const allowLater = () => holders === 0 && video.noSleepVideo.load();
+  document.addEventListener('click', allowLater, { capture: true, once: true });
+  playIfWanted();
 }
 
 function acquire() {
   if (document.hidden || isAsking) return;
-  // Safari wants the call within the tap itself.
-  if (video) return void (video.noSleepVideo.paused && video.enable());
+  if (video) return playIfWanted();
   isAsking = true;
-  ask()
-    .catch(report)
-    .finally(() => (isAsking = false));
+  (navigator.wakeLock ? takeWakeLock() : fetchVideo()).catch(report).finally(() => (isAsking = false));
 }
+
+function onTapOrReturn({ type }) {
+  wasTapped ||= TAPS.includes(type);
+  if (holders > 0) acquire();
+}
+
+for (const name of ['visibilitychange', ...TAPS]) document.addEventListener(name, onTapOrReturn, true);
+// The teacher's last tap may be Start session, so the video has to be here before that.
+if (!navigator.wakeLock) acquire();
 
 /** Keeps the screen on until the returned function is called, once, by everybody who asked. */
 export function keepAwake() {
   holders += 1;
-  for (const name of EVENTS) document.addEventListener(name, acquire, true);
   acquire();
   return () => {
     holders -= 1;
-    if (holders > 0) return;
-    for (const name of EVENTS) document.removeEventListener(name, acquire, true);
-    release();
+    if (holders === 0) release();
   };
 }
