@@ -1,7 +1,7 @@
 import * as ui from './support/screens.js';
 import { expectSoon, useGym } from './support/testing.js';
 
-const gym = useGym();
+const gym = useGym({ isAnimated: true });
 const TOUCH = { hasTouch: true };
 
 /** Browsers hold the screen on for a video out of sight only if it is not muted. */

@@ -17,6 +17,13 @@ async function expo(...args) {
   return (await promisify(execFile)(command, commandArgs, { ...options, env, maxBuffer: 1e8 })).stdout;
 }
 
+/** Rejects if Hermes cannot compile the bundle. Expo would optimise it too, which takes far longer. */
+function compileForHermes(bundle) {
+  const folder = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform];
+  const compiler = join(ROOT, 'node_modules/hermes-compiler/hermesc', folder, 'hermesc');
+  return promisify(execFile)(compiler, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
+}
+
 describe('the introspected configuration', () => {
   let ios, android;
   beforeAll(
@@ -84,22 +91,13 @@ test('the generated projects start in a scene on iOS, and drop a replayed link o
 test('both bundles are exported, with the in-app hub and nothing of Node or the browser', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'native-'));
   try {
-    // The Hermes compiler is published for x64 only.
-    const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
-    await expo(
-      'export',
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--source-maps',
-      ...bytecode,
-      '--output-dir',
-      folder,
-    );
+    const platforms = ['--platform', 'ios', '--platform', 'android'];
+    await expo('export', ...platforms, '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', folder);
     const maps = filesUnder(folder).filter((file) => file.endsWith('.map'));
     expect(maps).toHaveLength(2);
     for (const map of maps) {
+      // The Hermes compiler is published for x64 only.
+      if (process.arch === 'x64') await compileForHermes(map.replace(/\.map$/, ''));
       const { sources } = JSON.parse(readFileSync(map, 'utf8'));
       for (const part of ['sync/relay/relay.js', 'websocket-driver', 'shims/crypto.js', 'react-native-zeroconf']) {
         expect(sources).toContainEqual(expect.stringContaining(part));

@@ -5,9 +5,9 @@ import { createWifi } from './wifi.js';
 
 /**
  * The real backend and a browser in which each tablet has its own storage and its own Wi-Fi. A `sharedBrowser` is
- * emptied afterwards, and left running.
+ * emptied afterwards, and left running. A `firstScript` runs in every page before the app.
  */
-export async function openGym(backendOptions, { sharedBrowser, ...tabletOptions } = {}) {
+export async function openGym(backendOptions, { sharedBrowser, firstScript, ...tabletOptions } = {}) {
   const browser = sharedBrowser ?? (await launchBrowser());
   const wifis = [];
   const gym = { browser, backend: await startBackend(backendOptions), pageErrors: [] };
@@ -24,6 +24,7 @@ export async function openGym(backendOptions, { sharedBrowser, ...tabletOptions 
       ...tabletOptions,
       ...contextOptions,
     });
+    if (firstScript) await context.addInitScript(firstScript);
     context.setDefaultTimeout(20_000);
     context.on('weberror', (failure) => gym.pageErrors.push(failure.error().message));
     const page = await context.newPage();

@@ -3,14 +3,23 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect } from '@jest/global
 import { launchBrowser } from '../../scripts/lib/browser.js';
 import { openGym } from './gym.js';
 
-/** Gives each test of the file a fresh gym, and fails it if any page threw. Animations take time, so few tests have them. */
+/** Runs in the page, and spares one on plain HTTP the video that keeps its screen on. */
+function lendWakeLock() {
+  navigator.wakeLock ??= { request: async () => ({ released: false, release: async () => {} }) };
+}
+
+/**
+ * Gives each test of the file a fresh gym, and fails it if any page threw. Animations and the video that keeps a screen
+ * on take processor time, so only a gym that `isAnimated` has them.
+ */
 export function useGym({ isAnimated = false } = {}) {
+  const motion = isAnimated ? {} : { reducedMotion: 'reduce', firstScript: lendWakeLock };
   const gym = {};
   let sharedBrowser, current;
   beforeAll(async () => (sharedBrowser = await launchBrowser()));
   afterAll(() => sharedBrowser.close());
   beforeEach(async () => {
-    current = await openGym({}, { sharedBrowser, reducedMotion: isAnimated ? 'no-preference' : 'reduce' });
+    current = await openGym({}, { sharedBrowser, ...motion });
     Object.setPrototypeOf(gym, current);
   });
   afterEach(async () => {
