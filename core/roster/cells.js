@@ -37,4 +37,13 @@ export const isShortCode = (cell) => /^([a-zа-я]|\d{1,2}[a-z]?|[a-z]\d)$/i.tes
 /** "Pool A" or "Gruppe 2". */
 export const isPoolLabel = (cell) => /^(pool|poule|groupe?|gruppe|grupo|groep|girone|группа) \S{1,2}$/i.test(cell);
 
-export const couldBeName = (cell) => /\p{L}/u.test(cell) && !isData(cell) && !isShortCode(cell) && !isPoolLabel(cell);
+const SEXES = new Set(
+  wordList(`
+    male female boy girl männlich weiblich divers masculin féminin garçon fille masculino femenino feminino hombre mujer
+    maschio femmina jongen meisje pojke flicka мужской женский`),
+);
+
+export const isSex = (cell) => SEXES.has(foldText(cell));
+
+export const couldBeName = (cell) =>
+  /\p{L}/u.test(cell) && ![isData, isShortCode, isPoolLabel, isSex].some((test) => test(cell));

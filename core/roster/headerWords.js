@@ -17,8 +17,8 @@ export const HEADERS = {
     imiona fname given first`),
   // A whole name when it stands alone, and otherwise whichever half is missing.
   name: wordList(`
-    name nom nombre nome naam namn navn nafn nimi vārds vardas imię jméno meno ime név nume numele emri emër adı ad
-    isim enw ainm όνομα имя імя име names noms namen nombres nomes nomi`),
+    name nom nombre nome naam namn navn nafn nimi vārds vardas imię jméno meno ime név neve nume numele emri emër adı
+    ad isim enw ainm όνομα имя імя име names noms namen nombres nomes nomi`),
   whole: wordList(`
     fullname nomcomplet nombrecompleto nomecompleto nominativo vollständigername volledigenaam teljesnév
     ονοματεπώνυμο фио фо фи піб фамилияимяотчество`),
@@ -42,7 +42,8 @@ export const PEOPLE = new Set(
     student students pupil pupils player players élève élèves joueur joueurs schüler schülerin schülerinnen schülers
     spieler alumno alumna alumnos alumnas estudiante estudiantes jugador jugadores aluno aluna alunos alunno alunni
     studente studenti leerling leerlingen elev elever elevi elevului oppilas oppilaan uczeń ucznia uczniowie žák žáka
-    žiak učenik učenika tanuló öğrenci μαθητής ученик ученика ученики учащийся учащегося учень учня учні`),
+    žiak učenik učenika tanuló öğrenci μαθητής ученик ученика ученики учащийся учащегося учень учня учні
+    elevens mokinys mokinio skolēns skolēna õpilane õpilase žiaka učenec učenca öğrencinin μαθητή`),
 );
 
 export const JOINING_WORDS = new Set(

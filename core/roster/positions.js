@@ -7,6 +7,7 @@ import {
   hasSeveralWords,
   isData,
   isPoolLabel,
+  isSex,
   isShortCode,
   mostly,
   repeats,
@@ -17,20 +18,21 @@ import { holdsWholeNames, isSurnamePrefix } from './wholeNames.js';
 const SEARCHED_COLUMNS = 8;
 
 const holdsPrefixes = (cells) => mostly(cells, (cell) => isSurnamePrefix(cell) && cell === cell.toLowerCase());
-const holdsSexes = (cells) => cells.every((cell) => /^([mfwvkмж]|(fe)?male|)$/i.test(cell));
+const holdsSexes = (cells) => cells.every((cell) => /^[mfwvkмж]?$/i.test(cell) || isSex(cell));
+const holdsAges = (cells) => cells.every((cell) => cell === '' || Number(cell) > LIMITS.pools);
 const holdsPoolLetters = (cells) => mostly(cells, (cell) => /^[a-h]$/i.test(cell) || isPoolLabel(cell));
 
 /** Pupils share a pool, but each has their own birthday, address and id. */
 function couldHoldPools(cells) {
-  if (countFilled(cells) === 0 || mostly(cells, isData) || holdsSexes(cells)) return false;
+  if (countFilled(cells) === 0 || mostly(cells, isData) || holdsSexes(cells) || holdsAges(cells)) return false;
   if (holdsPoolLetters(cells) || repeats(cells)) return true;
   const isNumbered = (cell) => /\d\d/.test(cell) || (hasDigit(cell) && !isShortCode(cell));
   return new Set(cells.filter(Boolean)).size <= LIMITS.pools && !mostly(cells, isNumbered);
 }
 
-/** Whether the second of two columns of words holds first names, and not the pools of the whole names before it. */
+/** Whether the second of two columns of words holds first names, and not the pools or addresses of whole names. */
 function areHalves(left, right) {
-  if (holdsWholeNames(left)) return false;
+  if (holdsWholeNames(left) || (mostly(right, hasDigit) && !mostly(left, hasDigit))) return false;
   return !(mostly(left, hasSeveralWords) && !repeats(left) && repeats(right));
 }
 

@@ -10,6 +10,8 @@ const PAGE_NUMBER =
   /(^|[ -])(page|seite|pagina|pag|p|blz|sida|side|sivu|strona|strana|oldal|страница|стр|сторінка)\.? \d/;
 const PRINTERS_LINE =
   /^(printed|generated|exported|created|updated|signed|end of|(edite|imprime) (le|par)|gedruckt|erstellt)\b|www\.|©/;
+const BOYS_OR_GIRLS =
+  /^(boys|girls|garcons|filles|jungen|jungs|madchen|chicos|chicas|ragazzi|ragazze|jongens|meisjes|meninos|meninas|мальчики|девочки)$/;
 
 const CLASS_CODE = /(^| )\d{1,2}(\p{L}|eme|nde|ere)\d?( |$)/u;
 const YEAR = /\b20\d\d\b/;
@@ -44,7 +46,16 @@ const LONGEST_NAME_WORDS = 4;
 export function readsAsRemark(text, { isAtEdge = false, isSetApart = false, isAmongPeople = false } = {}) {
   const name = withoutSuffix(text);
   const plain = foldText(name);
-  const certain = [GRADEBOOK_ROW, PAGE_NUMBER, PRINTERS_LINE, DATE, EMAIL, /:( |$)/, /^[\p{P}\p{Sm}\d ]+$/u];
+  const certain = [
+    GRADEBOOK_ROW,
+    PAGE_NUMBER,
+    PRINTERS_LINE,
+    BOYS_OR_GIRLS,
+    DATE,
+    EMAIL,
+    /:( |$)/,
+    /^[\p{P}\p{Sm}\d ]+$/u,
+  ];
   if (certain.some((pattern) => pattern.test(plain))) return true;
   const words = wordsOf(plain);
   const titleWords = words.filter((word) => TITLE_WORDS.has(word)).length;

@@ -5,6 +5,8 @@ import { withoutListMarkers } from './listMarkers.js';
 import { isSurnamePrefix } from './wholeNames.js';
 
 const AND = /(?:^| )(?:and|et|und|en|och|og|и|&) /;
+const LIST_NUMBER = /\b\d{1,3}(?=[.)][ \t]+\p{L})/gu;
+const BEFORE_LIST_NUMBER = /([^\s,;])[\s,;]+(?=\d{1,3}[.)]\s+\p{L})/gu;
 
 /** Whether the delimiters part one pupil from the next, and not one column from the next. */
 export function isRunningText(rows, header) {
@@ -34,6 +36,14 @@ function namesOnLine(cells) {
 export const oneNameToARow = (rows) =>
   rows.flatMap(({ line, cells }) => namesOnLine(cells).map((name) => ({ line, cells: [name] })));
 
+/** Whether the list's numbers are each of 1 to n once, in any order, as those of columns side by side are. */
+function isNumberedThrough(text) {
+  const numbers = (text.match(LIST_NUMBER) ?? []).map((number) => parseInt(number, 10)).sort((a, b) => a - b);
+  return numbers.every((number, index) => number === index + 1);
+}
+
 /** Gives each name of "1. Ada Abbott 2. Ben Baird" a line. */
-export const breakNumberedLines = (text) =>
-  text.replace(/^1[.)] .* 2[.)] .*/gm, (line) => line.replace(/[,;]? (?=\d{1,3}[.)] )/g, '\n'));
+export function breakNumberedLines(text) {
+  const numberedLine = isNumberedThrough(text) ? /^ *\d{1,3}[.)][ \t].*/gm : /^1[.)] .* 2[.)] .*/gm;
+  return text.replace(numberedLine, (line) => line.trim().replace(BEFORE_LIST_NUMBER, '$1\n'));
+}

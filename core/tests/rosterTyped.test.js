@@ -29,7 +29,7 @@ test.each(Object.entries(fixtureJson('rosters-typed/expected.json')))('%s is rea
 
 // N counts in numbers, L in letters and R in Roman numerals.
 const MARKERS =
-  'N. |N.|N) |(N) |[N] |#N |N - |N: |N.- |0N |N |no. N |N\t|N.\t|N,|L) |L. |L.\t|R. |• |•\t|* |-|– |o |☐ |- [ ] |\uf0b7\t|s10N,';
+  'N. |N.|N) |(N) |[N] |#N |N - |N: |N.- |0N |N |no. N |N\t|N.\t|N,|L) |L. |L.\t|R. |• |•\t|* |-|– |o |☐ |- [ ] |\uf0b7\t|s10N,|N\ufe0f\u20e3 |👉 |🔹|🏃‍♀️ ';
 
 test.each(MARKERS.split('|'))('the marker %j is no part of a name', (marker) => {
   const mark = (n) =>
@@ -41,11 +41,26 @@ test.each(MARKERS.split('|'))('the marker %j is no part of a name', (marker) => 
   expect(read(lines((last, first, n) => `${mark(n)}${first} ${last}`))).toEqual(WHOLE);
 });
 
+test('teams keep the emoji that tell them apart', () => {
+  const teams = ['🦊 Foxes', '🐻 Bears', '🦦 Otters'];
+  expect(read(teams.join('\n'))).toEqual(teams.map((team) => [team, '', null]));
+});
+
+test('Boys and Girls head parts of a list, unless they are its teams', () => {
+  expect(read('Girls\nIris Ito\nZoé Roux\n\nBoys\nLeo Lund').map(([name]) => name)).toEqual([
+    'Iris Ito',
+    'Zoé Roux',
+    'Leo Lund',
+  ]);
+  expect(read('Boys\nGirls').map(([name]) => name)).toEqual(['Boys', 'Girls']);
+});
+
 const DATA =
-  '2013-03-0#|#.3.13|# March 2013|March #, 2013|0#-Mar-13|4130#|M|S-00#|1#|ab#cd|p#@example.org|# Mill Lane|Hauptstraße #|+44 20 7946 000#';
+  '2013-03-0#|#.3.13|# March 2013|March #, 2013|0#-Mar-13|4130#|M|S-00#|1#|ab#cd|p#@example.org|# Mill Lane|Hauptstraße #|+44 20 7946 000#|12|weiblich|Garçon';
 
 test.each(DATA.split('|'))('a column of %s is no pool', (form) => {
   expect(read(lines((last, first, n) => `${last};${first};${form.replace('#', n)}`))).toEqual(CLASS);
+  expect(read(lines((last, first, n) => `${first} ${last};${form.replace('#', n)}`))).toEqual(WHOLE);
 });
 
 test.each([
@@ -81,6 +96,13 @@ test.each(HEADERS.split('|'))('%s is a header in either order, in one cell, and 
   expect(read(`${first} ${last}\n${wholes}`)).toEqual(WHOLE);
 });
 
+test.each(['Sorszám;Tanuló neve', 'Eil. Nr.;Mokinio vardas, pavardė', 'Nr;Elevens namn', 'Nr.;Name, Vorname'])(
+  '%s heads whole names',
+  (header) => {
+    expect(read(`${header}\n${lines((last, first, n) => `${n};${first} ${last}`)}`)).toEqual(WHOLE);
+  },
+);
+
 test.each(
   'Schuler,Tim|Nome,Kai|Player,Gary|Student,Anna|Eze,Ime|Pool,Jo|Page,Tom|List,Anna|List,Anna Lena|Schüler,Tim Ole|Name,Al'.split(
     '|',
@@ -115,6 +137,15 @@ test.each([
   lines((last, first, n) => `${first} ${last} <p${n}@example.org>`).replaceAll('\n', '; '),
 ])('names run on in %j', (text) => {
   expect(read(text)).toEqual(WHOLE);
+});
+
+test.each(['\t', '\t\t', '      ', ';'])('two numbered columns, parted by %j, give every name a row', (gap) => {
+  const text = `1. Ben Okafor${gap}3. Iris Ito\n2. Pim van Dijk${gap}4. Leo Lund`;
+  expect(read(text)).toEqual(WHOLE);
+});
+
+test('a spelled date beside a numbered name is no second column of names', () => {
+  expect(read(lines((last, first, n) => `${n}. ${first} ${last}\t${2 * n}. März 2013`))).toEqual(WHOLE);
 });
 
 test.each([
