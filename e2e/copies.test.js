@@ -107,6 +107,29 @@ test('an old file opened on another tablet undoes nothing, and the first tablet 
   await expectShown(text(first, 'This session now runs on another tablet'));
 });
 
+test('a deletion on a tablet that was out of reach comes over when it returns, and only once', async () => {
+  const [first, second] = [await gym.teacher(), await openLink()];
+  await ui.startSampleClass(first);
+  await ui.playMatch(first, 1, 'Eve', 'Ben');
+  await expectCopies(second, '1 result');
+  await press(first, 'Edit results');
+  first.wifi.cut('reset');
+  await press(first, 'Delete');
+  await press(first, 'Delete result');
+  await text(second, 'Sample class').click();
+  await expectSoon(() => ui.feed(second), [EVE_BEATS_BEN]);
+
+  first.wifi.restore();
+  await expectShown(text(second, 'Two copies of this session were brought together'));
+  expect(await ui.feed(second)).toEqual([]);
+  await press(second, 'Edit results');
+  await press(second, 'Restore');
+  await press(second, 'Back to the Live Board');
+  const visit = first.waitForEvent('websocket', (socket) => socket.url().includes('/guest/'));
+  await Promise.all([first.reload(), visit.then((socket) => socket.waitForEvent('close'))]);
+  expect(await ui.feed(second)).toEqual([EVE_BEATS_BEN]);
+});
+
 test('tablets left on the old address say what they hold, and send it to the new one', async () => {
   const teacher = await gym.teacher();
   const guest = await gym.guest(await ui.startSampleClass(teacher));

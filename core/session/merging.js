@@ -9,7 +9,7 @@ import { TEACHER, withOccupancy } from './state.js';
 const TEACHERS_PARTS = ['session', 'pools', 'roster', 'absent', 'plan', 'decided'];
 
 /** Whether anything has happened in `state` since it parted from `other`, apart from what guests would bring back. */
-function hasOwnChanges(state, other) {
+export function hasOwnChanges(state, other) {
   const shared = lastSharedRevision(state, other);
   const entries = [...state.history, ...state.live.filter(({ deviceId }) => deviceId === TEACHER)];
   return (
@@ -37,19 +37,31 @@ function eventOf(state, { at, ...command }, now) {
 }
 
 /**
+ * Brings over to the state `base` all that was done only in the state `other`, and returns `{state, events}`. Where both
+ * changed the same thing, `base` stands. `renewed` is `base` in a new epoch, if it is to have one.
+ */
+export function broughtOver({ base, other, now, renewed = base }) {
+  const shared = lastSharedRevision(base, other);
+  const events = [];
+  let state = renewed;
+  for (const commandsOf of MERGE_STEPS) {
+    for (const command of commandsOf({ other, base, shared, state })) {
+      const event = eventOf(state, command, now);
+      if (!event) continue;
+      state = applyEvent(state, event);
+      events.push({ ...event, revision: state.revision });
+    }
+  }
+  return { state, events };
+}
+
+/**
  * The copy that is further on, with all that was done only in the other. `renew(state)` starts its new epoch.
- * Where both changed the same thing, the one that is further on stands. `hadParted` says whether both had changes.
+ * `hadParted` says whether both had changes.
  */
 export function mergedCopy(a, b, renew) {
   const [base, other] = isFurtherOn(a.state, b.state) ? [a, b] : [b, a];
   const clock = other.clock.time > base.clock.time ? other.clock : base.clock;
-  const shared = lastSharedRevision(base.state, other.state);
-  let state = renew(base.state);
-  for (const commandsOf of MERGE_STEPS) {
-    for (const command of commandsOf({ other: other.state, base: base.state, shared, state })) {
-      const event = eventOf(state, command, clock.time);
-      if (event) state = applyEvent(state, event);
-    }
-  }
+  const { state } = broughtOver({ base: base.state, other: other.state, now: clock.time, renewed: renew(base.state) });
   return { code: base.code, clock, state, hadParted: hasOwnChanges(other.state, base.state) };
 }

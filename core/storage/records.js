@@ -24,6 +24,8 @@ export const RECORDS = {
       code,
       // The epoch of a newer host, once one is known.
       supersededBy: z.nullable(count),
+      // Whether that host has taken what was done only here. It is missing until this tablet first steps down.
+      hasHandedIn: z.optional(z.boolean()),
       // Set from the opening of a file until a hub has accepted this copy, which meanwhile outranks any other.
       isClaiming: z.boolean(),
       // What the teacher is to be told of where this copy came from: a 'file' of that date, than which nothing newer has

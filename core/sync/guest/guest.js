@@ -58,10 +58,13 @@ function viewOf(parts, deviceId) {
   };
 }
 
-/** `record` is null for a tablet that has not joined before, which then needs the `code` or the teacher's approval. */
-export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, record, sessionStorage, env }) {
+/**
+ * `held` is `{record, sessionStorage, copyToHandIn}`; for the last, see handIn.js. The record is null for a tablet that
+ * has not joined before, which then needs the `code` or the teacher's approval.
+ */
+export function createGuest({ key, deviceId = deviceIdOf(key), sessionId, code, env, ...held }) {
   const { getView, subscribe, publish } = createObservable(() => viewOf({ own, standing, following }, deviceId));
-  const own = createGuestRecord({ record, sessionStorage, deviceId, onChange: publish }, env);
+  const own = createGuestRecord({ ...held, deviceId, onChange: publish }, env);
   const standing = createStanding(env);
   let connection = null;
   const link = { send: (message) => connection.send(message), heard: () => connection.heard() };

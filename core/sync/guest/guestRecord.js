@@ -1,6 +1,7 @@
 import { differsOnlyInScores } from '../../session/state.js';
 import { createAutosave } from '../../storage/autosave.js';
 import { createGuestTimeline } from '../timeline.js';
+import { createHandIn } from './handIn.js';
 import { createOffers } from './offers.js';
 import { createQueue, isResult } from './queue.js';
 import { createReplica } from './replica.js';
@@ -19,8 +20,8 @@ export const emptyGuestRecord = ({ clock }) => ({
   tapState: { taps: [], clock: { time: 0, date: clock.now() }, heardAt: 0 },
 });
 
-const countUnsent = (commands, tapCount, missingResults) => ({
-  pending: commands.length + tapCount + missingResults.length,
+const countUnsent = (commands, otherCount, missingResults) => ({
+  pending: commands.length + otherCount + missingResults.length,
   queuedResults: commands.filter(isResult).length + missingResults.length,
 });
 
@@ -29,12 +30,13 @@ export const unsentIn = ({ localState, tapState }) =>
   countUnsent(localState.queue, tapState.taps.length, localState.missingResults);
 
 /** All that a guest saves (see storage/records.js), each part with its owner, and the changes that span them. */
-export function createGuestRecord({ record: saved, sessionStorage, deviceId, onChange }, env) {
+export function createGuestRecord({ record: saved, copyToHandIn, sessionStorage, deviceId, onChange }, env) {
   const record = saved ?? emptyGuestRecord(env);
   const timeline = createGuestTimeline(record.tapState, env.clock);
   const queue = createQueue(record.localState.queue);
   const taps = createTaps(record.tapState.taps);
   const offers = createOffers(record.localState.missingResults, env);
+  const handIn = createHandIn(copyToHandIn);
   const replica = createReplica({ record, queue, taps, deviceId });
   let { admissionToken, epochProof, lostRecentChanges } = record.localState;
   let refusedMove = null;
@@ -84,8 +86,8 @@ export function createGuestRecord({ record: saved, sessionStorage, deviceId, onC
   }
 
   return {
-    ...{ timeline, queue, taps, offers, replica, autosave, settle, confirm },
-    unsent: () => countUnsent(queue.commands(), taps.count(), offers.missingResults()),
+    ...{ timeline, queue, taps, offers, handIn, replica, autosave, settle, confirm },
+    unsent: () => countUnsent(queue.commands(), taps.count() + handIn.count(), offers.missingResults()),
     proofs: () => ({ admissionToken, epochProof }),
     notices: () => ({ lostRecentChanges, refusedMove }),
     keepAdmissionToken: (token) => (admissionToken = token ?? admissionToken),
@@ -94,6 +96,6 @@ export function createGuestRecord({ record: saved, sessionStorage, deviceId, onC
       autosave.changed();
       onChange();
     },
-    forgetProgress: () => [queue, taps, offers].forEach((part) => part.forgetProgress()),
+    forgetProgress: () => [queue, taps, offers, handIn].forEach((part) => part.forgetProgress()),
   };
 }

@@ -2,12 +2,31 @@ import { newShortId } from '../../ids.js';
 import { createFollowing } from './following.js';
 import { isResult } from './queue.js';
 
+/** Results go up as soon as the host has answered, whatever is still to come down. A pause holds everything. */
+function sendWhatIsDue({ own, standing, following, link }) {
+  const { queue, taps, offers, handIn, replica } = own;
+  if (own.unsent().pending === 0) return;
+  const admission = standing.admission();
+  const isPaused = following.stage() === 'subscribed' && replica.confirmed().session.status === 'paused';
+  if ((admission !== 'admitted' && admission !== 'removed') || isPaused) return;
+  const isWanted = admission === 'removed' ? isResult : () => true;
+  for (let commands = queue.takeMessage(isWanted); commands; commands = queue.takeMessage(isWanted)) {
+    link.send({ type: 'commands', commands });
+  }
+  if (admission === 'removed') return;
+  const numbers = taps.takeNumbers(queue.hasUnsentFor);
+  if (numbers.length > 0) link.send({ type: 'taps', numbers });
+  if (following.stage() !== 'subscribed') return;
+  const request = handIn.takeMessage(replica.confirmed()) ?? offers.takeMessage();
+  if (request) link.send(request);
+}
+
 /**
  * A guest's side of the conversation: what it does with each of the host's messages, and what it sends when.
  * `own` is its record (see guestRecord.js), and `link` is `{send(message), heard()}` on the present connection.
  */
 export function createHostMessages({ sessionId, deviceId, own, standing, link, onOtherTab }, env) {
-  const { timeline, queue, taps, offers, replica } = own;
+  const { timeline, queue, taps, offers, handIn, replica } = own;
   const following = createFollowing(
     { sessionId, deviceId, confirmed: replica.confirmed, timeline, link, onState: own.confirm },
     env,
@@ -16,23 +35,6 @@ export function createHostMessages({ sessionId, deviceId, own, standing, link, o
   let attempt = 0;
   /** Whether the `join` of this channel is still the request to catch up. It serves for one admission. */
   let isJoinUnanswered = false;
-
-  /** Results go up as soon as the host has answered, whatever is still to come down. A pause holds everything. */
-  function sendWhatIsDue() {
-    if (queue.commands().length + taps.count() + offers.missingResults().length === 0) return;
-    const admission = standing.admission();
-    const isPaused = following.stage() === 'subscribed' && replica.confirmed().session.status === 'paused';
-    if ((admission !== 'admitted' && admission !== 'removed') || isPaused) return;
-    const isWanted = admission === 'removed' ? isResult : () => true;
-    for (let commands = queue.takeMessage(isWanted); commands; commands = queue.takeMessage(isWanted)) {
-      link.send({ type: 'commands', commands });
-    }
-    if (admission === 'removed') return;
-    const numbers = taps.takeNumbers(queue.hasUnsentFor);
-    if (numbers.length > 0) link.send({ type: 'taps', numbers });
-    const request = following.stage() === 'subscribed' && offers.takeMessage();
-    if (request) link.send(request);
-  }
 
   function admission(message) {
     const { status } = message;
@@ -69,6 +71,7 @@ export function createHostMessages({ sessionId, deviceId, own, standing, link, o
       taps.confirmUpTo(tapNumber, queue.hasStartOf);
       own.settle();
     },
+    handInTaken: handIn.noteTaken,
     yourTurn: () => offers.isAwaitingAnswer() && link.send(offers.takeOffer(replica.confirmed())),
     offerJudged(message) {
       offers.noteVerdict(message);
@@ -78,7 +81,7 @@ export function createHostMessages({ sessionId, deviceId, own, standing, link, o
 
   return {
     following,
-    sendWhatIsDue,
+    sendWhatIsDue: () => sendWhatIsDue({ own, standing, following, link }),
     receive: (message) => handlers[message.type](message),
     /** Asking shows that the host is there, and that nothing on its way has been lost. */
     needsBeat: () =>

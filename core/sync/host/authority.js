@@ -1,5 +1,6 @@
 import { decide } from '../../session/decide/index.js';
 import { inNewEpoch } from '../../session/epochs.js';
+import { broughtOver } from '../../session/merging.js';
 import { applyEvent } from '../../session/reducer.js';
 import { TEACHER } from '../../session/state.js';
 import { createAutosave } from '../../storage/autosave.js';
@@ -63,7 +64,8 @@ export function createAuthority({ record, sessionStorage, onEvents, onChange }, 
     /** Adds to the calendar if the wall clock has moved against the timeline. */
     noteDate: () => judge([{ type: 'dateNoted', payload: { at: timeline.now(), date: env.clock.now() } }], TEACHER),
     setCode: (code) => changeLocalState({ code }),
-    stepDown: (supersededBy) => changeLocalState({ supersededBy, isClaiming: false }),
+    stepDown: (supersededBy) => changeLocalState({ supersededBy, isClaiming: false, hasHandedIn: false }),
+    noteHandedIn: () => changeLocalState({ hasHandedIn: true }),
     endClaim: () => changeLocalState({ isClaiming: false }),
     forgetOrigin: () => changeLocalState({ origin: null }),
     forgetLostChanges: () => changeLocalState({ lostRecentChanges: false }),
@@ -76,6 +78,15 @@ export function createAuthority({ record, sessionStorage, onEvents, onChange }, 
       state = merged.state;
       localState = { ...merged.localState, lostRecentChanges: localState.lostRecentChanges };
       commit([]);
+    },
+    /** Takes in what was done only in the state of a host that this one has superseded. Returns the events. */
+    takeOverFrom(other) {
+      const brought = broughtOver({ base: state, other, now: timeline.now() });
+      if (brought.events.length === 0) return [];
+      state = brought.state;
+      localState = { ...localState, origin: { kind: 'merged', date: env.clock.now() } };
+      commit(brought.events);
+      return brought.events;
     },
     /** Starts an epoch above `epoch`. No guest may stay connected across this. */
     startEpochAbove(epoch, { isClaiming }) {

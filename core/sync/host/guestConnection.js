@@ -1,13 +1,12 @@
 import { createChannel } from '../wire/channel.js';
 import { FRAME, SILENCE_MS } from '../wire/envelope.js';
-import { FROM_GUEST } from '../wire/messages.js';
 
 /**
  * The host's end of its channel with one guest. `toRelay(kind, bytes)` sends a frame about that guest's socket.
  * Its `status` is 'new' until it has been answered, then one of ADMISSION_STATUSES, and at last 'closed'.
  */
-export function createGuestConnection({ ciphers, address, toRelay }, { clock }) {
-  const channel = createChannel({ ciphers, incoming: FROM_GUEST, write: (bytes) => toRelay(FRAME.message, bytes) });
+export function createGuestConnection({ ciphers, incoming, address, toRelay }, { clock }) {
+  const channel = createChannel({ ciphers, incoming, write: (bytes) => toRelay(FRAME.message, bytes) });
   let status = 'new';
   /** `{deviceId, instanceId, hasToken, hasCode}`, once it has sent `join`. */
   let identity = null;

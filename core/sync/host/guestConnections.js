@@ -1,9 +1,10 @@
+import { isVisitor } from '../../ids.js';
 import { createAllowances } from '../allowance.js';
 import { bytesToHex } from '../wire/bytes.js';
 import { FRAME, INTRODUCTION, frameAbout, splitFrameAbout } from '../wire/envelope.js';
 import { INCOMPLETE } from '../wire/fragments.js';
 import { readGuestHandshake } from '../wire/guestHandshake.js';
-import { FROM_GUEST } from '../wire/messages.js';
+import { FROM_GUEST, FROM_VISITOR } from '../wire/messages.js';
 import { checkedAgainst, unpackMessage } from '../wire/packing.js';
 import { createGuestConnection } from './guestConnection.js';
 
@@ -62,7 +63,8 @@ export function createGuestConnections({ key, sessionId, send, onMessage, onGone
 
     forget(socketId);
     const toRelay = (kind, bytes) => send(frameAbout(socketId, kind, bytes));
-    const connection = createGuestConnection({ ciphers: reply.ciphers, address, toRelay }, env);
+    const incoming = deviceId && isVisitor(deviceId) ? FROM_VISITOR : FROM_GUEST;
+    const connection = createGuestConnection({ ciphers: reply.ciphers, incoming, address, toRelay }, env);
     bySocket.set(socketId, connection);
     toRelay(FRAME.handshake, reply.message);
     if (join) onMessage(connection, { ...join, provenId: deviceId });

@@ -1,6 +1,8 @@
 import { epochProofFor } from '../../ids.js';
+import { applyChanges } from '../../session/changes.js';
 import { deviceOf } from '../../session/state.js';
 import { createAllowances } from '../allowance.js';
+import { unpackChanges } from '../wire/messages.js';
 import { createArrivals } from './arrivals.js';
 import { createBroadcasts } from './broadcasts.js';
 import { createCatchUp } from './catchUp.js';
@@ -13,7 +15,7 @@ import { createOutbox } from './outbox.js';
 const CATCH_UP_RATE = { burst: 10, perSecond: 0.2 };
 
 function handlersFor(
-  { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
+  { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch, onHandIn },
   env,
 ) {
   const catchUps = createAllowances(CATCH_UP_RATE, env.clock);
@@ -35,6 +37,12 @@ function handlersFor(
     newerEpoch(_connection, { epoch, epochProof }) {
       if (epoch > authority.state().epoch && epochProof === epochProofFor(key, epoch)) onNewerEpoch(epoch);
     },
+    handIn(connection, { changes }) {
+      const state = applyChanges(null, unpackChanges(changes));
+      if (state?.session.id !== authority.state().session.id) return connections.close(connection);
+      onHandIn(state);
+      outbox.afterBroadcast(() => connection.send({ type: 'handInTaken' }));
+    },
     beat(connection, { numbers: [beatTime] }) {
       if (beatTime !== undefined) return broadcasts.onBeatAnswered(connection, beatTime);
       if (connection.status() === 'full') arrivals.consider(connection);
@@ -47,8 +55,9 @@ function handlersFor(
 /**
  * The host's whole dealings with its guests: puts the parts together, and hands each message to the one that it is
  * for. `send(frame)` goes to the relay, and `onPresence()` is called when who is there may have changed.
+ * The `listeners` are `onNewerEpoch(epoch)` and `onHandIn(state)`.
  */
-export function createGuestMessages({ key, authority, send, downloads, onPresence, onNewerEpoch }, env) {
+export function createGuestMessages({ key, authority, send, downloads, onPresence, ...listeners }, env) {
   const sessionId = authority.state().session.id;
   const connections = createGuestConnections({ key, sessionId, send, onMessage, onGone }, env);
   const stateToBeat = () => (authority.autosave.failure() ? null : outbox.published());
@@ -63,7 +72,7 @@ export function createGuestMessages({ key, authority, send, downloads, onPresenc
   const catchUp = createCatchUp({ key, outbox, broadcasts, downloads, tapNumberOf: commands.tapNumberOf }, env);
   const arrivals = createArrivals({ key, authority, outbox, connections, onAnswered }, env);
   const handlers = handlersFor(
-    { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, onNewerEpoch },
+    { key, authority, connections, broadcasts, arrivals, catchUp, commands, offerTurns, outbox, ...listeners },
     env,
   );
 

@@ -54,9 +54,15 @@ function createParts({ key, record, sessionStorage, onChange, onOtherTab }, env)
       downloads,
       onPresence: presence.onWordFrom,
       onNewerEpoch: succession.onEpochFromGuest,
+      onHandIn,
     },
     env,
   );
+  function onHandIn(state) {
+    const events = authority.takeOverFrom(state);
+    for (const { type, payload } of events) if (type === 'deviceChanged') guests.onDeviceChanged(payload.device);
+    relay.greet();
+  }
   function onNothingNewer(hasCopy) {
     succession.onAccepted(hasCopy);
     relay.greet();
@@ -137,6 +143,9 @@ export function createHost({ key, record, sessionStorage, env }) {
     saved: authority.autosave.settled,
     forgetLostChanges: authority.forgetLostChanges,
     forgetOrigin: authority.forgetOrigin,
+    /** A superseded copy is handed in once, so that it cannot undo what is done later on the new tablet. */
+    hasHandedIn: () => authority.localState().hasHandedIn === true,
+    noteHandedIn: authority.noteHandedIn,
     /** With `{copyOnly: true}` it meets no guest, and only brings the hub's copy up to date. */
     connect: (transport, options) => isReadOnly() || relay.connect(transport, options),
     disconnect: relay.disconnect,

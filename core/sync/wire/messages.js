@@ -62,6 +62,12 @@ export const FROM_GUEST = {
   },
 };
 
+/** A visitor holds the session's key, and so may also hand in a snapshot of its own copy (see ../visit.js). */
+export const FROM_VISITOR = {
+  mostBytes: LIMITS.saveFileBytes,
+  schemas: { ...FROM_GUEST.schemas, handIn: z.object({ changes: z.unknown() }) },
+};
+
 /** `from` is the revision that the guest is taken to hold. The proof comes with each new epoch. */
 const changesMessage = { from: z.nullable(count), changes: z.unknown(), epochProof: z.nullable(secret) };
 
@@ -93,6 +99,7 @@ export const TO_GUEST = {
     tapsJudged: z.object({ tapNumber: count }),
     // []: the host is there.
     beat: true,
+    handInTaken: nothing,
     yourTurn: nothing,
     offerJudged: z.object({ refusal: z.nullable(shapes.refusal) }),
   },

@@ -9,9 +9,10 @@ import { checkStandings, createChecker } from './checks.js';
 import { checkCopies, isCopyCurrent } from './copies.js';
 import { createDiary } from './diary.js';
 import { injectFault } from './faults.js';
+import { checkHandIns } from './handIns.js';
 import { pupilActs } from './pupils.js';
 import { createRogues } from './rogues.js';
-import { answerDoor, teacherActs } from './teacher.js';
+import { letClassPlayOn, teacherActs } from './teacher.js';
 import { checkLiveScores, checkResults, watchVerdicts } from './verdicts.js';
 
 const STEPS = 400;
@@ -111,11 +112,7 @@ async function settle(world) {
   const hasOneHost = () => hosts.every((host) => host === teacher || !host.tablet || isSuperseded(host));
   const isSettled = () => allAgree(teacher, guests) && hasOneHost() && isCopyCurrent(world);
   do {
-    answerDoor(world);
-    teacher.tablet.act('statusChanged', { status: 'live' });
-    for (const device of teacher.state().devices.filter(({ removed }) => removed)) {
-      teacher.tablet.act('deviceChanged', { device: { ...device, removed: false } });
-    }
+    letClassPlayOn(world);
     await clock.advance(1000);
     world.checkStep();
   } while (!isSettled() && clock.uptime() - startedAt < mostMs);
@@ -171,5 +168,7 @@ export async function simulateLesson(seed) {
   const settled = await settle(world);
   checkStandings(world.teacher.state());
   const counted = diary.submissions.filter(({ verdict }) => verdict?.reason === null).length;
-  return { faults, results: diary.submissions.length, counted, ...checkResults(world), ...settled };
+  const counts = { faults, results: diary.submissions.length, counted, ...checkResults(world), ...settled };
+  if (settled.diverged === 0) await checkHandIns(world);
+  return counts;
 }

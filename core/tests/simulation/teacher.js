@@ -98,7 +98,7 @@ const DEEDS = [
 ];
 
 /** The teacher lets in the class's own tablets, and no other. */
-export function answerDoor({ teacher, guests }) {
+function answerDoor({ teacher, guests }) {
   for (const id of teacher.view().waiting)
     if (guests.some((guest) => guest.id === id)) teacher.tablet.answerRequest(id, true);
 }
@@ -109,4 +109,14 @@ export function teacherActs(world) {
   answerDoor(world);
   if (state.session.status !== 'live' && world.random.chance(0.8)) tablet.act('statusChanged', { status: 'live' });
   else world.random.pick(DEEDS)(world, state, tablet.act);
+}
+
+/** The teacher resumes, and lets the class's tablets in. */
+export function letClassPlayOn(world) {
+  const { tablet, state } = world.teacher;
+  answerDoor(world);
+  tablet.act('statusChanged', { status: 'live' });
+  for (const device of state().devices.filter(({ removed }) => removed)) {
+    tablet.act('deviceChanged', { device: { ...device, removed: false } });
+  }
 }

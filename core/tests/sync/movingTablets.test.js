@@ -2,6 +2,7 @@
 import { newId } from '../../ids.js';
 import { activePlayers } from '../../session/state.js';
 import { readSaveFile, writeSaveFile } from '../../storage/saveFile.js';
+import { createGuest } from '../../sync/guest/guest.js';
 import { copyOf, recordFromCopies } from '../../sync/host/newRecords.js';
 import { createVisitor } from '../../sync/visit.js';
 import { allAgree, createClassroom, player, saveFileOf } from '../support/classroom.js';
@@ -348,4 +349,70 @@ test('a pool that both tablets added is one pool, with the pupils of both', asyn
   const { state } = recordFromCopies(spare.tablet.toSaved(), old.tablet.toSaved(), room.env);
   const pooled = activePlayers(state).filter(({ poolId }) => poolId);
   expect(pooled.map(({ id, poolId }) => `${id} ${poolId}`)).toEqual(['G new-a', 'H old-b', 'I new-a']);
+});
+
+describe.each([true, false])('an old tablet that was out of reach, with copies on a laptop: %s', (keepsCopies) => {
+  let guest, spare;
+  beforeEach(async () => {
+    await begin({ keepsCopies });
+    guest = await room.addGuest();
+    old.transport.cut('reset');
+    await changeEverything();
+    spare = await open();
+  });
+
+  function handIn() {
+    const visitor = createVisitor({ ...old.tablet.toSaved(), handsIn: true }, room.env);
+    visitor.connect(room.hub.transport());
+    return visitor;
+  }
+
+  test('hands in all that was done on it, and the class plays on', async () => {
+    const matchId = start(guest, 'A-C');
+    await reconnect(old);
+    const connections = new Set();
+    guest.tablet.subscribe(() => connections.add(guest.view().connection));
+    const visitor = handIn();
+    await pass(3000);
+    expect([visitor.getView().pending, spare.view().origin.kind]).toEqual([0, 'merged']);
+    expect([listed(spare), board(spare)[0]]).toEqual([['E 21-5 F: missingFromCopy'], 'court-1: A 0-0 C']);
+    decideAllListed(spare, true);
+    guest.tablet.act('matchAbandoned', { matchId });
+    await pass();
+    expectEverythingOn(spare);
+    expect([allAgree(spare, [guest]), [...connections]]).toEqual([true, ['live']]);
+  });
+
+  test('is not done until the new tablet has saved it', async () => {
+    spare.full = true;
+    const visitor = handIn();
+    await pass(3000);
+    expect(visitor.getView().pending).toBeGreaterThan(0);
+    spare.crash();
+    spare.full = false;
+    await spare.boot();
+    await pass(10_000);
+    expect(visitor.getView().pending).toBe(0);
+    decideAllListed(spare, true);
+    expectEverythingOn(spare);
+  });
+
+  test('keeps out a tablet that was removed on it', async () => {
+    old.tablet.act('deviceChanged', { device: { ...old.state().devices[0], removed: true } });
+    handIn();
+    await pass(3000);
+    expect(guest.view().connection).toBe('removed');
+  });
+
+  test("cannot be imitated by a pupil's tablet", async () => {
+    const { sessionId, env } = room;
+    const forger = createGuest({
+      ...{ key: guest.key, sessionId, code: spare.view().code, env },
+      ...{ record: null, sessionStorage: { write: async () => {} }, copyToHandIn: old.state() },
+    });
+    forger.connect(room.hub.transport());
+    await pass(3000);
+    expect(forger.getView().confirmed).not.toBeNull();
+    expect([results(spare), namesOn(spare).length]).toEqual([['A 21-10 B', 'C 21-10 D'], 6]);
+  });
 });

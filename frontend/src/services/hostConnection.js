@@ -38,13 +38,18 @@ function throughOwnHub({ tablet, sessionId, onHubChange }) {
   };
 }
 
+function handingIn({ tablet, server }) {
+  const { stop } = visitHost({ ...tablet.toSaved(), handsIn: !tablet.hasHandedIn() }, server, tablet.noteHandedIn);
+  return { origins: noOrigins, stop };
+}
+
 /** The ways in which a teacher's tablet uses the network. Each starts one, and returns `{origins, stop, hubStatus?}`. */
 const WAYS = {
   none: () => ({ origins: noOrigins, stop() {} }),
   server: (context) => throughServer(context, false),
   copyOnly: (context) => throughServer(context, true),
   ownHub: throughOwnHub,
-  handingIn: ({ tablet, server }) => ({ origins: noOrigins, stop: visitHost(tablet.toSaved(), server).stop }),
+  handingIn,
 };
 
 function wayFor({ state, connection }, server, isShared) {
@@ -56,7 +61,7 @@ function wayFor({ state, connection }, server, isShared) {
 
 /**
  * Keeps a teacher's session on the network. A server gets its copy from Setup on. Guests are met only while
- * `isShared()`, which is asked again on `reroute`. A superseded copy hands its results in to the newer one.
+ * `isShared()`, which is asked again on `reroute`. A superseded copy is handed in to the newer one.
  */
 export function connectHost(tablet, sessionId, { getRoute, isShared }) {
   let current = { way: 'none', server: null, ...WAYS.none() };

@@ -100,7 +100,7 @@ export const NOTICES = {
     'warning',
     'tablet',
     'This session now runs on another tablet',
-    'A save file or the server’s copy was opened there, so this copy is read-only.',
+    'A save file or the server’s copy was opened there, so this copy is read-only. Whatever that one lacks goes to it while the session is open on both.',
   ),
   copyFull: notice(
     'warning',

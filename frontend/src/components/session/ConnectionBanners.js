@@ -14,7 +14,8 @@ function Reclaim() {
   const [dialog, open] = useDialog();
   const question = {
     title: 'Run the session on this tablet?',
-    message: 'The other teacher’s tablet turns read-only. Results played there are listed for you in Edit results.',
+    message:
+      'The other teacher’s tablet turns read-only. What was done there comes over, and results that need checking are listed in Edit results.',
     confirm: { label: 'Run it here', run: reclaimSession },
   };
   return (
