@@ -52,6 +52,28 @@ test('two lessons run in one session, and their marks go out', async () => {
   );
 });
 
+test('on a French tablet the marks have semicolons, as Excel there expects, and import again', async () => {
+  const teacher = await gym.teacher({ locale: 'fr-FR' });
+  await press(teacher, 'New session');
+  await ui.importClass(teacher, ui.textFile('Nom;Prénom\nLefèvre;Zoé\nMartin, fils;Léo'));
+  await ui.addCourts(teacher, 1);
+  await ui.startSession(teacher);
+  await press(teacher, 'Export');
+  const { bytes } = await ui.download(teacher, 'Save CSV');
+  expect(bytes.toString().split('\r\n')).toEqual([
+    '\ufeffLast name;First name;Pool;Rank;Points;Played;Won;Lost;Lesson 1',
+    'Lefèvre;Zoé;General;1;1000;0;0;0;0',
+    '"Martin, fils";Léo;General;2;1000;0;0;0;0',
+    '',
+  ]);
+
+  await press(teacher, 'Back to the Live Board');
+  await ui.pressUnderMore(teacher, 'Setup');
+  await ui.openTab(teacher, 'Players');
+  await ui.upload(teacher, 'Import CSV', ui.textFile(bytes));
+  await expectShown(text(teacher, '2 already in the class'));
+});
+
 test('a week later the next lesson is offered, and a match left on court counts on its own day', async () => {
   const teacher = await gym.teacher({ locale: 'en-GB', timezoneId: 'UTC' });
   const firstDay = Date.UTC(2027, 0, 11, 9);

@@ -2,7 +2,7 @@ import { csvText } from '@scorer/core/marks/csv';
 import { reportHtml } from '../reports/reportHtml';
 import { IMAGE_DESTINATION, exportImage, exportPdf, mayExportImage } from '../services/exporting';
 import { deliverFile } from '../services/files';
-import { fileName } from '../text/format';
+import { fileName, listSeparator } from '../text/format';
 import { attempt } from './attempt';
 import { teacherOnly } from './lock.store';
 import { done, refused } from './outcome';
@@ -34,7 +34,7 @@ export const saveImages = teacherOnly((pages, draw) =>
 /** Saves `rows` (see reports/marks.js) under the report's name. */
 export const saveCsv = teacherOnly((report, rows) =>
   attempt('export CSV', EXPORT_FAILED, async () => {
-    await deliverFile(fileNameOf(report, 'csv'), 'text/csv', csvText(rows));
+    await deliverFile(fileNameOf(report, 'csv'), 'text/csv', csvText(rows, listSeparator()));
     return done();
   }),
 );

@@ -21,6 +21,9 @@ const formatter = (options) => {
 export const day = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 export const moment = formatter({ day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' });
 
+/** Where the comma marks decimals, Excel splits a CSV file at semicolons only. */
+export const listSeparator = () => ((0.5).toLocaleString().includes(',') ? ';' : ',');
+
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 const hyphenated = (text) => text.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
