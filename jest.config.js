@@ -9,7 +9,7 @@ const suite = (displayName, folder, ...apart) => ({
 export default {
   testTimeout: 120_000,
   projects: [
-    suite('core', 'core', 'core/tests/simulation'),
+    { ...suite('core', 'core', 'core/tests/simulation'), testEnvironment: './core/tests/support/environment.js' },
     suite('simulation', 'core/tests/simulation'),
     suite('backend', 'backend'),
     suite('browser', 'e2e', 'e2e/native'),
