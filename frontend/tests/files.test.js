@@ -57,11 +57,18 @@ test('an image goes to the photo library, with add-only permission', async () =>
   expect(releaseCapture).toHaveBeenCalledWith('file:///cache/capture.png');
 });
 
-test('the marks go to the share sheet', async () => {
+test.each([
+  ['en-GB', /\r\nYoung,Zed,.*,1000,0,0,0,0\r\n/],
+  ['de-DE', /\r\nYoung;Zed;.*;1000;0;0;0;0\r\n/],
+])('the marks go to the share sheet, on a tablet set to %s', async (locale, row) => {
+  const inLocale = jest.spyOn(Number.prototype, 'toLocaleString').mockImplementation(function () {
+    return new Intl.NumberFormat(locale).format(this);
+  });
   await app.startSampleClass();
   await press('Export');
   await press('Save CSV');
-  expect(await sharedFile('Sample-class-Ranking.csv', 'text/csv')).toMatch(/\r\nYoung,Zed,.*,1000,0,0,0,0\r\n/);
+  expect(await sharedFile('Sample-class-Ranking.csv', 'text/csv')).toMatch(row);
+  inLocale.mockRestore();
 });
 
 test('Save hands a file that opens again to the share sheet', async () => {
